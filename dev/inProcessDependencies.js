@@ -1,0 +1,33 @@
+import { auth, db } from './emulatorAdmin.js';
+import { HOST, PORTS, PROJECT_ID } from './environment.js';
+
+function createRecordingSender(channel, sentMessages) {
+  return {
+    async send(to, body, options = {}) {
+      sentMessages.push({ channel, to, text: body, ...options });
+      return { ok: true };
+    },
+  };
+}
+
+/**
+ * Server dependencies for running handlers in this process against the emulators. The clock is `clock.now`;
+ * messages and tasks are recorded in `sentMessages` and `queuedTasks`.
+ */
+export function createInProcessDependencies(now) {
+  const clock = { now };
+  const sentMessages = [];
+  const queuedTasks = [];
+  const dependencies = {
+    db,
+    auth,
+    getNow: () => clock.now,
+    senders: { email: createRecordingSender('email', sentMessages), sms: createRecordingSender('sms', sentMessages) },
+    enqueueTask: async (name, data, options = {}) => void queuedTasks.push({ name, data, ...options }),
+    settings: {
+      appUrl: `http://${HOST}:${PORTS.app}`,
+      functionsUrl: `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1`,
+    },
+  };
+  return { dependencies, clock, sentMessages, queuedTasks };
+}

@@ -1,0 +1,2 @@
+export { default as deleteCustomer } from './deleteCustomer.js';
+export { default as saveCustomer } from './saveCustomer.js';

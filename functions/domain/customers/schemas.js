@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import {
+  allowBlank,
+  daySchema,
+  emailSchema,
+  flagSchema,
+  idSchema,
+  nameSchema,
+  noteSchema,
+  phoneSchema,
+} from '../fieldSchemas.js';
+import { toFullDate } from './birthday.js';
+
+export const GENDERS = ['female', 'male', 'other'];
+
+const BIRTHDAY_MESSAGE = 'Choose a day and month that exist';
+const birthdaySchema = z
+  .string(BIRTHDAY_MESSAGE)
+  .refine((birthday) => daySchema.safeParse(toFullDate(birthday)).success, BIRTHDAY_MESSAGE);
+
+export const saveCustomerSchema = z.strictObject({
+  id: allowBlank(idSchema),
+  name: nameSchema,
+  phone: allowBlank(phoneSchema),
+  email: allowBlank(emailSchema),
+  birthday: allowBlank(birthdaySchema),
+  gender: allowBlank(nameSchema),
+  notes: allowBlank(noteSchema),
+  marketingOptIn: flagSchema,
+});

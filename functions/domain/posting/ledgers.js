@@ -1,0 +1,34 @@
+import { mapValues, omit, pick } from 'remeda';
+import { negate } from '../money/arithmetic.js';
+import { getSignedAmount, toTypeAndAmount } from './accounts.js';
+
+/** The fields that `completePosting` adds to every ledger record. */
+const METADATA_FIELDS = ['id', 'at', 'day', 'byStaffId', 'event', 'refKind', 'refId', 'refLabel', 'note'];
+
+function negateFields(record, fieldNames) {
+  return { ...record, ...mapValues(pick(record, fieldNames), (value) => negate(value)) };
+}
+
+/** The append-only collections, each with the function that returns a record's opposite. */
+const NEGATE_BY_LEDGER = {
+  revenueEntries: (entry) => ({
+    ...negateFields(entry, ['invoiceCount', 'newCustomerCount', 'returningCustomerCount']),
+    lines: entry.lines.map((line) => negateFields(line, ['qty', 'revenue', 'cardPaid', 'tax', 'discount'])),
+  }),
+  payments: (payment) => negateFields(payment, ['amount']),
+  debtMoves: (move) => negateFields(move, ['amount']),
+  cardMoves: (move) => negateFields(move, ['delta']),
+  stockMoves: (move) => negateFields(move, ['qty', 'value', 'totalCost']),
+  commissions: (commission) => negateFields(commission, ['amount']),
+  visitMoves: (move) => negateFields(move, ['count']),
+  cashEntries: (entry) => ({ ...entry, ...toTypeAndAmount(negate(getSignedAmount(entry))) }),
+};
+
+export const LEDGERS = Object.keys(NEGATE_BY_LEDGER);
+
+/** Maps `{ ledger: storedRecords }` to the records that cancel them, ready for a new posting. */
+export function reverseRecords(recordsByLedger) {
+  return mapValues(recordsByLedger, (records, ledger) =>
+    records.map((record) => ({ ...NEGATE_BY_LEDGER[ledger](omit(record, METADATA_FIELDS)), reversesId: record.id })),
+  );
+}

@@ -1,0 +1,10 @@
+export const STAFF_DEFAULTS = {
+  phone: null,
+  email: null,
+  role: 'practitioner',
+  isDoctor: false,
+  takesBookings: true,
+  active: true,
+  userId: null,
+  invitationStatus: null,
+};

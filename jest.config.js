@@ -1,0 +1,42 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  'firebase',
+  '@firebase',
+  '@formatjs',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  '@tanstack',
+  'standard-navigation',
+];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.js$': ['babel-jest', { configFile: false, presets: [['@babel/preset-env', { targets: { node: 'current' } }]] }],
+  },
+};
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/phone/**/*.test.js', '<rootDir>/src/**/*.test.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+export default {
+  testTimeout: 120_000,
+  projects: [
+    { ...nodeProject, displayName: 'domain', testMatch: ['<rootDir>/functions/domain/**/*.test.js'] },
+    { ...nodeProject, displayName: 'server', testMatch: ['<rootDir>/test/{server,rules}/**/*.test.js'] },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
