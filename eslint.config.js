@@ -50,6 +50,7 @@ export default defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/named': 'error',
+      'import/namespace': 'off',
       'import/default': 'error',
       'no-nested-ternary': 'error',
       'no-shadow': 'error',
