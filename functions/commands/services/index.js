@@ -1,1 +1,1 @@
-export {};
+export { default as saveService } from './saveService.js';
