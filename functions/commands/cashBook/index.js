@@ -1,1 +1,1 @@
-export {};
+export { default as addCashEntry } from './addCashEntry.js';
