@@ -1,1 +1,1 @@
-export {};
+export { default as saveStaff } from './saveStaff.js';

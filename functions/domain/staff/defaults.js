@@ -7,4 +7,6 @@ export const STAFF_DEFAULTS = {
   active: true,
   userId: null,
   invitationStatus: null,
+  startDay: null,
+  inactivePeriods: [],
 };

@@ -1,0 +1,5 @@
+import { MAX_STAFF_COUNT } from '../../domain/staff/schemas.js';
+
+export function listStaff(store) {
+  return store.query({ collection: 'staff', limit: MAX_STAFF_COUNT });
+}
