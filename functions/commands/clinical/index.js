@@ -1,1 +1,1 @@
-export {};
+export { default as savePractitionerProfile } from './savePractitionerProfile.js';

@@ -1,1 +1,2 @@
-export {};
+export { default as receiveStock } from './receiveStock.js';
+export { default as saveProduct } from './saveProduct.js';
