@@ -1,1 +1,2 @@
-export {};
+export { default as collectDebt } from './collectDebt.js';
+export { default as writeOffDebt } from './writeOffDebt.js';

@@ -1,1 +1,1 @@
-export {};
+export { default as voidInvoice } from './voidInvoice.js';

@@ -1,0 +1,24 @@
+import { planCardCancellation } from '../../domain/cards/cardChanges.js';
+import { cancelCardSchema } from '../../domain/cards/schemas.js';
+import { commitPosting } from '../../pipeline/commitPosting.js';
+import { logActivity } from '../../pipeline/logActivity.js';
+
+export default {
+  schema: cancelCardSchema,
+  permission: 'manageSales',
+
+  async execute(context) {
+    const { store, input } = context;
+    const card = await store.getRequired('cards', input.id);
+    const posting = planCardCancellation({ card, input });
+
+    await commitPosting(context, posting);
+    logActivity(context, {
+      action: 'void',
+      summary: `Cancelled the card “${card.name}”`,
+      reason: input.reason,
+      source: posting.source,
+    });
+    return { id: card.id };
+  },
+};

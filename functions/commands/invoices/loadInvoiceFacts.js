@@ -1,0 +1,20 @@
+import { listInvoiceCardIds } from '../../domain/invoices/cardReturns.js';
+import { listLiveRecords } from '../../domain/invoices/liveRecords.js';
+
+/** Resolves to `{ ledger: records }` with the invoice's records that have not been reversed. */
+export async function loadLiveRecords(store, invoiceId, ledgers) {
+  const loadEntry = async (ledger) => {
+    const records = await store.query({ collection: ledger, where: [['invoiceId', '==', invoiceId]] });
+    return [ledger, listLiveRecords(records)];
+  };
+  return Object.fromEntries(await Promise.all(ledgers.map(loadEntry)));
+}
+
+/** Loads an invoice, its live records in `ledgers`, and the cards that it sold or was paid with. */
+export async function loadInvoiceFacts(store, invoiceId, ledgers) {
+  const [invoice, records] = await Promise.all([
+    store.getRequired('invoices', invoiceId),
+    loadLiveRecords(store, invoiceId, ledgers),
+  ]);
+  return { invoice, records, cardsById: await store.getMany('cards', listInvoiceCardIds(invoice)) };
+}
