@@ -1,1 +1,11 @@
 export { default as addCashEntry } from './addCashEntry.js';
+export { default as closeDay } from './closeDay.js';
+export { default as correctCashEntry } from './correctCashEntry.js';
+export { default as correctCashTransfer } from './correctCashTransfer.js';
+export { default as deleteRecurringEntry } from './deleteRecurringEntry.js';
+export { default as postRecurringEntry } from './postRecurringEntry.js';
+export { default as saveCashCategory } from './saveCashCategory.js';
+export { default as saveOpeningBalances } from './saveOpeningBalances.js';
+export { default as saveRecurringEntry } from './saveRecurringEntry.js';
+export { default as skipRecurringEntry } from './skipRecurringEntry.js';
+export { default as transferCash } from './transferCash.js';

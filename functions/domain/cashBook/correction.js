@@ -1,0 +1,30 @@
+import { omit } from 'remeda';
+import { reverseRecords } from '../posting/ledgers.js';
+import { Refusal } from '../refusal.js';
+
+/** Only entries made in the cash book have a `groupId`. The rest change through their source. */
+export function isCorrectable(entry) {
+  return Boolean(entry.groupId);
+}
+
+/** A reversal's id derives from its original's, so one read by id tells whether an entry was corrected. */
+export function getReversalId(entryId) {
+  return `${entryId}-reversal`;
+}
+
+export function assertCorrectable({ entry, reversal }) {
+  if (!isCorrectable(entry)) throw new Refusal('entry_not_correctable');
+  if (reversal) throw new Refusal('entry_already_corrected');
+}
+
+/** Returns one posting, dated the day it is made, that reverses `entries` and adds `replacementEntries`. */
+export function planCorrection({ entries, replacementEntries, reason }) {
+  const replacementId = replacementEntries[0]?.id ?? null;
+  const reversals = reverseRecords({ cashEntries: entries }).cashEntries.map((reversal) => ({
+    ...omit(reversal, ['groupId', 'replacesId']),
+    id: getReversalId(reversal.reversesId),
+    replacementId,
+  }));
+  const replacements = replacementEntries.map((entry) => ({ ...entry, replacesId: entries[0].groupId }));
+  return { event: 'correction', note: reason, cashEntries: [...reversals, ...replacements] };
+}
