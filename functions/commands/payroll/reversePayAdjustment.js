@@ -1,0 +1,32 @@
+import { pick } from 'remeda';
+import { negate } from '../../domain/money/arithmetic.js';
+import { getPayrollId } from '../../domain/payroll/payslip.js';
+import { reversePayAdjustmentSchema } from '../../domain/payroll/schemas.js';
+import { Refusal } from '../../domain/refusal.js';
+import { postManualAdjustment } from './postManualAdjustment.js';
+
+export default {
+  schema: reversePayAdjustmentSchema,
+  permission: 'managePayroll',
+
+  async execute(context) {
+    const { store, input } = context;
+    const reversalId = `${input.id}-reversal`;
+    const [original, reversal] = await Promise.all([
+      store.getRequired('payAdjustments', input.id),
+      store.get('payAdjustments', reversalId),
+    ]);
+    // A line with a `sourceMonth` was computed by the server, and changes only through its source.
+    if (reversal || original.reversesId || original.sourceMonth) throw new Refusal('adjustment_not_reversible');
+    const payroll = await store.get('payrolls', getPayrollId(original.staffId, original.month));
+    if (payroll) throw new Refusal('payroll_already_paid');
+
+    return postManualAdjustment(context, {
+      ...pick(original, ['staffId', 'month', 'kind', 'account']),
+      id: reversalId,
+      amount: negate(original.amount),
+      reason: input.reason,
+      reversesId: original.id,
+    });
+  },
+};

@@ -1,0 +1,20 @@
+import { removeTimeEntrySchema } from '../../domain/timekeeping/schemas.js';
+import { planShiftRemoval } from '../../domain/timekeeping/shiftEdits.js';
+import { logShiftEdit } from './logShiftEdit.js';
+import { writeShift } from './writeShift.js';
+
+export default {
+  schema: removeTimeEntrySchema,
+  permission: 'manageShifts',
+
+  async execute(context) {
+    const { store, caller, input, now } = context;
+    const existing = await store.getRequired('timeEntries', input.id);
+    const member = await store.getRequired('staff', existing.staffId);
+    const shift = planShiftRemoval({ existing, reason: input.reason, editorId: caller.id, now });
+
+    await writeShift(context, shift);
+    logShiftEdit(context, { verb: 'Removed', shift, member });
+    return { id: shift.id };
+  },
+};
