@@ -1,1 +1,1 @@
-export {};
+export { default as saveBusiness } from './saveBusiness.js';

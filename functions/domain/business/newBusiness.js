@@ -2,6 +2,10 @@ import { STAFF_DEFAULTS } from '../staff/defaults.js';
 import { DAY_MS } from '../time/durations.js';
 
 export const TRIAL_DAYS = 15;
+/** Counts the businesses that one address created and that never subscribed, until they are erased. */
+export const MAX_TRIALS_PER_USER = 3;
+/** The version of the stored records' format. A release that changes the format raises it and migrates. */
+const DATA_VERSION = 1;
 
 export const BUSINESS_DEFAULTS = {
   address: '',
@@ -17,16 +21,19 @@ export const BUSINESS_DEFAULTS = {
   reminders: null,
 };
 
-/** Returns the business record, with its trial started, and its owner's staff record. */
+/** Returns the business record, with its trial started, its owner's staff record and its first history entry. */
 export function planNewBusiness({ input, user, now }) {
   const { ownerName, ...profile } = input;
+  const trialEndsAt = now + TRIAL_DAYS * DAY_MS;
   return {
     business: {
       ...BUSINESS_DEFAULTS,
       ...profile,
       email: user.email,
       createdAt: now,
-      trialEndsAt: now + TRIAL_DAYS * DAY_MS,
+      deletedAt: null,
+      dataVersion: DATA_VERSION,
+      trialEndsAt,
       subscriptionStatus: 'trial',
       subscriptionEndsAt: null,
     },
@@ -39,5 +46,6 @@ export function planNewBusiness({ input, user, now }) {
       invitationStatus: 'accepted',
       createdAt: now,
     },
+    subscriptionEvent: { type: 'trial_started', at: now, endsAt: trialEndsAt },
   };
 }

@@ -1,0 +1,10 @@
+import { requestCodeSchema } from '../domain/auth/schemas.js';
+import { parseInput } from '../domain/refusal.js';
+import { sendCode } from './oneTimeCodes.js';
+
+/** Never looks the address up, so neither the reply nor its timing reveals whether it is known. */
+export async function requestCode(dependencies, { data }) {
+  const { email } = parseInput(requestCodeSchema, data);
+  await sendCode(dependencies, { email, purpose: 'sign_in' });
+  return {};
+}
