@@ -1,1 +1,10 @@
+export { default as amendVisitNote } from './amendVisitNote.js';
+export { default as discardVisitNote } from './discardVisitNote.js';
+export { default as getChart } from './getChart.js';
+export { default as getTreatmentRegister } from './getTreatmentRegister.js';
+export { default as getVisitNote } from './getVisitNote.js';
+export { default as saveChart } from './saveChart.js';
 export { default as savePractitionerProfile } from './savePractitionerProfile.js';
+export { default as saveVisitNote } from './saveVisitNote.js';
+export { default as signConsent } from './signConsent.js';
+export { default as signVisitNote } from './signVisitNote.js';

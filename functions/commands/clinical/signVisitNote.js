@@ -1,0 +1,17 @@
+import { saveVisitNoteSchema } from '../../domain/clinical/schemas.js';
+import { planSigning } from '../../domain/clinical/visitNote.js';
+import { loadVisitNote, writeVisitNote } from './visitNoteStore.js';
+
+/** Takes the content too, so that the signed text is the text on screen even if the last autosave failed. */
+export default {
+  schema: saveVisitNoteSchema,
+  permission: 'writeCharts',
+
+  async execute(context) {
+    const { store, caller, input, now } = context;
+    const [note, profile] = await Promise.all([loadVisitNote(context), store.get('practitionerProfiles', caller.id)]);
+
+    writeVisitNote(store, planSigning({ note, content: input.content, author: caller, profile, now }));
+    return { id: note.id };
+  },
+};

@@ -1,0 +1,47 @@
+import { attachToVisit, createDraft } from '../../domain/clinical/visitNote.js';
+import { Refusal } from '../../domain/refusal.js';
+
+async function findStoredNote({ store, caller, input }) {
+  if (input.id) return store.get('visitNotes', input.id);
+  const [note] = await store.query({
+    collection: 'visitNotes',
+    where: [
+      ['appointmentId', '==', input.appointmentId],
+      ['customerId', '==', input.customerId],
+      ['authorStaffId', '==', caller.id],
+    ],
+    limit: 1,
+  });
+  return note;
+}
+
+function createUnsavedNote({ store, caller, input, now, today }, appointment) {
+  const draft = createDraft({
+    id: input.id ?? store.createId(),
+    customerId: input.customerId,
+    author: caller,
+    now,
+    today,
+  });
+  return appointment ? attachToVisit(draft, appointment) : draft;
+}
+
+/** Resolves to the note that `context.input` addresses, or to an empty draft when none is stored yet. */
+export async function loadVisitNote(context) {
+  const { store, input } = context;
+  const [storedNote, appointment, customer] = await Promise.all([
+    findStoredNote(context),
+    store.getIfGiven('appointments', input.appointmentId),
+    store.getRequired('customers', input.customerId),
+  ]);
+
+  const note = storedNote ?? createUnsavedNote(context, appointment);
+  if (note.customerId !== customer.id) throw new Refusal('not_found', { collection: 'visitNotes', id: note.id });
+  return note;
+}
+
+/** Copies the note's status to its appointment, where clients can read it without opening the chart. */
+export function writeVisitNote(store, note) {
+  store.set('visitNotes', note.id, note);
+  if (note.appointmentId) store.update('appointments', note.appointmentId, { visitNoteStatus: note.status });
+}
