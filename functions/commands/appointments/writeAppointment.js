@@ -1,0 +1,3 @@
+export async function writeAppointment(context, { after }) {
+  context.store.set('appointments', after.id, after);
+}

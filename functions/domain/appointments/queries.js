@@ -1,0 +1,33 @@
+// Query descriptors that the server and the app share.
+import { UPCOMING_STATUSES } from './statuses.js';
+
+/** Firestore's limit on the values of one `array-contains-any` condition. */
+export const MAX_DAYS_PER_QUERY = 30;
+export const MAX_REASSIGNED_COUNT = 200;
+
+function buildDaysQuery(collection, { days, staffId }) {
+  const staffConditions = staffId ? [['staffId', '==', staffId]] : [];
+  return { collection, where: [['occupiedDays', 'array-contains-any', days], ...staffConditions] };
+}
+
+/** Includes an appointment that began the day before and runs past midnight. `staffId` is optional. */
+export function buildAppointmentsQuery({ days, staffId }) {
+  return buildDaysQuery('appointments', { days, staffId });
+}
+
+export function buildTimeOffQuery({ days, staffId }) {
+  return buildDaysQuery('timeOff', { days, staffId });
+}
+
+/** The appointments that one `reassignAppointments` command hands over. */
+export function buildUpcomingAppointmentsQuery({ staffId, today }) {
+  return {
+    collection: 'appointments',
+    where: [
+      ['staffId', '==', staffId],
+      ['status', 'in', UPCOMING_STATUSES],
+      ['day', '>=', today],
+    ],
+    limit: MAX_REASSIGNED_COUNT,
+  };
+}
