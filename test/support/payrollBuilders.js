@@ -1,0 +1,25 @@
+// Each builder applies to the salon's practitioner unless `staffId` is given.
+
+export async function getPayslip(salon, month, staffId = salon.staff.practitioner.id) {
+  const { payslips } = await salon.runCommand('getPayroll', { month, staffId });
+  return payslips[0];
+}
+
+/** Marks `month` paid from the bank and returns the stored payroll. */
+export async function payPayroll(salon, month, overrides = {}) {
+  const input = { staffId: salon.staff.practitioner.id, month, account: 'bank', ...overrides };
+  const { id } = await salon.runCommand('payPayroll', input);
+  return salon.getRecord('payrolls', id);
+}
+
+export function addPayAdjustment(salon, overrides = {}) {
+  return salon.runCommand('addPayAdjustment', {
+    staffId: salon.staff.practitioner.id,
+    month: '2027-03',
+    kind: 'bonus',
+    amount: 100_000,
+    reason: 'As agreed',
+    account: 'drawer',
+    ...overrides,
+  });
+}
