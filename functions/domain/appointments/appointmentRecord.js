@@ -1,4 +1,4 @@
-import { difference, isDeepEqual, omit, pick } from 'remeda';
+import { difference, isDeepEqual, pick } from 'remeda';
 import { getVisitTimes } from '../availability/visitTimes.js';
 import { mergeFields } from '../mergeFields.js';
 import { Refusal } from '../refusal.js';
@@ -18,6 +18,9 @@ const APPOINTMENT_DEFAULTS = {
   stockMoveIds: [],
   invoiceId: null,
 };
+
+/** These fields refer to the customer's chart, so they are reset when the customer changes. */
+const CHART_MARKER_DEFAULTS = { visitNoteStatus: 'none', consentedServiceIds: [] };
 
 const SLOT_FIELDS = ['staffId', 'start', 'serviceIds'];
 
@@ -49,7 +52,8 @@ export function planAppointment({ existing, fields, servicesById, timezone, now 
   const day = getDay(start, timezone);
   const isSameCustomer = appointment.customerId === existing?.customerId;
   return {
-    ...(isSameCustomer ? appointment : omit(appointment, ['consentedServiceIds'])),
+    ...appointment,
+    ...(isSameCustomer ? {} : CHART_MARKER_DEFAULTS),
     end,
     cleanupEnd,
     day,

@@ -74,3 +74,9 @@ export const reassignAppointmentsSchema = z
     path: ['toStaffId'],
     message: 'Choose someone else',
   });
+
+export const findFirstAvailableSchema = z.strictObject({
+  serviceIds: serviceIdsSchema,
+  staffId: allowBlank(idSchema),
+  notBefore: allowBlank(instantSchema),
+});

@@ -1,0 +1,14 @@
+import { idInputSchema } from '../../domain/fieldSchemas.js';
+import { setRoomServices } from './setRoomServices.js';
+
+export default {
+  schema: idInputSchema,
+  permission: 'manageServices',
+
+  async execute({ store, input }) {
+    const { id } = await store.getRequired('rooms', input.id);
+    store.delete('rooms', id);
+    await setRoomServices(store, id, []);
+    return { id };
+  },
+};

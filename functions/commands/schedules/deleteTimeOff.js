@@ -1,0 +1,12 @@
+import { idInputSchema } from '../../domain/fieldSchemas.js';
+
+export default {
+  schema: idInputSchema,
+  permission: 'manageAllAppointments',
+
+  async execute({ store, input }) {
+    const { id } = await store.getRequired('timeOff', input.id);
+    store.delete('timeOff', id);
+    return { id };
+  },
+};

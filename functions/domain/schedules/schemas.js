@@ -1,0 +1,50 @@
+import { fromKeys } from 'remeda';
+import { z } from 'zod';
+import { staffIdSchema } from '../appointments/schemas.js';
+import { WEEKDAYS } from '../business/schemas.js';
+import { allowBlank, daySchema, idSchema, nameSchema } from '../fieldSchemas.js';
+import { MINUTES_PER_DAY } from '../time/durations.js';
+import { checkDayRange } from './dayRange.js';
+
+export const MAX_BREAKS_PER_DAY = 4;
+export const MAX_ROOM_COUNT = 50;
+const MAX_TIME_OFF_DAYS = 366;
+const MAX_SERVICES_PER_ROOM = 200;
+
+const minuteOfDaySchema = z.int('Choose a time').min(0, 'Choose a time').max(MINUTES_PER_DAY, 'Choose a time');
+const periodSchema = z
+  .strictObject({ startMinute: minuteOfDaySchema, endMinute: minuteOfDaySchema })
+  .refine((period) => period.startMinute < period.endMinute, { path: ['endMinute'], message: 'End after the start' });
+
+function areBreaksWithinHours({ startMinute, endMinute, breaks }) {
+  return breaks.every((period) => period.startMinute >= startMinute && period.endMinute <= endMinute);
+}
+
+const workingDaySchema = periodSchema
+  .safeExtend({ breaks: z.array(periodSchema).max(MAX_BREAKS_PER_DAY).default([]) })
+  .refine(areBreaksWithinHours, { path: ['endMinute'], message: 'Keep breaks inside these hours' });
+
+export const saveWorkingHoursSchema = z.strictObject({
+  staffId: staffIdSchema,
+  // Null means that the staff member works whenever the business is open.
+  workingHours: z.strictObject(fromKeys(WEEKDAYS, () => workingDaySchema.nullable().default(null))).nullable(),
+});
+
+export const saveTimeOffSchema = z
+  .strictObject({
+    id: allowBlank(idSchema),
+    staffId: staffIdSchema,
+    fromDay: daySchema,
+    toDay: daySchema,
+    hours: allowBlank(periodSchema),
+    note: allowBlank(nameSchema),
+  })
+  .check(checkDayRange(MAX_TIME_OFF_DAYS));
+
+export const saveRoomSchema = z.strictObject({
+  id: allowBlank(idSchema),
+  name: nameSchema,
+  serviceIds: allowBlank(
+    z.array(idSchema).max(MAX_SERVICES_PER_ROOM, `Choose at most ${MAX_SERVICES_PER_ROOM} services`),
+  ),
+});
