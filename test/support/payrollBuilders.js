@@ -1,4 +1,6 @@
 // Each builder applies to the salon's practitioner unless `staffId` is given.
+import { addService } from './catalogueBuilders.js';
+import { checkOut, createServiceLine } from './saleBuilders.js';
 
 export async function getPayslip(salon, month, staffId = salon.staff.practitioner.id) {
   const { payslips } = await salon.runCommand('getPayroll', { month, staffId });
@@ -22,4 +24,11 @@ export function addPayAdjustment(salon, overrides = {}) {
     account: 'drawer',
     ...overrides,
   });
+}
+
+/** Sells a service that earns the practitioner exactly `commission` and `tip`, and returns the invoice. */
+export async function sellService(salon, { commission, tip }) {
+  const service = await addService(salon, { commissionType: 'fixed', commissionValue: commission });
+  const lines = [createServiceLine(service, { performerId: salon.staff.practitioner.id })];
+  return checkOut(salon, { lines, tip: tip && { amount: tip, method: 'cash' } });
 }
