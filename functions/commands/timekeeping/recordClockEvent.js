@@ -1,4 +1,5 @@
 import { Refusal } from '../../domain/refusal.js';
+import { getCurrentPeriod } from '../../domain/subscription/countdown.js';
 import { planClockEvent } from '../../domain/timekeeping/clockEvents.js';
 import { recordClockEventSchema } from '../../domain/timekeeping/schemas.js';
 import { loadNearbyShifts } from './loadNearbyShifts.js';
@@ -8,7 +9,7 @@ export default {
   schema: recordClockEventSchema,
   permission: 'member',
   isAllowedWhenReadOnly: ({ business, input }) =>
-    input.direction === 'out' || input.at < (business.subscriptionEndsAt ?? business.trialEndsAt),
+    input.direction === 'out' || input.at < getCurrentPeriod(business).endsAt,
 
   async execute(context) {
     const { store, caller, input, now } = context;
