@@ -8,7 +8,6 @@ export const PROFILE_DEFAULTS = {
   qualifications: '',
   serviceIds: [],
   licence: null,
-  lastWarningKey: null,
 };
 
 /** Members may describe themselves. Services and the licence decide who can be booked, so only the owner sets them. */

@@ -1,0 +1,37 @@
+import { UPCOMING_STATUSES } from '../../domain/appointments/statuses.js';
+import { idInputSchema } from '../../domain/fieldSchemas.js';
+
+async function isProductReferenced(store, productId) {
+  const [moves, services, openAppointments] = await Promise.all([
+    store.query({ collection: 'stockMoves', where: [['productId', '==', productId]], limit: 1 }),
+    store.query({ collection: 'services', select: ['consumables'] }),
+    // Consumables that were recorded on a visit become stock moves only at its completion.
+    store.query({
+      collection: 'appointments',
+      where: [
+        ['status', 'in', [...UPCOMING_STATUSES, 'checked_in']],
+        ['consumables', '!=', null],
+      ],
+      select: ['consumables'],
+    }),
+  ]);
+  const consumables = [...services, ...openAppointments].flatMap((record) => record.consumables);
+  return moves.length > 0 || consumables.some((consumable) => consumable.productId === productId);
+}
+
+/** Deletes a product that no other record refers to, and archives any other. */
+export default {
+  schema: idInputSchema,
+  permission: 'manageStock',
+
+  async execute({ store, input }) {
+    const [{ id }, isReferenced] = await Promise.all([
+      store.getRequired('products', input.id),
+      isProductReferenced(store, input.id),
+    ]);
+
+    if (isReferenced) store.update('products', id, { active: false });
+    else store.delete('products', id);
+    return { id, isArchived: isReferenced };
+  },
+};
