@@ -1,3 +1,4 @@
+import { negate } from '../domain/money/arithmetic.js';
 import { Refusal } from '../domain/refusal.js';
 import { getDailySendLimit } from '../domain/subscription/sendLimit.js';
 import { DAY_MS } from '../domain/time/durations.js';
@@ -17,4 +18,9 @@ export async function reserveMessages(context, count) {
   const { limit, usedCount, remainingCount } = await getSendQuota(context);
   if (count > remainingCount) throw new Refusal('send_limit_reached', { limit, remainingCount });
   store.set('sendQuotas', today, { count: usedCount + count, expireAt: new Date(now + QUOTA_RETENTION_MS) });
+}
+
+/** Returns `count` messages that were reserved on `today` but not sent. */
+export function releaseMessages({ store, today }, count) {
+  store.increment('sendQuotas', today, { count: negate(count) });
 }
