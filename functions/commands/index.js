@@ -16,6 +16,7 @@ import * as payroll from './payroll/index.js';
 import * as schedules from './schedules/index.js';
 import * as services from './services/index.js';
 import * as staff from './staff/index.js';
+import * as system from './system/index.js';
 import * as timekeeping from './timekeeping/index.js';
 
 /** Every command that `runCommand` accepts, by name. */
@@ -38,5 +39,6 @@ export const COMMANDS = {
   ...schedules,
   ...services,
   ...staff,
+  ...system,
   ...timekeeping,
 };

@@ -1,0 +1,1 @@
+export { default as getServerTime } from './getServerTime.js';
