@@ -1,5 +1,5 @@
 import { listInvoiceCardIds } from '../../domain/invoices/cardReturns.js';
-import { listLiveRecords } from '../../domain/invoices/liveRecords.js';
+import { listLiveRecords } from '../../domain/invoices/ledgerRecords.js';
 
 /** Resolves to `{ ledger: records }` with the invoice's records that have not been reversed. */
 export async function loadLiveRecords(store, invoiceId, ledgers) {

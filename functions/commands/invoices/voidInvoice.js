@@ -1,3 +1,4 @@
+import { buildInvoicesQuery } from '../../domain/invoices/invoiceQuery.js';
 import { planVoid } from '../../domain/invoices/planVoid.js';
 import { voidInvoiceSchema } from '../../domain/invoices/schemas.js';
 import { formatMoney } from '../../domain/money/amountText.js';
@@ -7,21 +8,33 @@ import { loadInvoiceFacts } from './loadInvoiceFacts.js';
 
 // Cash entries are absent because each reversed payment posts its own.
 const REVERSED_LEDGERS = ['revenueEntries', 'payments', 'debtMoves', 'cardMoves', 'stockMoves', 'commissions'];
+const LATEST_INVOICE_COUNT = 5;
+
+async function loadFacts({ store, input }) {
+  const facts = await loadInvoiceFacts(store, input.id, REVERSED_LEDGERS);
+  const { customerId } = facts.invoice;
+  const latestInvoices = customerId
+    ? await store.query({ ...buildInvoicesQuery({ customerId }), limit: LATEST_INVOICE_COUNT })
+    : [];
+  return { ...facts, latestInvoices, input };
+}
 
 export default {
   schema: voidInvoiceSchema,
   permission: 'manageSales',
+  loadPlan: async (context) => planVoid(await loadFacts(context)),
 
   async execute(context) {
     const { store, business, caller, input, now } = context;
-    const facts = await loadInvoiceFacts(store, input.id, REVERSED_LEDGERS);
+    const facts = await loadFacts(context);
     const { invoice } = facts;
     if (invoice.status === 'void') return { id: invoice.id };
 
-    const plan = planVoid({ ...facts, input });
+    const plan = planVoid(facts);
     await commitInvoicePlan(context, plan);
     store.update('invoices', invoice.id, { voided: { at: now, byStaffId: caller.id, reason: input.reason } });
     invoice.appointmentIds.forEach((id) => store.update('appointments', id, { invoiceId: null }));
+    if (plan.accountFields) store.merge('customerAccounts', invoice.customerId, plan.accountFields);
     logActivity(context, {
       action: 'void',
       summary: `Voided ${plan.posting.source.label} for ${formatMoney(invoice.total, business)}`,

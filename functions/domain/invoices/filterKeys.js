@@ -1,4 +1,6 @@
 import { unique } from 'remeda';
+import { sumAmounts } from '../sale/payments.js';
+import { getLineStaffId } from './invoiceRecord.js';
 
 /** `type` is `staff`, `item` or `method`. */
 export function toFilterKey(type, value) {
@@ -6,12 +8,11 @@ export function toFilterKey(type, value) {
 }
 
 /** The value of `invoice.filterKeys`: one array, so that a single index serves every filter of the invoice list. */
-export function listFilterKeys({ lines, payments, staffId, total }) {
-  const paidAtCheckout = payments.reduce((sum, payment) => sum + payment.amount, 0);
+export function listFilterKeys(invoice) {
   return unique([
-    ...lines.map((line) => toFilterKey('staff', line.performerId ?? staffId)),
-    ...lines.map((line) => toFilterKey('item', line.refId)),
-    ...payments.map((payment) => toFilterKey('method', payment.method)),
-    ...(paidAtCheckout < total ? [toFilterKey('method', 'account')] : []),
+    ...invoice.lines.map((line) => toFilterKey('staff', getLineStaffId(invoice, line))),
+    ...invoice.lines.map((line) => toFilterKey('item', line.refId)),
+    ...invoice.payments.map((payment) => toFilterKey('method', payment.method)),
+    ...(sumAmounts(invoice.payments) < invoice.total ? [toFilterKey('method', 'account')] : []),
   ]);
 }

@@ -10,7 +10,7 @@ import {
 } from '../fieldSchemas.js';
 import { MONEY_METHODS } from '../posting/accounts.js';
 
-const MAX_REFUND_LINES = 200;
+const MAX_REFUND_LINES = 100;
 
 export const moneyMethodSchema = z.enum(MONEY_METHODS, 'Choose cash, card or transfer');
 

@@ -1,0 +1,39 @@
+import { assertMayPerform } from '../../domain/clinical/licence.js';
+import { getInvoiceLine } from '../../domain/invoices/invoiceRecord.js';
+import { planPerformerCorrection } from '../../domain/invoices/planPerformerCorrection.js';
+import { correctPerformerSchema } from '../../domain/invoices/schemas.js';
+import { logActivity } from '../../pipeline/logActivity.js';
+import { commitInvoicePlan } from './commitInvoicePlan.js';
+import { loadInvoiceFacts } from './loadInvoiceFacts.js';
+
+async function loadPlan({ store, input }) {
+  const [{ invoice, records }, member, profile, payRates] = await Promise.all([
+    loadInvoiceFacts(store, input.id, ['revenueEntries', 'commissions']),
+    store.getRequired('staff', input.performerId),
+    store.get('practitionerProfiles', input.performerId),
+    store.get('payRates', input.performerId),
+  ]);
+  const line = getInvoiceLine(invoice, input.index);
+  if (line.kind === 'service') {
+    assertMayPerform({ service: await store.getRequired('services', line.refId), member, profile, day: invoice.day });
+  }
+  return {
+    ...planPerformerCorrection({ invoice, records, commissionRates: payRates?.commissionRates, input }),
+    summary: `Credited ${line.name} on Invoice ${invoice.number} to ${member.name}`,
+  };
+}
+
+export default {
+  schema: correctPerformerSchema,
+  permission: 'manageSales',
+  loadPlan,
+
+  async execute(context) {
+    const { id, reason } = context.input;
+    const plan = await loadPlan(context);
+
+    await commitInvoicePlan(context, plan);
+    logActivity(context, { action: 'correction', summary: plan.summary, reason, source: plan.posting.source });
+    return { id };
+  },
+};

@@ -1,0 +1,8 @@
+export const METHOD_LABELS = {
+  cash: 'Cash',
+  card: 'Card',
+  transfer: 'Transfer',
+  prepaid: 'Prepaid balance',
+  course: 'Course session',
+  account: 'On account',
+};
