@@ -1,0 +1,21 @@
+import { getVerifiedUser } from '../auth/users.js';
+import { loadServerContext } from '../campaigns/loadServerContext.js';
+import { parseInput, Refusal } from '../domain/refusal.js';
+import { readBusinessSnapshot, runBusinessTransaction } from '../pipeline/BusinessStore.js';
+
+/**
+ * Builds the handler of a customer app callable. `execute` gets a command's context for `input.businessId`, with
+ * `requester: { uid, email }`. Staff claims in the token are ignored.
+ */
+export function createCustomerHandler({ schema, isQuery = false, execute }) {
+  const runTransaction = isQuery ? readBusinessSnapshot : runBusinessTransaction;
+  return async (dependencies, { auth, data }) => {
+    const requester = getVerifiedUser(auth);
+    const input = parseInput(schema, data);
+    return runTransaction(dependencies.db, input.businessId, async (store) => {
+      const context = await loadServerContext(dependencies, store);
+      if (context.business.deletedAt) throw new Refusal('not_found', { collection: 'businesses' });
+      return execute({ ...context, requester, input });
+    });
+  };
+}

@@ -1,0 +1,45 @@
+import { loadCalendar } from '../commands/appointments/loadCalendar.js';
+import { listFreeTimes } from '../domain/availability/startTimes.js';
+import { isBookableDay } from '../domain/bookings/requestRules.js';
+import { mayPerform } from '../domain/clinical/licence.js';
+import { Refusal } from '../domain/refusal.js';
+import { addDays } from '../domain/time/days.js';
+
+const MAX_PERFORMER_COUNT = 500;
+
+/** Resolves to `{ member, profile }` for each active staff member who takes bookings. */
+export async function loadPerformers(store) {
+  const members = await store.query({
+    collection: 'staff',
+    where: [
+      ['active', '==', true],
+      ['takesBookings', '==', true],
+    ],
+    limit: MAX_PERFORMER_COUNT,
+  });
+  return Promise.all(
+    members.map(async (member) => ({ member, profile: await store.get('practitionerProfiles', member.id) })),
+  );
+}
+
+export function listQualifiedStaffIds(performers, { services, day }) {
+  return performers
+    .filter((performer) => services.every((service) => mayPerform({ ...performer, service, day })))
+    .map(({ member }) => member.id);
+}
+
+/** Resolves to `[{ start, staffIds }]` for `staffId`, or for everyone who performs all of `serviceIds`. */
+export async function loadFreeTimes(context, { serviceIds, staffId, day }) {
+  const { store, now, today } = context;
+  const [services, performers] = await Promise.all([
+    Promise.all(serviceIds.map((id) => store.getRequired('services', id))),
+    loadPerformers(store),
+  ]);
+  if (services.some((service) => !service.active)) throw new Refusal('not_found', { collection: 'services' });
+
+  const staffIds = listQualifiedStaffIds(performers, { services, day }).filter((id) => !staffId || id === staffId);
+  if (staffIds.length === 0 || !isBookableDay(day, today)) return [];
+
+  const calendar = await loadCalendar(context, { days: [day, addDays(day, 1)], staffIds, services });
+  return listFreeTimes(calendar, { day, staffIds, services }).filter(({ start }) => start > now);
+}

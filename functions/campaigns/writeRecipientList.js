@@ -1,0 +1,26 @@
+import { chunk } from 'remeda';
+import { getRecipientId } from '../domain/campaigns/progress.js';
+import { getBusinessRef } from '../pipeline/BusinessStore.js';
+import { loadAudience } from './loadAudience.js';
+
+const BATCH_SIZE = 500;
+
+/** Stores a pending record for each member of the audience, and resolves to their count. */
+export async function writeRecipientList(context, campaign) {
+  const { db } = context.dependencies;
+  const collectionRef = getBusinessRef(db, context.business.id).collection('campaignRecipients');
+  const { recipients } = await loadAudience(context, campaign);
+  const records = recipients.map(({ id }, index) => ({
+    campaignId: campaign.id,
+    index,
+    customerId: id,
+    status: 'pending',
+  }));
+
+  for (const batchRecords of chunk(records, BATCH_SIZE)) {
+    const batch = db.batch();
+    for (const record of batchRecords) batch.set(collectionRef.doc(getRecipientId(campaign.id, record.index)), record);
+    await batch.commit();
+  }
+  return records.length;
+}

@@ -1,0 +1,13 @@
+import { loadAudience } from '../../campaigns/loadAudience.js';
+import { summarizeAudience } from '../../domain/campaigns/audience.js';
+import { audienceSchema } from '../../domain/campaigns/schemas.js';
+
+export default {
+  schema: audienceSchema,
+  permission: 'manageCampaigns',
+  isQuery: true,
+
+  async execute(context) {
+    return summarizeAudience(await loadAudience(context, context.input));
+  },
+};
