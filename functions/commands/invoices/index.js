@@ -4,6 +4,7 @@ import { createPreviewCommand } from './createPreviewCommand.js';
 import refundInvoice from './refundInvoice.js';
 import voidInvoice from './voidInvoice.js';
 
+export { default as emailReceipt } from './emailReceipt.js';
 export { correctPaymentMethod, correctPerformer, refundInvoice, voidInvoice };
 
 export const previewCorrectPaymentMethod = createPreviewCommand(correctPaymentMethod);

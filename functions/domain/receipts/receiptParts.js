@@ -1,6 +1,7 @@
 // A receipt is plain data, `{ title, notice, facts, sections }`, which the screen, the printer and the e-mail render.
 // A fact is `{ label, value }`; a section is `{ title, rows }`; a row is `{ label, caption, code, value, isTotal }`.
 import { formatMoney } from '../money/amountText.js';
+import { formatPhone } from '../phone.js';
 import { formatDateTime } from '../time/timeText.js';
 
 /** Skips falsy rows and empty sections, and formats each row's `amount` as its `value`. */
@@ -10,6 +11,10 @@ export function compileSections(sections, business) {
   return sections
     .map((section) => ({ ...section, rows: section.rows.filter(Boolean).map(formatRow) }))
     .filter((section) => section.rows.length > 0);
+}
+
+export function listBusinessDetails(business) {
+  return [business.address, formatPhone(business.phone, business.country)].filter(Boolean);
 }
 
 export function listReceiptFacts(record, { business, customerName, staffById }) {

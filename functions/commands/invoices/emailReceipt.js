@@ -1,0 +1,39 @@
+import { indexBy } from 'remeda';
+import { reserveMessages } from '../../delivery/sendQuota.js';
+import { RECEIPT_KINDS } from '../../domain/receipts/receiptKinds.js';
+import { renderReceiptHtml } from '../../domain/receipts/renderReceiptHtml.js';
+import { renderReceiptText } from '../../domain/receipts/renderReceiptText.js';
+import { emailReceiptSchema } from '../../domain/receipts/schemas.js';
+import { listStaff } from '../staff/listStaff.js';
+
+export default {
+  schema: emailReceiptSchema,
+  permission: 'manageSales',
+
+  async execute(context) {
+    const { store, business, input, dependencies, afterCommit } = context;
+    const { collection, buildReceipt } = RECEIPT_KINDS[input.kind];
+    const [record, staff] = await Promise.all([
+      store.getRequired(collection, input.id),
+      listStaff(store),
+      reserveMessages(context, 1),
+    ]);
+    const customer = record.customerId && (await store.get('customers', record.customerId));
+    const staffById = indexBy(staff, (member) => member.id);
+    const receipt = buildReceipt(record, { business, customerName: customer?.name, staffById });
+
+    afterCommit(async () => {
+      const { error = null } = await dependencies.senders.email.send(
+        input.email,
+        renderReceiptText(receipt, business),
+        {
+          subject: `${receipt.title} from ${business.name}`,
+          html: renderReceiptHtml(receipt, business, 'a4'),
+          replyTo: business.email,
+        },
+      );
+      return { sendError: error };
+    });
+    return { id: record.id };
+  },
+};
