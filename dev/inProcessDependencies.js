@@ -1,5 +1,5 @@
 import { auth, db } from './emulatorAdmin.js';
-import { HOST, PORTS, PROJECT_ID } from './environment.js';
+import { SERVER_SETTINGS } from './environment.js';
 
 function createRecordingSender(channel, sentMessages) {
   return {
@@ -24,10 +24,7 @@ export function createInProcessDependencies(now) {
     getNow: () => clock.now,
     senders: { email: createRecordingSender('email', sentMessages), sms: createRecordingSender('sms', sentMessages) },
     enqueueTask: async (name, data, options = {}) => void queuedTasks.push({ name, data, ...options }),
-    settings: {
-      appUrl: `http://${HOST}:${PORTS.app}`,
-      functionsUrl: `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1`,
-    },
+    settings: SERVER_SETTINGS,
   };
   return { dependencies, clock, sentMessages, queuedTasks };
 }

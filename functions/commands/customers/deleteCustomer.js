@@ -1,6 +1,7 @@
 import { planCustomerDeletion } from '../../domain/customers/customerRecord.js';
 import { idInputSchema } from '../../domain/fieldSchemas.js';
 import { logActivity } from '../../pipeline/logActivity.js';
+import { eraseChart } from '../clinical/eraseChart.js';
 import { writeCustomer } from './writeCustomer.js';
 
 export default {
@@ -22,6 +23,7 @@ export default {
     ]);
 
     writeCustomer(store, customer.id, planCustomerDeletion({ customer, account, cards, today, now }));
+    await eraseChart(store, customer.id);
     logActivity(context, { action: 'deletion', summary: 'Deleted a customer' });
     return { id: customer.id };
   },

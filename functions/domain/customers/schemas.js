@@ -11,8 +11,6 @@ import {
 } from '../fieldSchemas.js';
 import { toFullDate } from './birthday.js';
 
-export const GENDERS = ['female', 'male', 'other'];
-
 const BIRTHDAY_MESSAGE = 'Choose a day and month that exist';
 const birthdaySchema = z
   .string(BIRTHDAY_MESSAGE)

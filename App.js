@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import CrashFallback from './src/components/frame/CrashFallback';
+import FeedbackHost from './src/components/overlay/FeedbackHost';
+import { InjectedContext } from './src/hooks/useInjected';
+import RootNavigator from './src/navigation/RootNavigator';
+import { createStore } from './src/store/createStore';
+
+/** The entry point initializes the backend first, and hands in `billing` and an optional `SignInFooter`. */
+export default function App(injected) {
+  const [store] = useState(createStore);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Provider store={store}>
+          <InjectedContext value={injected}>
+            <ErrorBoundary FallbackComponent={CrashFallback}>
+              <RootNavigator />
+            </ErrorBoundary>
+            <FeedbackHost />
+          </InjectedContext>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+const { expo: releaseConfig } = require('../../app.json');
+
+module.exports = { ...releaseConfig, slug: 'bluebell-dev' };

@@ -1,0 +1,56 @@
+import { execa } from 'execa';
+import { rm } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+import { createDemoSalon, findDemoSalon } from './demo/demoSalon.js';
+import { APP_URL, CLI_ENVIRONMENT, FUNCTIONS_URL, OUTBOX_URL, PORTS } from './environment.js';
+import { startBackend } from './stack/backend.js';
+import { EMULATOR_LOG_PATH } from './stack/emulators.js';
+import { assertPortsFree } from './stack/preflight.js';
+import { runScript } from './stack/runScript.js';
+
+const DATA_DIRECTORY = '.dev-data';
+const FLAG = { type: 'boolean', default: false };
+
+async function runBackendOnly({ lan }, onExit) {
+  await startBackend({ isLan: lan, onExit });
+  console.log(
+    `Ready.\n  Functions     ${FUNCTIONS_URL}\n  Mail and SMS  ${OUTBOX_URL}\n  Server log    ${EMULATOR_LOG_PATH}`,
+  );
+  await new Promise(() => {});
+}
+
+async function runExpo({ lan }, onExit) {
+  const expo = execa('expo', ['start', 'dev/app', `--port=${PORTS.app}`, lan ? '--lan' : '--localhost'], {
+    env: {
+      ...CLI_ENVIRONMENT,
+      EXPO_UNSTABLE_HEADLESS: process.stdin.isTTY ? undefined : '1',
+      // Expo binds to "localhost", which may otherwise resolve to the IPv6 loopback address only.
+      NODE_OPTIONS: '--dns-result-order=ipv4first',
+    },
+    preferLocal: true,
+    stdio: 'inherit',
+  });
+  onExit(() => expo.kill());
+  await expo;
+}
+
+async function runWholeApp(flags, onExit) {
+  await assertPortsFree(['app']);
+  if (flags.fresh) await rm(DATA_DIRECTORY, { recursive: true, force: true });
+
+  console.log('Starting the emulators…');
+  await startBackend({ dataDirectory: DATA_DIRECTORY, isLan: flags.lan, onExit });
+  onExit(() => console.log(`\nSaving the data to ${DATA_DIRECTORY}…`));
+  if (!(await findDemoSalon())) {
+    console.log('Filling the demo salon…');
+    await createDemoSalon();
+  }
+
+  console.log(`\n  Bluebell      ${APP_URL}\n  Mail and SMS  ${OUTBOX_URL}\n  Server log    ${EMULATOR_LOG_PATH}\n`);
+  await runExpo(flags, onExit);
+}
+
+await runScript((onExit) => {
+  const { values: flags } = parseArgs({ options: { 'backend-only': FLAG, fresh: FLAG, lan: FLAG } });
+  return flags['backend-only'] ? runBackendOnly(flags, onExit) : runWholeApp(flags, onExit);
+});

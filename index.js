@@ -1,0 +1,13 @@
+import './src/services/intlPolyfills';
+import { registerRootComponent } from 'expo';
+import App from './App';
+import { initializeBackend } from './src/services/backend';
+import billing from './src/services/billing';
+
+initializeBackend({
+  apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  appId: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+});
+
+registerRootComponent(() => <App billing={billing} />);

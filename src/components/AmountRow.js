@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../constants/layout';
+import palette from '../constants/palette';
+import AppText from './AppText';
+import Row from './Row';
+
+/** One line of a sum. `isTotal` puts it under a rule, in blue; `children` follow the label. */
+export default function AmountRow({ label, value, color, isTotal = false, children }) {
+  return (
+    <Row style={isTotal && styles.total}>
+      <Row fill wrap>
+        <AppText variant={isTotal ? 'rowTitle' : 'body'} color={isTotal ? 'text' : 'secondary'}>
+          {label}
+        </AppText>
+        {children}
+      </Row>
+      <AppText variant={isTotal ? 'title' : 'strong'} color={color ?? (isTotal ? 'accent' : 'text')}>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { paddingTop: SPACE.sm, borderTopWidth: 1, borderTopColor: palette.divider },
+});

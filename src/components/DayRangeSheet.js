@@ -1,0 +1,40 @@
+import { countDaysBetween } from '@bluebell/functions/domain/time/days';
+import { useState } from 'react';
+import Button from './Button';
+import DateInput from './form/DateInput';
+import Labeled from './form/Labeled';
+import Sheet from './overlay/Sheet';
+
+const MAX_DAY_COUNT = 366;
+
+function getRangeError({ fromDay, toDay }) {
+  if (toDay < fromDay) return 'Choose a day on or after the first';
+  return countDaysBetween(fromDay, toDay) >= MAX_DAY_COUNT ? 'Choose a range of one year or less' : undefined;
+}
+
+/** Edits `range`, which is `{ fromDay, toDay }` with both ends included. */
+export default function DayRangeSheet({ range, onChange, onClose }) {
+  const [fromDay, setFromDay] = useState(range.fromDay);
+  const [toDay, setToDay] = useState(range.toDay);
+  const error = getRangeError({ fromDay, toDay });
+
+  function applyRange() {
+    onClose();
+    onChange({ fromDay, toDay });
+  }
+
+  return (
+    <Sheet
+      title="Choose dates"
+      onClose={onClose}
+      footer={<Button label="Show these dates" disabled={Boolean(error)} onPress={applyRange} />}
+    >
+      <Labeled label="From">
+        <DateInput label="From" value={fromDay} onChange={setFromDay} />
+      </Labeled>
+      <Labeled label="To" error={error}>
+        <DateInput label="To" value={toDay} onChange={setToDay} error={error} />
+      </Labeled>
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../constants/layout';
+import palette from '../constants/palette';
+import AppText from './AppText';
+import { CARD_SURFACE } from './Card';
+import Touchable from './Touchable';
+
+// Three ten-digit amounts fit a phone only in the smaller type.
+const MAX_LARGE_VALUE_LENGTH = 10;
+
+/** Two to four figures side by side: `[{ label, value, color, onPress }]`. Falsy entries are skipped. */
+export default function FigureRow({ figures }) {
+  const visibleFigures = figures.filter(Boolean);
+  const hasLongValue = visibleFigures.some(({ value }) => String(value).length > MAX_LARGE_VALUE_LENGTH);
+  return (
+    <View style={styles.card}>
+      {visibleFigures.map(({ label, value, color, onPress }, index) => {
+        const Cell = onPress ? Touchable : View;
+        return (
+          <Cell key={label} onPress={onPress} style={[styles.cell, index > 0 && styles.dividedCell]}>
+            <AppText variant={hasLongValue ? 'label' : 'section'} color={color} align="center">
+              {value}
+            </AppText>
+            <AppText variant="caption" color="secondary" align="center">
+              {label}
+            </AppText>
+          </Cell>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...CARD_SURFACE, flexDirection: 'row', paddingVertical: SPACE.md },
+  cell: { flex: 1, minHeight: 44, justifyContent: 'center', gap: 2, paddingHorizontal: 2 },
+  dividedCell: { borderLeftWidth: 1, borderLeftColor: palette.divider },
+});

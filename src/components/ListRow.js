@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../constants/layout';
+import AppText from './AppText';
+import Avatar from './Avatar';
+import Badge from './Badge';
+import Icon from './Icon';
+import IconBadge from './IconBadge';
+import Row from './Row';
+import Stack from './Stack';
+import Touchable from './Touchable';
+
+/**
+ * Initials (`avatarName`) or a tinted `icon`, a title and a caption, then a `value`, a `badge` or a chevron.
+ * `trailing` sits outside the tappable area, so it may hold buttons of its own.
+ */
+export default function ListRow({
+  avatarName,
+  icon,
+  hue,
+  title,
+  caption,
+  value,
+  valueColor,
+  valueCaption,
+  badge,
+  trailing,
+  onPress,
+  ...touchableProps
+}) {
+  const hasSummary = Boolean(value || badge);
+  const content = (
+    <>
+      {avatarName ? <Avatar name={avatarName} hue={hue} /> : null}
+      {icon ? <IconBadge icon={icon} hue={hue} /> : null}
+      <Stack gap={1} fill>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {title}
+        </AppText>
+        {caption ? (
+          <AppText variant="caption" color="secondary">
+            {caption}
+          </AppText>
+        ) : null}
+      </Stack>
+      {hasSummary && (
+        <Stack gap={2} align="flex-end">
+          {value ? (
+            <AppText variant="rowTitle" color={valueColor}>
+              {value}
+            </AppText>
+          ) : null}
+          {valueCaption ? (
+            <AppText variant="caption" color="secondary">
+              {valueCaption}
+            </AppText>
+          ) : null}
+          {badge ? <Badge label={badge.label} hue={badge.hue} /> : null}
+        </Stack>
+      )}
+      {onPress && !hasSummary && trailing === undefined ? (
+        <Icon name="chevron-forward" size={18} color="muted" />
+      ) : null}
+    </>
+  );
+  return (
+    <Row>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.content} {...touchableProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: 10 },
+});

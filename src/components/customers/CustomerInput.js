@@ -1,0 +1,22 @@
+import useCustomerDirectory from '../../hooks/useCustomerDirectory';
+import useDisclosure from '../../hooks/useDisclosure';
+import InputButton from '../form/InputButton';
+import CustomerPickerSheet from './CustomerPickerSheet';
+
+/** `value` is a customer's id. */
+export default function CustomerInput({ value, onChange, ...buttonProps }) {
+  const { getName } = useCustomerDirectory();
+  const sheet = useDisclosure();
+  return (
+    <>
+      <InputButton
+        text={value && getName(value)}
+        placeholder="Search or add"
+        icon="search"
+        onPress={sheet.open}
+        {...buttonProps}
+      />
+      {sheet.isOpen && <CustomerPickerSheet onSelect={onChange} onClose={sheet.close} />}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { searchDirectory } from '@bluebell/functions/domain/customers/directory';
+import { useState } from 'react';
+import useCustomerDirectory from '../../hooks/useCustomerDirectory';
+import useDisclosure from '../../hooks/useDisclosure';
+import Button from '../Button';
+import Sheet from '../overlay/Sheet';
+import SheetList from '../overlay/SheetList';
+import QueryView from '../QueryView';
+import SearchInput from '../SearchInput';
+import CustomerRow from './CustomerRow';
+import QuickAddCustomerSheet from './QuickAddCustomerSheet';
+
+/** Finds or quick-adds a customer, then calls `onSelect(customerId)` and closes. */
+export default function CustomerPickerSheet({ title = 'Choose a customer', onSelect, onClose }) {
+  const directory = useCustomerDirectory();
+  const quickAdd = useDisclosure();
+  const [searchText, setSearchText] = useState('');
+  const matches = searchDirectory(directory.data ?? [], searchText);
+
+  function selectCustomer(customerId) {
+    onClose();
+    onSelect(customerId);
+  }
+
+  const footer = <Button label="New customer" icon="person-add" variant="secondary" isWrite onPress={quickAdd.open} />;
+  return (
+    <Sheet title={title} onClose={onClose} isScrollable={false} footer={footer}>
+      <SearchInput
+        label="Search by name or phone"
+        value={searchText}
+        onChange={setSearchText}
+        onSubmitEditing={() => matches.length === 1 && selectCustomer(matches[0].id)}
+        autoFocus
+      />
+      <QueryView query={directory}>
+        {() => (
+          <SheetList
+            items={matches}
+            renderRow={(customer) => <CustomerRow customer={customer} onPress={() => selectCustomer(customer.id)} />}
+            emptyMessage="Nobody found. Add them as a new customer."
+          />
+        )}
+      </QueryView>
+      {quickAdd.isOpen && (
+        <QuickAddCustomerSheet searchText={searchText} onAdded={selectCustomer} onClose={quickAdd.close} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,5 @@
+import TextBox from './TextBox';
+
+export default function EmailInput(props) {
+  return <TextBox inputMode="email" autoCapitalize="none" autoCorrect={false} autoComplete="off" {...props} />;
+}

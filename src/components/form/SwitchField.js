@@ -1,0 +1,6 @@
+import useFormField from '../../hooks/useFormField';
+import SwitchRow from './SwitchRow';
+
+export default function SwitchField({ name, ...switchProps }) {
+  return <SwitchRow {...useFormField(name)} {...switchProps} />;
+}

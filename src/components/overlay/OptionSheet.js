@@ -1,0 +1,73 @@
+import { filterBySearchText } from '@bluebell/functions/domain/text';
+import { useState } from 'react';
+import useIsWide from '../../hooks/useIsWide';
+import Button from '../Button';
+import Icon from '../Icon';
+import ListRow from '../ListRow';
+import SearchInput from '../SearchInput';
+import Stack from '../Stack';
+import Sheet from './Sheet';
+import SheetList from './SheetList';
+
+const MAX_UNSEARCHED_OPTION_COUNT = 7;
+
+/**
+ * A searchable list of `options`: `[{ value, label, caption, detail, icon, hue, avatarName }]`.
+ * Calls `onSelect(value)` for each tap, and closes after it unless `isMultiple`.
+ */
+export default function OptionSheet({
+  title,
+  options,
+  selectedValues = [],
+  isMultiple = false,
+  emptyMessage = 'There is nothing to choose yet.',
+  onSelect,
+  onClose,
+}) {
+  const isWide = useIsWide();
+  const [searchText, setSearchText] = useState('');
+  const isSearchable = options.length > MAX_UNSEARCHED_OPTION_COUNT || options.length === 0;
+
+  function renderOption({ value, label, detail, ...rowProps }) {
+    const isSelected = selectedValues.includes(value);
+    function handlePress() {
+      if (!isMultiple) onClose();
+      onSelect(value);
+    }
+    return (
+      <ListRow
+        key={String(value)}
+        role={isMultiple ? 'checkbox' : 'radio'}
+        aria-checked={isSelected}
+        title={label}
+        value={detail}
+        trailing={isSelected ? <Icon name="checkmark-circle" size={24} color="accent" isFilled /> : null}
+        onPress={handlePress}
+        {...rowProps}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      isScrollable={!isSearchable}
+      footer={isMultiple && <Button label="Done" onPress={onClose} />}
+    >
+      {isSearchable ? (
+        <>
+          <SearchInput label="Search" value={searchText} onChange={setSearchText} autoFocus={isWide} />
+          <SheetList
+            items={filterBySearchText(options, searchText, (option) => `${option.label} ${option.caption ?? ''}`)}
+            getKey={(option) => String(option.value)}
+            renderRow={renderOption}
+            emptyMessage={searchText ? 'Nothing matches that search.' : emptyMessage}
+          />
+        </>
+      ) : (
+        <Stack gap={0}>{options.map(renderOption)}</Stack>
+      )}
+    </Sheet>
+  );
+}

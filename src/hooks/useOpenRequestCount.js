@@ -1,0 +1,3 @@
+export default function useOpenRequestCount() {
+  return 0;
+}

@@ -1,0 +1,75 @@
+import { CommonActions, getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../components/AppText';
+import BrandMark from '../components/BrandMark';
+import Row from '../components/Row';
+import { SIDEBAR_WIDTH, SPACE } from '../constants/layout';
+import palette from '../constants/palette';
+import { isTab, TABS_ROUTE_NAME } from '../hooks/useAppNavigation';
+import { ROUTES_BY_NAME } from './routes';
+import SidebarItem from './SidebarItem';
+import useMenu from './useMenu';
+
+const getFirstPathSegment = ({ name }) => ROUTES_BY_NAME[name].path.split('/')[0];
+
+/** The item under whose path the topmost screen lies, or else the tab from which the stack was opened. */
+function findActiveName([tabsRoute, ...stackRoutes], items) {
+  const findItem = (route) => items.find((item) => getFirstPathSegment(item) === getFirstPathSegment(route));
+  return stackRoutes.map(findItem).findLast(Boolean)?.name ?? getFocusedRouteNameFromRoute(tabsRoute) ?? 'Home';
+}
+
+/** `state` and `navigation` are the root stack's, whose first route is always the tabs. */
+export default function Sidebar({ state, navigation }) {
+  const insets = useSafeAreaInsets();
+  const { tabs, sections } = useMenu();
+  const activeName = findActiveName(state.routes, [...tabs, ...sections.flatMap((section) => section.items)]);
+
+  // Each item starts a new stack, so that screens do not pile up over a working day.
+  function openItem(name) {
+    if (isTab(name)) navigation.dispatch(StackActions.popTo(TABS_ROUTE_NAME, { screen: name }));
+    else
+      navigation.dispatch((currentState) =>
+        CommonActions.reset({ index: 1, routes: [currentState.routes[0], { name }] }),
+      );
+  }
+
+  const renderItem = (item) => (
+    <SidebarItem key={item.name} item={item} isActive={item.name === activeName} onPress={() => openItem(item.name)} />
+  );
+
+  return (
+    <View role="navigation" style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <Row gap={SPACE.md} style={styles.brand}>
+        <BrandMark />
+        <AppText variant="title" color="accent">
+          Bluebell
+        </AppText>
+      </Row>
+      <ScrollView contentContainerStyle={styles.items}>
+        {tabs.filter((tab) => tab.name !== 'More').map(renderItem)}
+        {sections.map((section) => (
+          <Fragment key={section.title}>
+            <AppText variant="overline" color="muted" style={styles.sectionTitle}>
+              {section.title}
+            </AppText>
+            {section.items.map(renderItem)}
+          </Fragment>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidebar: {
+    width: SIDEBAR_WIDTH,
+    borderRightWidth: 1,
+    borderRightColor: palette.cardEdge,
+    backgroundColor: palette.card,
+  },
+  brand: { paddingHorizontal: SPACE.xl, paddingTop: 20, paddingBottom: SPACE.md },
+  items: { paddingHorizontal: 14, paddingBottom: SPACE.lg },
+  sectionTitle: { paddingHorizontal: SPACE.md, paddingTop: 14, paddingBottom: SPACE.xs },
+});

@@ -1,0 +1,47 @@
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import FigureRow from '../../../components/FigureRow';
+import useAppNavigation from '../../../hooks/useAppNavigation';
+import useLiveQuery from '../../../hooks/useLiveQuery';
+import useSalon from '../../../hooks/useSalon';
+import { buildCustomerAccountQuery } from '../../../services/queries/customers';
+import CustomerCards from '../../manager/cards/CustomerCards';
+
+export default function CustomerSummary({ customer }) {
+  const { formatMoney, hasPermission } = useSalon();
+  const { openScreen } = useAppNavigation();
+  const canSeeMoney = hasPermission('manageSales');
+  const { data: account } = useLiveQuery(canSeeMoney && buildCustomerAccountQuery(customer.id));
+
+  const hasDebt = account?.debt > 0;
+  const formatBalance = (amount = 0) => (account === undefined ? '–' : formatMoney(amount));
+  const openForCustomer = (routeName) => openScreen(routeName, { customerId: customer.id });
+  const moneyFigures = [
+    { label: 'Spent', value: formatBalance(account?.totalSpent) },
+    { label: 'Debt', value: formatBalance(account?.debt), color: hasDebt ? 'danger' : 'text' },
+  ];
+
+  return (
+    <>
+      <FigureRow
+        figures={[
+          { label: 'Visits', value: customer.visitCount },
+          ...(canSeeMoney ? moneyFigures : [{ label: 'No-shows', value: customer.noShowCount }]),
+        ]}
+      />
+      <ButtonRow>
+        <Button label="Book" icon="calendar" isWrite onPress={() => openForCustomer('AppointmentForm')} />
+        {hasDebt && (
+          <Button label="Collect debt" variant="secondary" isWrite onPress={() => openForCustomer('CollectDebt')} />
+        )}
+        {canSeeMoney && !hasDebt && (
+          <Button label="New sale" variant="secondary" isWrite onPress={() => openForCustomer('Checkout')} />
+        )}
+        {hasPermission('readCharts') && (
+          <Button label="Open chart" icon="medkit" variant="secondary" onPress={() => openForCustomer('Chart')} />
+        )}
+      </ButtonRow>
+      {canSeeMoney && <CustomerCards customerId={customer.id} />}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { joinCaption } from '@bluebell/functions/domain/text';
+import { formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/timeText';
+import ListRow from '../../../components/ListRow';
+import PagedListCard from '../../../components/PagedListCard';
+import { APPOINTMENT_STATUS_DISPLAY } from '../../../constants/appointmentStatuses';
+import useAppNavigation from '../../../hooks/useAppNavigation';
+import { useStaff } from '../../../hooks/useCatalog';
+import usePagedQuery from '../../../hooks/usePagedQuery';
+import useSalon from '../../../hooks/useSalon';
+import { buildCustomerVisitsQuery } from '../../../services/queries/customers';
+
+const PAGE_SIZE = 15;
+
+export default function CustomerVisits({ customerId }) {
+  const { business, member, today, hasPermission } = useSalon();
+  const { openScreen } = useAppNavigation();
+  const staff = useStaff();
+  const staffId = hasPermission('manageAllAppointments') ? null : member.id;
+  const visitsQuery = usePagedQuery(buildCustomerVisitsQuery({ customerId, staffId }), PAGE_SIZE);
+
+  function renderVisit(appointment) {
+    const startText = `${formatRelativeDay(appointment.day, today)} ${formatTime(appointment.start, business.timezone)}`;
+    return (
+      <ListRow
+        icon="flower"
+        title={appointment.items.map((item) => item.name).join(', ')}
+        caption={joinCaption(startText, staff.byId[appointment.staffId]?.name)}
+        badge={APPOINTMENT_STATUS_DISPLAY[appointment.status]}
+        onPress={() => openScreen('Appointment', { id: appointment.id })}
+      />
+    );
+  }
+
+  const message = staffId ? 'Their appointments with you will show here.' : 'Their appointments will show here.';
+  return (
+    <PagedListCard
+      query={visitsQuery}
+      renderRow={renderVisit}
+      empty={{ icon: 'calendar', title: 'No visits yet', message }}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { formatDay } from '@bluebell/functions/domain/time/timeText';
+import Screen from '../../../components/frame/Screen';
+import Grid from '../../../components/Grid';
+import Stack from '../../../components/Stack';
+import useLiveQuery from '../../../hooks/useLiveQuery';
+import useSalon from '../../../hooks/useSalon';
+import { buildTodayAppointmentsQuery } from '../../../services/queries/dashboard';
+import TrialBanner from '../../owner/subscription/TrialBanner';
+import TrialPill from '../../owner/subscription/TrialPill';
+import ClinicalReminders from '../../practitioner/charts/ClinicalReminders';
+import OwnMonthCard from '../../practitioner/earnings/OwnMonthCard';
+import SetupChecklist from '../settings/SetupChecklist';
+import ClockCard from '../timekeeping/ClockCard';
+import ClockedInTile from '../timekeeping/ClockedInTile';
+import FlaggedShiftsNotice from '../timekeeping/FlaggedShiftsNotice';
+import ModuleTiles from './ModuleTiles';
+import RevenueToday from './RevenueToday';
+import TodayTiles from './TodayTiles';
+import UpNext from './UpNext';
+
+export default function DashboardScreen() {
+  const { business, member, today, hasPermission } = useSalon();
+  const staffId = hasPermission('manageAllAppointments') ? null : member.id;
+  const appointmentsQuery = useLiveQuery(buildTodayAppointmentsQuery({ today, staffId }));
+
+  return (
+    <Screen isTab title={business.name} subtitle={formatDay(today, 'EEEE d MMMM')} actions={<TrialPill />}>
+      <TrialBanner />
+      {hasPermission('manageShifts') && <FlaggedShiftsNotice />}
+      {hasPermission('viewReports') && <RevenueToday />}
+      <TodayTiles
+        appointments={appointmentsQuery.data}
+        extraTile={hasPermission('manageShifts') && <ClockedInTile />}
+      />
+      <Grid>
+        <Stack>
+          {hasPermission('manageBusiness') && <SetupChecklist />}
+          <UpNext query={appointmentsQuery} />
+          <ClinicalReminders />
+        </Stack>
+        <Stack>
+          <ClockCard />
+          {member.role === 'practitioner' && <OwnMonthCard />}
+          <ModuleTiles />
+        </Stack>
+      </Grid>
+    </Screen>
+  );
+}

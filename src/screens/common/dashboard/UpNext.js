@@ -1,0 +1,76 @@
+import { joinCaption } from '@bluebell/functions/domain/text';
+import { formatTime } from '@bluebell/functions/domain/time/timeText';
+import { sortBy } from 'remeda';
+import ListCard from '../../../components/ListCard';
+import ListRow from '../../../components/ListRow';
+import QueryView from '../../../components/QueryView';
+import { APPOINTMENT_STATUS_DISPLAY } from '../../../constants/appointmentStatuses';
+import useAppNavigation from '../../../hooks/useAppNavigation';
+import { useStaff } from '../../../hooks/useCatalog';
+import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
+import useNow from '../../../hooks/useNow';
+import useSalon from '../../../hooks/useSalon';
+
+const FRONT_DESK_ROW_COUNT = 5;
+
+function isUpcoming({ status, end }, now) {
+  return status === 'checked_in' || (['confirmed', 'requested'].includes(status) && end > now);
+}
+
+/** The front desk sees the next few visits; a practitioner sees their next customer and their whole day. */
+export default function UpNext({ query }) {
+  const { business, hasPermission } = useSalon();
+  const { openScreen } = useAppNavigation();
+  const { getName } = useCustomerDirectory();
+  const staff = useStaff();
+  const now = useNow();
+  const isFrontDesk = hasPermission('manageAllAppointments');
+
+  function renderRow(appointment) {
+    const customerName = getName(appointment.customerId);
+    const serviceNames = appointment.items.map((item) => item.name).join(', ');
+    return (
+      <ListRow
+        key={appointment.id}
+        avatarName={customerName}
+        title={customerName}
+        caption={joinCaption(
+          formatTime(appointment.start, business.timezone),
+          serviceNames,
+          isFrontDesk && staff.byId[appointment.staffId]?.name,
+        )}
+        badge={APPOINTMENT_STATUS_DISPLAY[appointment.status]}
+        onPress={() => openScreen('Appointment', { id: appointment.id })}
+      />
+    );
+  }
+
+  function renderLists(unsortedAppointments) {
+    const appointments = sortBy(unsortedAppointments, (appointment) => appointment.start);
+    const upcoming = appointments.filter((appointment) => isUpcoming(appointment, now));
+    return (
+      <>
+        <ListCard
+          title={isFrontDesk ? 'Up next' : 'Your next customer'}
+          action={{ label: 'Calendar', onPress: () => openScreen('Calendar') }}
+        >
+          {upcoming.slice(0, isFrontDesk ? FRONT_DESK_ROW_COUNT : 1).map(renderRow)}
+          {upcoming.length === 0 && (
+            <ListRow
+              icon="calendar"
+              title="No more visits today"
+              caption="Book an appointment"
+              isWrite
+              onPress={() => openScreen('AppointmentForm')}
+            />
+          )}
+        </ListCard>
+        {!isFrontDesk && appointments.length > 0 && (
+          <ListCard title="Today’s visits">{appointments.map(renderRow)}</ListCard>
+        )}
+      </>
+    );
+  }
+
+  return <QueryView query={query}>{renderLists}</QueryView>;
+}

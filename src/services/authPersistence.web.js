@@ -1,0 +1,1 @@
+export { browserLocalPersistence as default } from 'firebase/auth';

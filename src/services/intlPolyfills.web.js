@@ -1,0 +1,1 @@
+// Browsers implement all of Intl, so the web bundle carries no polyfills.

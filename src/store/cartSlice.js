@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export default createSlice({ name: 'cart', initialState: {}, reducers: {} });

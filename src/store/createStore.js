@@ -1,0 +1,28 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import cartSlice from './cartSlice';
+import clockQueueSlice from './clockQueueSlice';
+import { createQueryRegistry } from './liveQueries';
+import queryCacheSlice from './queryCacheSlice';
+import sessionSlice, { selectScope } from './sessionSlice';
+
+const reduceSlices = combineSlices(sessionSlice, queryCacheSlice, cartSlice, clockQueueSlice);
+
+/** Resets everything but the session when the user, business or role changes. */
+function reduceRoot(state, action) {
+  const nextState = reduceSlices(state, action);
+  const hasScopeChanged = state && selectScope(state) !== selectScope(nextState);
+  return hasScopeChanged ? reduceSlices({ session: nextState.session }, action) : nextState;
+}
+
+export function createStore() {
+  return configureStore({
+    reducer: reduceRoot,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: createQueryRegistry() },
+        // Both checks would traverse the whole customer directory on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

@@ -1,0 +1,21 @@
+/** For each `refKind`, the route that shows the record, and the name of its id param when that is not `id`. */
+const ROUTE_BY_KIND = {
+  appointment: { name: 'Appointment' },
+  card: { name: 'Card' },
+  cashEntry: { name: 'CashEntry' },
+  creditNote: { name: 'CreditNote' },
+  customer: { name: 'Customer' },
+  debtCollection: { name: 'DebtCollection' },
+  delivery: { name: 'Delivery' },
+  invoice: { name: 'Invoice' },
+  product: { name: 'Product' },
+  shift: { name: 'Shift', idParam: 'shiftId' },
+  staff: { name: 'StaffMember', idParam: 'staffId' },
+};
+
+/** Returns `{ name, params }` of the screen behind a ledger record or activity line, or null when it has none. */
+export function getSourceRoute({ refKind, refId }) {
+  if (!ROUTE_BY_KIND[refKind] || !refId) return null;
+  const { name, idParam = 'id' } = ROUTE_BY_KIND[refKind];
+  return { name, params: { [idParam]: refId } };
+}

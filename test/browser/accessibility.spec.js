@@ -1,0 +1,20 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { getCasePath, SCREEN_CASES } from '../screens/index.js';
+import { openSignedIn, waitForScreen } from './appDriver.js';
+import { expect, test } from './fixtures.js';
+
+async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => ({ id, elements: nodes.slice(0, 3).map((node) => node.html) }));
+}
+
+for (const screenCase of SCREEN_CASES) {
+  test(`${screenCase.name} has no serious accessibility violation`, async ({ page, demoSalon }) => {
+    await openSignedIn(page, demoSalon, { path: await getCasePath(screenCase, demoSalon), as: screenCase.as });
+    await waitForScreen(page, screenCase.readyText);
+
+    expect(await listSeriousViolations(page)).toEqual([]);
+  });
+}
