@@ -3,9 +3,10 @@ import { eraseDeletedBusiness } from './eraseDeletedBusiness.js';
 import { expireCards } from './expireCards.js';
 import { recordExpiry } from './recordExpiry.js';
 import { sendExpiryNotices } from './sendExpiryNotices.js';
+import { sendLicenceWarnings } from './sendLicenceWarnings.js';
 
 // Each step is `(dependencies, business)` and must be idempotent, because a schedule or task can run twice.
-const LIVE_BUSINESS_STEPS = [recordExpiry, sendExpiryNotices, expireCards];
+const LIVE_BUSINESS_STEPS = [recordExpiry, sendExpiryNotices, expireCards, sendLicenceWarnings];
 const DELETED_BUSINESS_STEPS = [eraseDeletedBusiness];
 
 /** A failed step is logged and does not stop the others; the next day's run repeats it. */
