@@ -2,12 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
-import { HOST, PORTS, PROJECT_ID } from './environment.js';
+import { HOST, OUTBOX_URL, PORTS, PROJECT_ID } from './environment.js';
+
+/** The messages that the outbox received for `address`, oldest first. */
+export async function listOutboxMessages(address) {
+  const response = await fetch(`${OUTBOX_URL}/messages`);
+  return (await response.json()).filter(({ to }) => to === address.toLowerCase());
+}
 
 async function readSignInCode(email) {
-  const response = await fetch(`http://${HOST}:${PORTS.outbox}/messages`);
-  const message = (await response.json()).findLast(({ to }) => to === email.toLowerCase());
-  return /\b\d{6}\b/.exec(message.text)[0];
+  const messages = await listOutboxMessages(email);
+  return /\b\d{6}\b/.exec(messages.at(-1).text)[0];
 }
 
 /** Signs in as the customer app does, and resolves to `callFunction(name, data)`. */

@@ -1,3 +1,6 @@
+import useOpenRequests from './useOpenRequests';
+
+/** Undefined while loading. */
 export default function useOpenRequestCount() {
-  return 0;
+  return useOpenRequests().data?.length;
 }

@@ -1,1 +1,44 @@
-export default [];
+async function findCampaignId(salon, name) {
+  const [campaign] = await salon.listRecords('campaigns', { where: [['name', '==', name]], limit: 1 });
+  return campaign.id;
+}
+
+const findSentId = (salon) => findCampaignId(salon, 'Ten percent for regulars');
+const findDraftId = (salon) => findCampaignId(salon, 'Laser open evening');
+
+export default [
+  { route: 'Campaigns', path: '/campaigns', readyText: /\d delivered/ },
+  {
+    route: 'Campaign',
+    variant: 'sent',
+    path: async (salon) => `/campaigns/${await findSentId(salon)}`,
+    readyText: 'Recipients',
+  },
+  {
+    route: 'Campaign',
+    variant: 'draft',
+    path: async (salon) => `/campaigns/${await findDraftId(salon)}`,
+    readyText: /Send to \d/,
+    states: { leftOut: (page) => page.getByRole('button', { name: 'Not agreed' }).click() },
+  },
+  {
+    route: 'CampaignForm',
+    as: 'manager',
+    path: '/campaigns/edit?template=offer',
+    readyText: 'Not agreed',
+    states: {
+      sms: (page) => page.getByRole('radio', { name: 'SMS' }).click(),
+      voucher: (page) => page.getByRole('button', { name: 'Voucher: None' }).click(),
+    },
+  },
+  { route: 'Reminders', path: '/settings/reminders', readyText: 'messages a day' },
+  { route: 'OnlineBooking', path: '/settings/online-booking', readyText: 'How it works' },
+  { route: 'Requests', as: 'manager', path: '/calendar/requests', readyText: 'Tara Quinn' },
+  {
+    route: 'Requests',
+    variant: 'practitioner',
+    as: 'practitioner',
+    path: '/calendar/requests',
+    readyText: 'Tara Quinn',
+  },
+];

@@ -1,8 +1,10 @@
 import { mergeFields } from '../mergeFields.js';
 import { Refusal } from '../refusal.js';
+import { getVoucherStatus } from '../sale/voucher.js';
 import { hasPlaceholder, PHONE_PLACEHOLDER, VOUCHER_PLACEHOLDER } from './placeholders.js';
 
 const CAMPAIGN_DEFAULTS = {
+  name: '',
   subject: '',
   voucherId: null,
   voucherUsesAtStart: 0,
@@ -42,6 +44,6 @@ export function assertSenderReady(campaign, { business, isSmsAvailable }) {
 }
 
 /** A voucher that starts later may be announced now. */
-export function canAnnounceVoucher({ active, endsAt, used, maxUses }, today) {
-  return active && today <= (endsAt ?? today) && used < (maxUses ?? Infinity);
+export function canAnnounceVoucher(voucher, today) {
+  return ['active', 'not_started'].includes(getVoucherStatus(voucher, today));
 }

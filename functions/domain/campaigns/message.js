@@ -11,17 +11,18 @@ function getBodyTemplate(campaign) {
   return needsVoucherLine ? `${campaign.body}\nYour code: ${VOUCHER_PLACEHOLDER}` : campaign.body;
 }
 
-/** Returns the message as one customer gets it: `text` is `content` plus the footer. An SMS has no `subject`. */
+/** Returns the message as one customer gets it: `text` is `content` plus `footer`. An SMS has no `subject`. */
 export function composeMessage(campaign, { business, customerName, unsubscribeUrl }) {
   const facts = { business, customerName, voucherCode: campaign.voucherCode };
   // A decomposed letter would count as up to three characters of an SMS.
   const content = fillPlaceholders(getBodyTemplate(campaign), facts).normalize('NFC');
-  if (campaign.channel === 'sms') return { content, text: `${content}\nOpt out: ${unsubscribeUrl}` };
-  return {
-    subject: fillPlaceholders(campaign.subject || DEFAULT_SUBJECT, facts).replace(/\s+/g, ' '),
-    content,
-    text: `${content}\n\n${formatSignature(business)}\nUnsubscribe: ${unsubscribeUrl}`,
-  };
+  if (campaign.channel === 'sms') {
+    const optOutLine = `Opt out: ${unsubscribeUrl}`;
+    return { content, footer: optOutLine, text: `${content}\n${optOutLine}` };
+  }
+  const subject = fillPlaceholders(campaign.subject || DEFAULT_SUBJECT, facts).replace(/\s+/g, ' ');
+  const footer = `${formatSignature(business)}\nUnsubscribe: ${unsubscribeUrl}`;
+  return { subject, content, footer, text: `${content}\n\n${footer}` };
 }
 
 export function isOverSmsLimit(channel, text) {

@@ -28,6 +28,12 @@ describe('composeMessage', () => {
     expect(content).toBe('Hello\nYour code: TET10');
   });
 
+  test('appends the code to an SMS whose unsent subject mentions the voucher', () => {
+    const campaign = { channel: 'sms', subject: '{voucher}', body: 'Hello', voucherCode: 'TET10' };
+
+    expect(composeMessage(campaign, facts).content).toBe('Hello\nYour code: TET10');
+  });
+
   test('ends an SMS with the opt-out link', () => {
     expect(composeMessage({ channel: 'sms', body: 'Hello' }, facts).text).toBe('Hello\nOpt out: https://x.test/u');
   });

@@ -21,8 +21,10 @@ export function findUnknownPlaceholder(text) {
   return text.match(PLACEHOLDER_PATTERN)?.find((placeholder) => !GET_VALUE_BY_PLACEHOLDER[placeholder]);
 }
 
-export function hasPlaceholder({ subject, body }, placeholder) {
-  return [subject, body].some((text) => text?.includes(placeholder));
+/** An SMS draft may still hold a subject, which is not sent. */
+export function hasPlaceholder({ channel, subject, body }, placeholder) {
+  const sentTexts = channel === 'sms' ? [body] : [subject, body];
+  return sentTexts.some((text) => text?.includes(placeholder));
 }
 
 /** `facts` is `{ customerName, business, voucherCode }`. A placeholder that has no value stays as typed. */

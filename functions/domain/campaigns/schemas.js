@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { allowBlank, createIntegerSchema, createTextSchema, flagSchema, idSchema } from '../fieldSchemas.js';
+import {
+  allowBlank,
+  createIdSchema,
+  createIntegerSchema,
+  createTextSchema,
+  flagSchema,
+  idSchema,
+  nameSchema,
+} from '../fieldSchemas.js';
 import { CHANNELS } from '../messages/contact.js';
 import { findUnknownPlaceholder } from './placeholders.js';
 
@@ -19,10 +27,10 @@ const dayCountSchema = createIntegerSchema({ min: 1, max: MAX_FILTER_DAYS });
 /** A customer must meet every condition that is set. */
 const filterSchema = z.strictObject({
   birthdayThisMonth: flagSchema,
-  noVisitDays: allowBlank(dayCountSchema),
+  noVisitDays: dayCountSchema.optional(),
   hasActiveCard: flagSchema,
-  cardEndingDays: allowBlank(dayCountSchema),
-  serviceId: allowBlank(idSchema),
+  cardEndingDays: dayCountSchema.optional(),
+  serviceId: createIdSchema('Choose a service').optional(),
 });
 
 const messageFields = {
@@ -33,6 +41,11 @@ const messageFields = {
 };
 
 export const audienceSchema = z.strictObject({ channel: channelSchema, filter: filterSchema });
-export const saveCampaignSchema = z.strictObject({ id: allowBlank(idSchema), filter: filterSchema, ...messageFields });
+export const saveCampaignSchema = z.strictObject({
+  id: allowBlank(idSchema),
+  name: allowBlank(nameSchema),
+  filter: filterSchema,
+  ...messageFields,
+});
 export const sendTestMessageSchema = z.strictObject(messageFields);
 export const sendCampaignSchema = z.strictObject({ campaignId: idSchema });

@@ -1,0 +1,31 @@
+import { formatCount } from '@bluebell/functions/domain/text';
+import { sortBy } from 'remeda';
+import AppText from '../../../components/AppText';
+import CustomerRow from '../../../components/customers/CustomerRow';
+import Sheet from '../../../components/overlay/Sheet';
+import Stack from '../../../components/Stack';
+import useAppNavigation from '../../../hooks/useAppNavigation';
+import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
+
+export default function LeftOutSheet({ exclusion, reasonText, onClose }) {
+  const { openScreen } = useAppNavigation();
+  const { getEntry } = useCustomerDirectory();
+  const customers = exclusion.customerIds.map(getEntry).filter(Boolean);
+  const unlistedCount = exclusion.count - customers.length;
+
+  function openCustomer(id) {
+    onClose();
+    openScreen('Customer', { id });
+  }
+
+  return (
+    <Sheet title="Left out" subtitle={reasonText} onClose={onClose}>
+      <Stack gap={0}>
+        {sortBy(customers, (customer) => customer.searchName).map((customer) => (
+          <CustomerRow key={customer.id} customer={customer} onPress={() => openCustomer(customer.id)} />
+        ))}
+      </Stack>
+      {unlistedCount > 0 && <AppText color="secondary">And {formatCount(unlistedCount, 'other customer')}.</AppText>}
+    </Sheet>
+  );
+}
