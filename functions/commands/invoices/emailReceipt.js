@@ -28,7 +28,7 @@ export default {
         renderReceiptText(receipt, business),
         {
           subject: `${receipt.title} from ${business.name}`,
-          html: renderReceiptHtml(receipt, business, 'a4'),
+          html: renderReceiptHtml(receipt, business),
           replyTo: business.email,
         },
       );

@@ -7,6 +7,10 @@ export function formatCardUnits(kind, units, business) {
   return kind === 'course' ? formatCount(units, 'session') : formatMoney(units, business);
 }
 
+export function formatCardDelta(kind, delta, business) {
+  return `${delta < 0 ? '−' : '+'}${formatCardUnits(kind, Math.abs(delta), business)}`;
+}
+
 export function formatCardRemainder(card, business) {
   return card.kind === 'course' ? `${card.sessionsLeft} of ${card.sessions} left` : formatMoney(card.balance, business);
 }

@@ -29,7 +29,7 @@ function listTaxRows({ lines, isTaxIncluded }) {
 }
 
 /** The rows from the subtotal to the total. */
-export function listTotalRows(invoice) {
+function listTotalRows(invoice) {
   const manualDiscount = sumBy(invoice.lines, (line) => line.manualDiscount);
   const taxRows = listTaxRows(invoice);
   const adjustmentRows = [
@@ -46,7 +46,7 @@ export function listTotalRows(invoice) {
 }
 
 /** How the total was settled: at checkout, then by later collections, refunds and write-offs. */
-export function listSettlementRows(invoice) {
+function listSettlementRows(invoice) {
   if (invoice.status === 'void') return [];
   const netPaidLater = invoice.paid - sumAmounts(invoice.payments);
   return [
@@ -70,18 +70,23 @@ function listCardRows(invoice, business) {
   }));
 }
 
+/** The totals and the payments, which the invoice's own screen shows too. */
+export function listAmountSections(invoice, business) {
+  return compileSections(
+    [{ rows: listTotalRows(invoice) }, { title: 'Payment', rows: listSettlementRows(invoice) }],
+    business,
+  );
+}
+
 /** `context` is `{ business, customerName, staffById }`. */
 export function buildInvoiceReceipt(invoice, context) {
-  const sections = [
-    { rows: invoice.lines.map((line) => createLineRow(line, context)) },
-    { rows: listTotalRows(invoice) },
-    { title: 'Payment', rows: listSettlementRows(invoice) },
-    { title: 'On your cards after this sale', rows: listCardRows(invoice, context.business) },
-  ];
+  const { business } = context;
+  const lineSection = { rows: invoice.lines.map((line) => createLineRow(line, context)) };
+  const cardSection = { title: 'On your cards after this sale', rows: listCardRows(invoice, business) };
   return {
     title: formatInvoiceTitle(invoice.number),
     notice: invoice.status === 'void' ? 'Void: this sale was cancelled' : null,
     facts: listReceiptFacts(invoice, context),
-    sections: compileSections(sections, context.business),
+    sections: compileSections([lineSection, ...listAmountSections(invoice, business), cardSection], business),
   };
 }

@@ -1,0 +1,87 @@
+import { formatCardRemainder } from '@bluebell/functions/domain/cards/cardText';
+import { formatInvoiceTitle } from '@bluebell/functions/domain/invoices/invoiceRecord';
+import { listAmountSections } from '@bluebell/functions/domain/receipts/invoiceReceipt';
+import { joinCaption } from '@bluebell/functions/domain/text';
+import { formatDateTime } from '@bluebell/functions/domain/time/timeText';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import Card from '../../../components/Card';
+import CustomerRow from '../../../components/customers/CustomerRow';
+import Screen from '../../../components/frame/Screen';
+import Grid from '../../../components/Grid';
+import ListCard from '../../../components/ListCard';
+import ListRow from '../../../components/ListRow';
+import Stack from '../../../components/Stack';
+import useAppNavigation from '../../../hooks/useAppNavigation';
+import { useStaff } from '../../../hooks/useCatalog';
+import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
+import useSalon from '../../../hooks/useSalon';
+import { getCardKindDisplay } from '../cards/cardDisplay';
+import InvoiceCorrections from '../corrections/InvoiceCorrections';
+import ReceiptSections from '../receipts/ReceiptSections';
+import InvoiceHistory from './InvoiceHistory';
+import InvoiceLines from './InvoiceLines';
+import InvoiceTotalCard from './InvoiceTotalCard';
+
+export default function InvoiceDetail({ invoice }) {
+  const { business } = useSalon();
+  const { openScreen } = useAppNavigation();
+  const { getEntry, getName } = useCustomerDirectory();
+  const staff = useStaff();
+  const { id, customerId } = invoice;
+  const hasDebt = invoice.debt > 0;
+
+  return (
+    <Screen
+      title={formatInvoiceTitle(invoice.number)}
+      subtitle={joinCaption(formatDateTime(invoice.createdAt, business.timezone), staff.byId[invoice.staffId]?.name)}
+    >
+      <Grid>
+        <Stack>
+          <InvoiceTotalCard invoice={invoice} />
+          <ButtonRow>
+            {hasDebt && (
+              <Button label="Collect debt" isWrite onPress={() => openScreen('CollectDebt', { customerId })} />
+            )}
+            <Button
+              label="Receipt"
+              icon="receipt"
+              variant={hasDebt ? 'secondary' : 'primary'}
+              onPress={() => openScreen('Receipt', { id })}
+            />
+          </ButtonRow>
+          {customerId ? (
+            <ListCard>
+              <CustomerRow
+                customer={getEntry(customerId) ?? { name: getName(customerId) }}
+                onPress={() => openScreen('Customer', { id: customerId })}
+              />
+            </ListCard>
+          ) : null}
+          {invoice.lines.length > 0 && <InvoiceLines lines={invoice.lines} />}
+          <Card>
+            <ReceiptSections sections={listAmountSections(invoice, business)} />
+          </Card>
+        </Stack>
+        <Stack>
+          {invoice.cardsAfter.length > 0 && (
+            <ListCard title="Cards">
+              {invoice.cardsAfter.map((card) => (
+                <ListRow
+                  key={card.id}
+                  icon={getCardKindDisplay(card).icon}
+                  hue="pink"
+                  title={card.name}
+                  caption={joinCaption(`${formatCardRemainder(card, business)} after this sale`, card.code)}
+                  onPress={() => openScreen('Card', { id: card.id })}
+                />
+              ))}
+            </ListCard>
+          )}
+          <InvoiceHistory invoice={invoice} />
+          {invoice.status !== 'void' && <InvoiceCorrections invoice={invoice} />}
+        </Stack>
+      </Grid>
+    </Screen>
+  );
+}
