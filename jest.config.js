@@ -1,3 +1,7 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -26,6 +30,10 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/**/*.test.js', '<rootDir>/src/**/*.test.js'],
+    testEnvironment: '<rootDir>/test/phone/environment.cjs',
+    setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+    // Firestore's React Native build talks through XMLHttpRequest, which Node lacks.
+    moduleNameMapper: { '^@?firebase/firestore$': require.resolve('@firebase/firestore') },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };

@@ -18,7 +18,10 @@ export default function useAsyncResult(requestKey, load) {
     let isCurrent = true;
     startLoading().then(
       (data) => isCurrent && setOutcome({ requestKey, data }),
-      (error) => isCurrent && setOutcome({ requestKey, error }),
+      // A failed refresh keeps the data, so that a form built on it stays mounted.
+      (error) =>
+        isCurrent &&
+        setOutcome((previous) => ({ ...(previous.requestKey === requestKey && previous), requestKey, error })),
     );
     return () => {
       isCurrent = false;

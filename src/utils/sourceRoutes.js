@@ -5,12 +5,14 @@ const ROUTE_BY_KIND = {
   cashEntry: { name: 'CashEntry' },
   creditNote: { name: 'CreditNote' },
   customer: { name: 'Customer' },
+  dayClosing: { name: 'DayClosing' },
   debtCollection: { name: 'DebtCollection' },
   delivery: { name: 'Delivery' },
   invoice: { name: 'Invoice' },
   product: { name: 'Product' },
   shift: { name: 'Shift', idParam: 'shiftId' },
   staff: { name: 'StaffMember', idParam: 'staffId' },
+  stockCount: { name: 'StockCount' },
 };
 
 /** Returns `{ name, params }` of the screen behind a ledger record or activity line, or null when it has none. */

@@ -1,0 +1,22 @@
+import { HOUR_MS } from './durations.js';
+import { getDay, getDayEnd, getDayStart, getInstant, getMinuteOfDay } from './zonedTime.js';
+
+test('getDay puts 2027-02-28T23:30Z on 1 March in Ho Chi Minh City', () => {
+  expect(getDay(Date.parse('2027-02-28T23:30Z'), 'Asia/Ho_Chi_Minh')).toBe('2027-03-01');
+});
+
+test('getInstant uses the offset in force on that day', () => {
+  expect(getInstant('2027-11-08', 10 * 60, 'America/New_York')).toBe(Date.parse('2027-11-08T15:00Z'));
+});
+
+test('getMinuteOfDay returns the local time of the given zone', () => {
+  expect(getMinuteOfDay(Date.parse('2027-11-08T15:00Z'), 'America/New_York')).toBe(10 * 60);
+});
+
+test('getDayEnd is the first instant of the next local day', () => {
+  expect(getDayEnd('2027-03-31', 'Asia/Ho_Chi_Minh')).toBe(Date.parse('2027-03-31T17:00Z'));
+});
+
+test('the day on which daylight saving ends lasts 25 hours', () => {
+  expect(getDayEnd('2027-10-31', 'Europe/Berlin') - getDayStart('2027-10-31', 'Europe/Berlin')).toBe(25 * HOUR_MS);
+});
