@@ -1,19 +1,10 @@
 import { computePayslip, getPayrollId } from '../../domain/payroll/payslip.js';
 import { getCommissionTotalsId } from '../../domain/posting/runningTotals.js';
 import { addMonths } from '../../domain/time/days.js';
+import { buildMonthShiftsQuery, listStaffConditions } from '../../domain/timekeeping/queries.js';
 
-/** Loads a month's shifts, of one member if `staffId` is given and of everyone otherwise. */
-export function loadMonthShifts(store, { month, staffId }) {
-  const where = [['months', 'array-contains', month], ...createStaffFilter(staffId)];
-  return store.query({ collection: 'timeEntries', where });
-}
-
-function loadMonthAdjustments(store, { month, staffId }) {
-  return store.query({ collection: 'payAdjustments', where: [['month', '==', month], ...createStaffFilter(staffId)] });
-}
-
-function createStaffFilter(staffId) {
-  return staffId ? [['staffId', '==', staffId]] : [];
+function buildMonthAdjustmentsQuery({ month, staffId }) {
+  return { collection: 'payAdjustments', where: [['month', '==', month], ...listStaffConditions(staffId)] };
 }
 
 async function loadMemberFacts(store, member, month) {
@@ -32,8 +23,8 @@ async function loadMemberFacts(store, member, month) {
 export async function loadPayslips({ store, business, now }, { members, month }) {
   const scope = { month, staffId: members.length === 1 ? members[0].id : null };
   const [shifts, payAdjustments, ...memberFacts] = await Promise.all([
-    loadMonthShifts(store, scope),
-    loadMonthAdjustments(store, scope),
+    store.query(buildMonthShiftsQuery(scope)),
+    store.query(buildMonthAdjustmentsQuery(scope)),
     ...members.map((member) => loadMemberFacts(store, member, month)),
   ]);
 

@@ -1,14 +1,14 @@
 import { computeBasePay } from '../../domain/payroll/basePay.js';
 import { getPayrollId } from '../../domain/payroll/payslip.js';
 import { formatMonth } from '../../domain/time/timeText.js';
+import { buildMonthShiftsQuery } from '../../domain/timekeeping/queries.js';
 import { createPayAdjustment } from './createPayAdjustment.js';
-import { loadMonthShifts } from './loadPayslips.js';
 
 async function loadBasePayFacts({ store, business }, { staffId, month }) {
   const [member, payRates, shifts] = await Promise.all([
     store.get('staff', staffId),
     store.get('payRates', staffId),
-    loadMonthShifts(store, { month, staffId }),
+    store.query(buildMonthShiftsQuery({ month, staffId })),
   ]);
   return { member, payRates, shifts, month, timezone: business.timezone };
 }

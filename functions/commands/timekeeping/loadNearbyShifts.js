@@ -1,3 +1,5 @@
+import { buildOpenShiftsQuery } from '../../domain/timekeeping/queries.js';
+
 // One more than needed, because one of them may be the shift that is being edited.
 const ADJACENT_SHIFT_LIMIT = 2;
 
@@ -15,14 +17,7 @@ function loadAdjacentShifts(store, { staffId, operator, instant }) {
 }
 
 async function loadOpenShiftWithSuccessors(store, staffId) {
-  const [openShift] = await store.query({
-    collection: 'timeEntries',
-    where: [
-      ['staffId', '==', staffId],
-      ['clockOut', '==', null],
-    ],
-    limit: 1,
-  });
+  const [openShift] = await store.query(buildOpenShiftsQuery(staffId));
   if (!openShift) return [];
   return [openShift, ...(await loadAdjacentShifts(store, { staffId, operator: '>', instant: openShift.clockIn }))];
 }

@@ -16,7 +16,7 @@ export function getPayrollId(staffId, month) {
  */
 function listLateEarningLines({ previousPayroll, previousTotals }) {
   if (!previousPayroll) return [];
-  const sourceMonth = previousPayroll.month;
+  const { month: sourceMonth, paidAt: postedAfter } = previousPayroll;
   const reason = `Sales, voids and refunds after ${formatMonth(sourceMonth)} was paid`;
   const commission = (previousTotals?.commission ?? 0) - previousPayroll.commission;
   const tips = (previousTotals?.tip ?? 0) - previousPayroll.tips;
@@ -25,7 +25,7 @@ function listLateEarningLines({ previousPayroll, previousTotals }) {
     { kind: 'late_tips', amount: tips, tipAmount: tips },
   ]
     .filter((line) => line.amount !== 0)
-    .map((line) => ({ ...line, id: line.kind, reason, sourceMonth, reversesId: null }));
+    .map((line) => ({ ...line, id: line.kind, reason, sourceMonth, postedAfter, reversesId: null }));
 }
 
 /**

@@ -1,7 +1,7 @@
 import { isDeepEqual, pick } from 'remeda';
 
 const DEFAULT_RATE = { payBasis: 'monthly', baseRate: 0 };
-const DEFAULT_COMMISSION_RATES = { service: null, product: null, card: null };
+export const DEFAULT_COMMISSION_RATES = { service: null, product: null, card: null };
 
 /** Returns the `{ payBasis, baseRate }` in force in `month`. `payRates` is null until pay has been set. */
 export function getRateInMonth(payRates, month) {

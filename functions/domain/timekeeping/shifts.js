@@ -44,7 +44,7 @@ export function sumWorkedMs(shifts, { fromDay, toDay }, timezone) {
 }
 
 export function formatWorkedTime(workedMs) {
-  return formatDuration(Math.floor(workedMs / MINUTE_MS));
+  return workedMs === 0 ? '0 h' : formatDuration(Math.floor(workedMs / MINUTE_MS));
 }
 
 /** Both ends are included. */

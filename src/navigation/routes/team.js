@@ -1,1 +1,58 @@
-export default [];
+export default [
+  {
+    name: 'Staff',
+    path: 'staff',
+    title: 'Staff',
+    permission: 'manageStaff',
+    load: () => import('../../screens/owner/staff/StaffScreen'),
+  },
+  {
+    name: 'StaffForm',
+    path: 'staff/edit',
+    title: 'Staff details',
+    permission: 'manageStaff',
+    load: () => import('../../screens/owner/staff/StaffFormScreen'),
+  },
+  {
+    name: 'StaffMember',
+    path: 'staff/:staffId',
+    title: 'Staff member',
+    permission: 'manageStaff',
+    load: () => import('../../screens/owner/staff/StaffMemberScreen'),
+  },
+  {
+    name: 'Timekeeping',
+    path: 'timekeeping',
+    title: 'Timekeeping',
+    permission: 'member',
+    load: () => import('../../screens/common/timekeeping/TimekeepingScreen'),
+  },
+  {
+    name: 'Shift',
+    path: 'timekeeping/:shiftId',
+    title: 'Shift',
+    permission: 'member',
+    load: () => import('../../screens/common/timekeeping/ShiftScreen'),
+  },
+  {
+    name: 'Payroll',
+    path: 'payroll',
+    title: 'Payroll',
+    permission: 'managePayroll',
+    load: () => import('../../screens/owner/payroll/PayrollScreen'),
+  },
+  {
+    name: 'Payslip',
+    path: 'payroll/:staffId/:month',
+    title: 'Payslip',
+    permission: 'managePayroll',
+    load: () => import('../../screens/owner/payroll/PayslipScreen'),
+  },
+  {
+    name: 'Earnings',
+    path: 'my-pay',
+    title: 'My pay',
+    permission: 'member',
+    load: () => import('../../screens/practitioner/earnings/EarningsScreen'),
+  },
+];

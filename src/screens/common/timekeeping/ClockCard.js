@@ -1,3 +1,43 @@
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import IconBadge from '../../../components/IconBadge';
+import Row from '../../../components/Row';
+import Stack from '../../../components/Stack';
+import { SPACE } from '../../../constants/layout';
+import useSalon from '../../../hooks/useSalon';
+import ClockQueueNotices from './ClockQueueNotices';
+import RunningTime from './RunningTime';
+import { formatClockTime } from './shiftText';
+import useClock from './useClock';
+
 export default function ClockCard() {
-  return null;
+  const { business, today, isReadOnly } = useSalon();
+  const { clockedInAt, isLoading, isBusy, toggleClock } = useClock();
+  const isClockedIn = clockedInAt !== null;
+  const idleTitle = isLoading ? 'Your shift' : 'Not clocked in';
+  const idleCaption = isReadOnly ? 'Paused while Bluebell is read-only' : 'Works offline too';
+
+  return (
+    <Card>
+      <Row gap={SPACE.md}>
+        <IconBadge icon="time" hue={isClockedIn ? 'green' : 'orange'} size={48} />
+        <Stack gap={0} fill>
+          {isClockedIn ? <RunningTime since={clockedInAt} /> : <AppText variant="section">{idleTitle}</AppText>}
+          <AppText variant="caption" color="secondary">
+            {isClockedIn ? `Clocked in since ${formatClockTime(clockedInAt, today, business.timezone)}` : idleCaption}
+          </AppText>
+        </Stack>
+        {/* Not `isWrite`: clocking works offline, and an open shift can be closed while read-only. */}
+        <Button
+          label={isClockedIn ? 'Clock out' : 'Clock in'}
+          variant={isClockedIn ? 'secondary' : 'primary'}
+          isCompact
+          disabled={isLoading || isBusy || (isReadOnly && !isClockedIn)}
+          onPress={toggleClock}
+        />
+      </Row>
+      <ClockQueueNotices />
+    </Card>
+  );
 }

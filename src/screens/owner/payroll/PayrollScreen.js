@@ -1,0 +1,70 @@
+import { formatMonth } from '@bluebell/functions/domain/time/timeText';
+import { indexBy } from 'remeda';
+import EmptyState from '../../../components/EmptyState';
+import Screen from '../../../components/frame/Screen';
+import Grid from '../../../components/Grid';
+import IconButton from '../../../components/IconButton';
+import QueryView from '../../../components/QueryView';
+import Skeleton from '../../../components/Skeleton';
+import useAsyncAction from '../../../hooks/useAsyncAction';
+import { useStaff } from '../../../hooks/useCatalog';
+import useCommandQuery from '../../../hooks/useCommandQuery';
+import useSalon from '../../../hooks/useSalon';
+import { shareCsv } from '../../../services/csvSharing';
+import MonthStepper from '../../practitioner/earnings/MonthStepper';
+import useMonthParam from '../../practitioner/earnings/useMonthParam';
+import CommissionBaseCard from './CommissionBaseCard';
+import { buildPayrollRows } from './payrollCsv';
+import PayrollCard from './PayrollCard';
+import PayrollSummary from './PayrollSummary';
+
+/** Adds each member's name, and keeps the order of `staff`. */
+function joinStaffNames(payslips, staff) {
+  const payslipsByStaffId = indexBy(payslips, (payslip) => payslip.staffId);
+  return staff.filter(({ id }) => payslipsByStaffId[id]).map(({ id, name }) => ({ ...payslipsByStaffId[id], name }));
+}
+
+export default function PayrollScreen() {
+  const { business } = useSalon();
+  const staff = useStaff();
+  const [month, setMonth] = useMonthParam();
+  const payrollQuery = useCommandQuery('getPayroll', { month });
+  const payslips = joinStaffNames(payrollQuery.data?.payslips ?? [], staff.data);
+  const csvExport = useAsyncAction(() =>
+    shareCsv({ title: `Payroll ${formatMonth(month)}`, rows: buildPayrollRows(payslips, business) }),
+  );
+
+  function renderPayroll() {
+    if (payslips.length === 0) {
+      return <EmptyState icon="cash" hue="green" title="Nobody to pay" message="No one worked here in this month." />;
+    }
+    return (
+      <>
+        <PayrollSummary payslips={payslips} />
+        <Grid>
+          {payslips.map((payslip) => (
+            <PayrollCard key={payslip.staffId} payslip={payslip} onChanged={payrollQuery.retry} />
+          ))}
+        </Grid>
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title="Payroll"
+      subtitle="Tap a figure to see what is behind it"
+      actions={
+        payslips.length > 0 && (
+          <IconButton icon="download" label="Export as CSV" isBusy={csvExport.isBusy} onPress={csvExport.run} />
+        )
+      }
+    >
+      <MonthStepper month={month} onChange={setMonth} />
+      <QueryView query={payrollQuery} skeleton={<Skeleton blockHeights={[112]} />}>
+        {renderPayroll}
+      </QueryView>
+      <CommissionBaseCard />
+    </Screen>
+  );
+}
