@@ -1,0 +1,103 @@
+import { readFile } from 'node:fs/promises';
+import { getMonth } from '../../functions/domain/time/days.js';
+import { sellService } from '../support/payrollBuilders.js';
+import { updateStaff } from '../support/staffBuilders.js';
+import { getPrintedPage, getVisibleText } from './appDriver.js';
+import { expect, test } from './fixtures.js';
+
+test.use({ businessFields: { acceptsTips: true } });
+
+function getPayslipPath(salon) {
+  return `/payroll/${salon.staff.practitioner.id}/${getMonth(salon.today)}`;
+}
+
+test('hourly pay and commission make the total, and marking it paid adds an expense', async ({
+  page,
+  openApp,
+  salon,
+}) => {
+  const staffId = salon.staff.practitioner.id;
+  await sellService(salon, { commission: 30_000 });
+  await openApp(`/staff/${staffId}`);
+
+  await page.getByRole('button', { name: 'Edit staff member' }).click();
+  await page.getByLabel('Pay basis').selectOption('hourly');
+  await page.getByLabel('Rate per hour').fill('50000');
+  await page.getByRole('button', { name: 'Save staff member' }).click();
+  await page.getByRole('button', { name: /^Shifts/ }).click();
+  await page.getByRole('button', { name: 'Add shift' }).click();
+  await page.getByLabel('Start', { exact: true }).fill('01:00');
+  await page.getByLabel('End', { exact: true }).fill('11:00');
+  await page.getByLabel('Reason').fill('Forgot to clock');
+  await page.getByRole('button', { name: 'Save shift' }).click();
+  await expect(getVisibleText(page, 'Shift saved')).toBeVisible();
+
+  await page.goto('/payroll');
+  const card = page.getByRole('group', { name: 'Priya Patel' });
+  await expect(card.getByRole('button', { name: '₫530,000 Total' })).toBeVisible();
+  await card.getByRole('button', { name: 'Mark paid' }).click();
+  await page.getByRole('radio', { name: 'Drawer' }).click();
+  await page.getByRole('button', { name: 'Pay ₫530,000' }).click();
+
+  await expect(card.getByText('Paid', { exact: true })).toBeVisible();
+  expect(await salon.listRecords('cashEntries', { where: [['type', '==', 'expense']] })).toMatchObject([
+    { amount: 530_000, account: 'drawer', category: 'Salaries' },
+  ]);
+});
+
+test('the commission figure opens onto its invoice lines', async ({ page, openApp, salon }) => {
+  await sellService(salon, { commission: 30_000 });
+  await openApp('/payroll');
+
+  await page.getByRole('button', { name: 'Commission ₫30,000' }).click();
+
+  await expect(page.getByRole('button', { name: /Hot stone massage.*Invoice 1.*₫30,000/ })).toBeVisible();
+});
+
+test('the printed payslip shows tips and an advance', async ({ page, openApp, salon }) => {
+  await updateStaff(salon, 'practitioner', { payBasis: 'monthly', baseRate: 8_000_000 });
+  await sellService(salon, { commission: 30_000, tip: 60_000 });
+  await openApp(getPayslipPath(salon));
+
+  await page.getByRole('button', { name: 'Bonus, deduction or advance' }).click();
+  await page.getByRole('radio', { name: 'Advance' }).click();
+  await page.getByLabel('Amount').fill('1000000');
+  await page.getByLabel('Reason').fill('Rent <May> & bills');
+  await page.getByRole('button', { name: 'Save advance' }).click();
+  await expect(getVisibleText(page, '₫7,090,000')).toBeVisible();
+  await page.getByRole('button', { name: 'Print payslip' }).click();
+
+  await expect(getPrintedPage(page)).toContainText(
+    /Total₫8,030,000.*Tips₫60,000.*Rent <May> & bills−₫1,000,000.*Payable₫7,090,000/s,
+  );
+});
+
+test('the month exports as CSV', async ({ page, openApp, salon }) => {
+  await updateStaff(salon, 'practitioner', { payBasis: 'monthly', baseRate: 8_000_000 });
+  await sellService(salon, { commission: 30_000, tip: 60_000 });
+  await openApp('/payroll');
+
+  const downloadPromise = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export as CSV' }).click();
+  const download = await downloadPromise;
+
+  expect(await readFile(await download.path(), 'utf8')).toContain(
+    `Priya Patel,${getMonth(salon.today)},monthly,0.00,8000000,8000000,30000,8030000,60000,0,0,8090000,VND,`,
+  );
+});
+
+test("a practitioner's Dashboard shows a commission line as soon as it is earned", async ({ page, openApp, salon }) => {
+  await openApp('/', { as: 'practitioner' });
+  await expect(getVisibleText(page, 'No commission yet')).toBeVisible();
+
+  await sellService(salon, { commission: 30_000 });
+
+  await expect(page.getByRole('button', { name: '₫30,000 Commission' })).toBeVisible();
+  await expect(getVisibleText(page, 'Today · Invoice 1')).toBeVisible();
+});
+
+test("a manager cannot open a colleague's payslip", async ({ page, openApp, salon }) => {
+  await openApp(getPayslipPath(salon), { as: 'manager' });
+
+  await expect(getVisibleText(page, 'Not open to your role')).toBeVisible();
+});
