@@ -1,1 +1,64 @@
-export default [];
+async function findEntryPath(salon, category) {
+  const [entry] = await salon.listRecords('cashEntries', { where: [['category', '==', category]], limit: 1 });
+  return `/cash-book/entries/${entry.id}`;
+}
+
+async function findShortClosingPath(salon) {
+  const [closing] = await salon.listRecords('dayClosings', { where: [['difference', '<', 0]], limit: 1 });
+  return `/cash-book/closings/${closing.id}`;
+}
+
+const pressButton = (name) => (page) => page.getByRole('button', { name }).click();
+
+export default [
+  {
+    route: 'CashBook',
+    path: '/cash-book',
+    readyText: 'Last counted',
+    states: {
+      week: async (page) => {
+        await page.getByRole('radio', { name: 'All' }).click();
+        await page.getByRole('radio', { name: '7 days' }).click();
+        await page.getByRole('img', { name: 'Chart of money in and out' }).waitFor();
+      },
+      filter: pressButton('Filter'),
+      menu: pressButton('Cash book menu'),
+      export: pressButton('Export'),
+    },
+  },
+  {
+    route: 'CashEntryForm',
+    path: '/cash-book/new',
+    readyText: 'Last closed on',
+    states: { category: pressButton('Category') },
+  },
+  { route: 'CashTransfer', path: '/cash-book/transfer', readyText: 'Last closed on' },
+  { route: 'CashEntry', path: (salon) => findEntryPath(salon, 'Repairs'), readyText: 'Basin tap' },
+  { route: 'CashEntry', variant: 'sale', path: (salon) => findEntryPath(salon, 'Sales'), readyText: 'Made this entry' },
+  {
+    route: 'CashCorrection',
+    path: async (salon) => `${await findEntryPath(salon, 'Repairs')}/correct`,
+    readyText: 'What this will do',
+  },
+  {
+    route: 'CloseDay',
+    path: '/cash-book/close',
+    readyText: 'Expected cash',
+    states: { counted: (page) => page.getByLabel('Counted cash').fill('300') },
+  },
+  { route: 'DayClosings', path: '/cash-book/closings', readyText: 'Rosa Marin' },
+  { route: 'DayClosing', path: findShortClosingPath, readyText: 'Left in the drawer' },
+  {
+    route: 'RecurringEntries',
+    path: '/cash-book/monthly',
+    readyText: 'Elm Street Estates',
+    states: { edit: pressButton('Elm Street Estates') },
+  },
+  { route: 'OpeningBalances', path: '/cash-book/opening-balances', readyText: 'Last closed on' },
+  {
+    route: 'CashCategories',
+    path: '/cash-book/categories',
+    readyText: 'Laundry',
+    states: { edit: pressButton('Laundry') },
+  },
+];

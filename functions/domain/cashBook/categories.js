@@ -47,10 +47,14 @@ const defaultCategories = [
   { id: 'salesTax', name: 'Sales tax paid', countsAs: 'neither' },
 ].map((category) => ({ ...category, active: true }));
 
-/** All of a business's categories, by name. A stored category replaces the default with the same id. */
+/** All categories by name, the system's last. A stored category replaces the default with the same id. */
 export function listCategories(storedCategories) {
   const categories = uniqueBy([...systemCategories, ...storedCategories, ...defaultCategories], ({ id }) => id);
-  return sortBy(categories, ({ name }) => name.toLowerCase());
+  return sortBy(
+    categories,
+    ({ isSystem = false }) => isSystem,
+    ({ name }) => name.toLowerCase(),
+  );
 }
 
 function normalizeName(name) {

@@ -7,6 +7,16 @@ import { getAccountBalance } from './statement.js';
 
 const EARLIER_DAYS_LABEL = 'Earlier days since the last count';
 
+export function buildDrawerEntriesQuery(day) {
+  return {
+    collection: 'cashEntries',
+    where: [
+      ['account', '==', 'drawer'],
+      ['day', '==', day],
+    ],
+  };
+}
+
 function sumByCategory(entries) {
   const groups = Object.entries(groupBy(entries, (entry) => entry.category));
   const movements = groups.map(([label, group]) => ({ label, amount: sumBy(group, getSignedAmount) }));
@@ -40,24 +50,28 @@ function buildDifferenceEntries(id, difference) {
   ]);
 }
 
-/** `drawer` is the result of `summarizeDrawer`. Refuses when it differs from what the cashier was shown. */
-export function planClosing({ id, input, drawer, staffId, now, today }) {
-  if ((input.expected ?? drawer.expected) !== drawer.expected) throw new Refusal('expected_cash_changed');
-
+export function computeCount(input, expected) {
   const { counted } = input;
   const banked = input.banked ?? 0;
+  return { counted, difference: counted - expected, banked, leftInDrawer: counted - banked };
+}
+
+/** `drawer` is the result of `summarizeDrawer`. Refuses when it differs from what the cashier was shown. */
+export function planClosing({ id, input, drawer, todayTotals, staffId, now, today }) {
+  if ((input.expected ?? drawer.expected) !== drawer.expected) throw new Refusal('expected_cash_changed');
+
+  const count = computeCount(input, drawer.expected);
   const note = input.note ?? '';
-  const difference = counted - drawer.expected;
-  const deposit = { fromAccount: 'drawer', toAccount: 'bank', amount: banked };
-  const count = { counted, difference, banked, leftInDrawer: counted - banked, note };
+  const takings = todayTotals?.received ?? {};
+  const deposit = { fromAccount: 'drawer', toAccount: 'bank', amount: count.banked };
   return {
-    closing: { id, ...drawer, ...count, day: today, at: now, byStaffId: staffId },
+    closing: { id, ...drawer, ...count, takings, note, day: today, at: now, byStaffId: staffId },
     posting: {
       event: 'closing',
       source: { kind: 'dayClosing', id },
       note,
       cashEntries: [
-        ...buildDifferenceEntries(`${id}-count`, difference),
+        ...buildDifferenceEntries(`${id}-count`, count.difference),
         ...buildTransferEntries({ id: `${id}-deposit`, fields: deposit, day: today }),
       ],
     },

@@ -1,4 +1,5 @@
 import { omit } from 'remeda';
+import { ACCOUNTS, getSignedAmount } from '../posting/accounts.js';
 import { reverseRecords } from '../posting/ledgers.js';
 import { Refusal } from '../refusal.js';
 
@@ -27,4 +28,20 @@ export function planCorrection({ entries, replacementEntries, reason }) {
   }));
   const replacements = replacementEntries.map((entry) => ({ ...entry, replacesId: entries[0].groupId }));
   return { event: 'correction', note: reason, cashEntries: [...reversals, ...replacements] };
+}
+
+/** What the fields of an entry or a transfer add to `account`. An amount that is still being typed counts as zero. */
+function getBalanceChange(fields, account) {
+  const amount = fields?.amount || 0;
+  if (account === fields?.fromAccount) return -amount;
+  if (account === fields?.toAccount) return amount - (fields.fee || 0);
+  return account === fields?.account ? getSignedAmount({ type: fields.type, amount }) : 0;
+}
+
+/** Previews a correction as `{ account, amount }` for each balance that changes. `replacement` may be null. */
+export function listBalanceChanges({ original, replacement }) {
+  return ACCOUNTS.map((account) => ({
+    account,
+    amount: getBalanceChange(replacement, account) - getBalanceChange(original, account),
+  })).filter((change) => change.amount !== 0);
 }

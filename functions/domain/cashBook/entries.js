@@ -1,8 +1,6 @@
 import { ACCOUNTS, toTypeAndAmount } from '../posting/accounts.js';
 import { classifyEntry, SYSTEM_CATEGORIES } from './categories.js';
 
-export const ACCOUNT_NAMES = { drawer: 'Drawer', bank: 'Bank', terminal: 'Card terminal' };
-
 /** Id of the document in `totals` that holds each account's opening balance. */
 export const OPENING_BALANCES_ID = 'openingBalances';
 
@@ -25,13 +23,13 @@ export function buildManualEntries({ id, fields, categories, day }) {
 export function buildTransferEntries({ id, fields, day }) {
   const { fromAccount, toAccount, amount, fee, note } = fields;
   const transfer = { fromAccount, toAccount, amount, fee: fee ?? 0 };
-  const sharedFields = { transfer, note: note ?? '', day };
+  const sharedFields = { transfer, counterparty: null, note: note ?? '', day };
   const leg = { amount: amount - transfer.fee, category: SYSTEM_CATEGORIES.transfer, countsAs: 'neither' };
   const feeFields = { amount: transfer.fee, category: SYSTEM_CATEGORIES.fee, countsAs: 'expense' };
   const entries = [
-    { ...sharedFields, ...leg, type: 'expense', account: fromAccount, counterparty: ACCOUNT_NAMES[toAccount] },
-    { ...sharedFields, ...feeFields, type: 'expense', account: fromAccount, counterparty: null },
-    { ...sharedFields, ...leg, type: 'revenue', account: toAccount, counterparty: ACCOUNT_NAMES[fromAccount] },
+    { ...sharedFields, ...leg, type: 'expense', account: fromAccount },
+    { ...sharedFields, ...feeFields, type: 'expense', account: fromAccount },
+    { ...sharedFields, ...leg, type: 'revenue', account: toAccount },
   ];
   return groupEntries(
     id,

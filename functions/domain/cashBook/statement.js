@@ -16,8 +16,9 @@ export function sumCashFlow(dayTotals, account) {
   return { moneyIn: sumBy(flows, (flow) => flow?.in ?? 0), moneyOut: sumBy(flows, (flow) => flow?.out ?? 0) };
 }
 
-/** Returns opening + in − out = closing for the range that `dayTotals` covers. */
-export function buildStatement({ dayTotals, account, closing }) {
+/** Returns opening + in − out = closing for the range that `dayTotals` covers and that ends at `balances`. */
+export function buildStatement({ dayTotals, balances }, account) {
+  const closing = getAccountBalance(balances, account);
   const { moneyIn, moneyOut } = sumCashFlow(dayTotals, account);
   return { opening: closing - moneyIn + moneyOut, moneyIn, moneyOut, closing };
 }

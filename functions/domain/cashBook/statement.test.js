@@ -3,6 +3,7 @@ import { ACCOUNTS, getSignedAmount } from '../posting/accounts.js';
 import { sumDayTotals } from '../posting/dayTotals.js';
 import { addRunningBalances, buildStatement } from './statement.js';
 
+const balances = { accounts: { drawer: 550, bank: 70 } };
 const dayTotals = [
   { accounts: { drawer: { in: 500, out: 100 }, bank: { in: 70 } } },
   { accounts: { drawer: { out: 50 } } },
@@ -11,7 +12,7 @@ const dayTotals = [
 
 describe('buildStatement', () => {
   test('derives the opening balance of one account', () => {
-    expect(buildStatement({ dayTotals, account: 'drawer', closing: 550 })).toEqual({
+    expect(buildStatement({ dayTotals, balances }, 'drawer')).toEqual({
       opening: 200,
       moneyIn: 500,
       moneyOut: 150,
@@ -20,7 +21,7 @@ describe('buildStatement', () => {
   });
 
   test('sums all accounts when account is null', () => {
-    expect(buildStatement({ dayTotals, account: null, closing: 620 })).toMatchObject({ moneyIn: 570, moneyOut: 150 });
+    expect(buildStatement({ dayTotals, balances }, null)).toMatchObject({ moneyIn: 570, moneyOut: 150 });
   });
 });
 
@@ -47,7 +48,7 @@ describe('addRunningBalances', () => {
       const oldestEntry = addRunningBalances(cashEntries, closing).at(-1);
 
       expect(oldestEntry.balanceAfter - getSignedAmount(oldestEntry)).toBe(
-        buildStatement({ dayTotals: totals, account: null, closing }).opening,
+        buildStatement({ dayTotals: totals, balances: { accounts: { bank: closing } } }, null).opening,
       );
     });
 

@@ -1,0 +1,52 @@
+import { Suspense, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import useSalon from '../../hooks/useSalon';
+import { formatAxisDay, formatCompactAmount } from '../../utils/chartText';
+import Skeleton from '../Skeleton';
+import { BarChart, CHART_THEME } from './chartKit';
+
+const HEIGHT = 200;
+const MAX_LABELED_BAR_COUNT = 7;
+// Leaves room above the tallest bar for its label.
+const HEADROOM_RATIO = 1.15;
+
+/**
+ * Amounts in minor units over time. Each of `intervals` has a `fromDay` and the fields that `series`
+ * (`[{ yKey, label, color }]`) names; `unit` is `day`, `week` or `month`. Other props go to chart-kit's BarChart.
+ */
+export default function AmountBarChart({ label, intervals, unit, series, ...chartProps }) {
+  const { business } = useSalon();
+  const [width, setWidth] = useState(0);
+  const amounts = intervals.flatMap((interval) => series.map(({ yKey }) => interval[yKey]));
+  const data = intervals.map((interval, index) => ({ ...interval, index }));
+
+  return (
+    <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Suspense fallback={<Skeleton blockHeights={[HEIGHT]} rowCount={0} />}>
+        {width > 0 && (
+          <BarChart
+            accessibilityLabel={label}
+            data={data}
+            xKey="index"
+            series={series}
+            width={width}
+            height={HEIGHT}
+            theme={CHART_THEME}
+            barRadius={8}
+            yTickCount={4}
+            yDomain={[Math.min(0, ...amounts) * HEADROOM_RATIO, Math.max(0, ...amounts) * HEADROOM_RATIO]}
+            showValuesOnTopOfBars={amounts.length <= MAX_LABELED_BAR_COUNT}
+            formatXLabel={(index) => formatAxisDay(intervals[index].fromDay, { unit, intervalCount: intervals.length })}
+            formatYLabel={(amount) => formatCompactAmount(amount, business.currency)}
+            {...chartProps}
+          />
+        )}
+      </Suspense>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: HEIGHT, marginHorizontal: -SPACE.sm },
+});

@@ -1,0 +1,21 @@
+import { lazy } from 'react';
+import { Platform } from 'react-native';
+import palette from '../../constants/palette';
+
+// Several routes draw charts, so a static import would put the library in the first download.
+const loadChartKit = () => import('react-native-chart-kit/v2');
+
+export const BarChart = lazy(async () => ({ default: (await loadChartKit()).BarChart }));
+export const DonutChart = lazy(async () => ({ default: (await loadChartKit()).DonutChart }));
+
+export const CHART_THEME = {
+  background: palette.card,
+  plotBackground: palette.card,
+  grid: palette.cardEdge,
+  axis: palette.cardEdge,
+  text: palette.text,
+  mutedText: palette.secondary,
+  tooltip: { background: palette.navy, border: palette.navy, text: palette.onBrand, mutedText: palette.onNavyMuted },
+  // SVG text in a browser defaults to a serif font.
+  typography: { fontFamily: Platform.select({ web: 'system-ui, Roboto, sans-serif' }), axisLabelSize: 11 },
+};

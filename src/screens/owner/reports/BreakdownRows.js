@@ -1,0 +1,45 @@
+import { formatQuantity } from '@bluebell/functions/domain/quantity';
+import { getPercentChange } from '@bluebell/functions/domain/reports/figures';
+import { joinCaption } from '@bluebell/functions/domain/text';
+import { StyleSheet, View } from 'react-native';
+import AmountRow from '../../../components/AmountRow';
+import AppText from '../../../components/AppText';
+import ProgressBar from '../../../components/ProgressBar';
+import Stack from '../../../components/Stack';
+import Touchable from '../../../components/Touchable';
+import { SPACE, TOUCH_TARGET } from '../../../constants/layout';
+import useSalon from '../../../hooks/useSalon';
+import { describeChange } from './changeText';
+
+/** Amounts with bars in proportion to the largest. A row may have `qty`, `cardPaid` and `previousAmount`. */
+export default function BreakdownRows({ rows, onOpen }) {
+  const { formatMoney } = useSalon();
+  const largestAmount = Math.max(1, ...rows.map((row) => row.amount));
+
+  function renderRow({ id, label, amount, qty, cardPaid, previousAmount, route }) {
+    const caption = joinCaption(
+      qty && `${formatQuantity(qty)} sold`,
+      cardPaid && `Plus ${formatMoney(cardPaid)} from courses and prepaid`,
+      previousAmount && describeChange(getPercentChange(amount, previousAmount), formatMoney(previousAmount)),
+    );
+    return (
+      <Touchable key={id} onPress={() => onOpen(route)} style={styles.row}>
+        <AmountRow label={label} value={formatMoney(amount)} />
+        <View aria-hidden>
+          <ProgressBar fraction={amount / largestAmount} />
+        </View>
+        {caption ? (
+          <AppText variant="caption" color="muted">
+            {caption}
+          </AppText>
+        ) : null}
+      </Touchable>
+    );
+  }
+
+  return <Stack gap={SPACE.sm}>{rows.map(renderRow)}</Stack>;
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET, justifyContent: 'center', gap: SPACE.xs },
+});

@@ -1,0 +1,41 @@
+import { Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sumBy } from 'remeda';
+import { CHART_THEME, DonutChart } from '../../../components/charts/chartKit';
+import palette from '../../../constants/palette';
+
+const SIZE = 170;
+
+export default function CustomerMixChart({ figures: { newCustomerCount, returningCustomerCount } }) {
+  // Voiding a sale from before the range can make a count negative.
+  const slices = [
+    { label: 'New', count: Math.max(0, newCustomerCount), color: palette.accent },
+    { label: 'Returning', count: Math.max(0, returningCustomerCount), color: palette.brandSoft },
+  ];
+  const totalCount = sumBy(slices, (slice) => slice.count);
+  if (totalCount === 0) return null;
+
+  const summary = `${Math.round((100 * slices[0].count) / totalCount)}% new`;
+  return (
+    <View style={styles.frame}>
+      <Suspense>
+        <DonutChart
+          accessibilityLabel={`Chart of customers: ${summary}`}
+          data={slices}
+          valueKey="count"
+          labelKey="label"
+          colorKey="color"
+          width={SIZE}
+          height={SIZE}
+          theme={CHART_THEME}
+          legend={false}
+          centerLabel={summary}
+        />
+      </Suspense>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: SIZE, alignItems: 'center' },
+});

@@ -1,0 +1,29 @@
+import { negate } from '@bluebell/functions/domain/money/arithmetic';
+import { formatQuantity } from '@bluebell/functions/domain/quantity';
+import { View } from 'react-native';
+import Divider from '../../../components/Divider';
+import ListRow from '../../../components/ListRow';
+import useSalon from '../../../hooks/useSalon';
+import { describeChange } from './changeText';
+
+export default function FigureLines({ lines, onOpen }) {
+  const { formatMoney } = useSalon();
+
+  function renderLine({ key, label, value, previousValue, percentChange, isCount, isDeducted, isTotal, route }) {
+    const formatValue = isCount ? formatQuantity : formatMoney;
+    return (
+      <View key={key}>
+        {isTotal && <Divider />}
+        <ListRow
+          title={label}
+          caption={describeChange(percentChange, formatValue(isDeducted ? negate(previousValue) : previousValue))}
+          value={formatValue(value)}
+          valueColor={isTotal ? 'accent' : 'text'}
+          onPress={route && (() => onOpen(route))}
+        />
+      </View>
+    );
+  }
+
+  return <View>{lines.map(renderLine)}</View>;
+}

@@ -1,0 +1,22 @@
+const PREVIOUS_PERIOD_NAMES = {
+  today: 'yesterday',
+  week: 'the 7 days before',
+  month: 'the same days last month',
+  lastMonth: 'the month before',
+  year: 'the same days last year',
+  custom: 'the period before',
+};
+
+/** "9% more than the 7 days before". */
+export function describeRevenueChange(percentChange, preset) {
+  const periodName = PREVIOUS_PERIOD_NAMES[preset];
+  if (percentChange === null) return `No revenue to compare from ${periodName}`;
+  if (percentChange === 0) return `About the same as ${periodName}`;
+  return `${Math.abs(percentChange)}% ${percentChange > 0 ? 'more' : 'less'} than ${periodName}`;
+}
+
+/** "Up 9% from $120.00". `previousText` is the earlier figure, formatted. */
+export function describeChange(percentChange, previousText) {
+  if (!percentChange) return `Was ${previousText}`;
+  return `${percentChange > 0 ? 'Up' : 'Down'} ${Math.abs(percentChange)}% from ${previousText}`;
+}
