@@ -1,1 +1,33 @@
-export default [];
+const createFormPath = (path, collection, condition) => async (salon) => {
+  const [record] = await salon.listRecords(collection, { where: [condition], limit: 1 });
+  return `${path}?id=${record.id}`;
+};
+
+export default [
+  { route: 'Services', path: '/services', readyText: 'services on offer' },
+  {
+    route: 'Services',
+    variant: 'practitioner',
+    as: 'practitioner',
+    path: '/services',
+    readyText: 'services on offer',
+    states: { details: (page) => page.getByRole('button', { name: 'Chemical peel' }).click() },
+  },
+  {
+    route: 'ServiceForm',
+    path: createFormPath('/services/edit', 'services', ['name', '==', 'Laser resurfacing']),
+    readyText: 'Cooling gel',
+  },
+  { route: 'Offers', path: '/offers', readyText: 'Course cards' },
+  { route: 'Offers', variant: 'vouchers', path: '/offers?section=vouchers', readyText: 'WELCOME10' },
+  {
+    route: 'CardTemplateForm',
+    path: createFormPath('/offers/template', 'cardTemplates', ['kind', '==', 'course']),
+    readyText: 'The customer saves',
+  },
+  {
+    route: 'VoucherForm',
+    path: createFormPath('/offers/voucher', 'vouchers', ['code', '==', 'WELCOME10']),
+    readyText: 'Usage limit',
+  },
+];

@@ -56,6 +56,7 @@ export async function setUp(salon) {
       price: 39_000,
       validDays: 40,
     },
+    silver: { kind: 'prepaid', name: 'Silver', price: 15_000, creditValue: 16_000, validDays: 180 },
     gold: { kind: 'prepaid', name: 'Gold', price: 30_000, creditValue: 33_000, validDays: 365 },
     gift: {
       kind: 'prepaid',
@@ -70,5 +71,15 @@ export async function setUp(salon) {
   salon.vouchers = await saveRecords(salon, 'saveVoucher', {
     welcome: { ...dates, code: 'WELCOME10', type: 'percent', value: 10, maxUses: 100 },
     bigSpend: { ...dates, code: 'TREAT20', type: 'amount', value: 2000, minSpend: 25_000, isPromotion: true },
+    upcoming: { code: 'FRIENDS15', type: 'percent', value: 15, startsAt: addDays(salon.today, 14), maxUses: 50 },
+    ended: { ...dates, code: 'OPENING5', type: 'amount', value: 500, endsAt: addDays(salon.today, -10) },
   });
+}
+
+export async function runToday(salon) {
+  const lines = [
+    { kind: 'card', refId: salon.cardTemplates.gift.id, qty: 1 },
+    { kind: 'product', refId: salon.products.shampoo.id, qty: 2 },
+  ];
+  await salon.runCommand('parkCart', { customerId: salon.customers.at(-1).id, lines }, { as: 'manager' });
 }

@@ -2,14 +2,14 @@ import { multiplyByQuantity } from '../quantity.js';
 
 const COLLECTION_BY_KIND = { service: 'services', product: 'products', card: 'cardTemplates' };
 
-export function getCatalogueItem({ kind, refId }, facts) {
+export function getCatalogItem({ kind, refId }, facts) {
   return facts[COLLECTION_BY_KIND[kind]][refId];
 }
 
 /** Completes a line of the `checkout` input with its name, price and performer. Checks nothing. */
 export function resolveLine(cartLine, facts) {
   const { kind, refId, qty } = cartLine;
-  const item = getCatalogueItem(cartLine, facts);
+  const item = getCatalogItem(cartLine, facts);
   const appointment = cartLine.appointmentId ? facts.appointments[cartLine.appointmentId] : null;
   const bookedItem = appointment?.items.find(({ serviceId }) => serviceId === refId);
   const listPrice = (bookedItem ?? item).price;

@@ -1,7 +1,7 @@
 import { sumBy } from 'remeda';
 import { assertMayPerform } from '../clinical/licence.js';
 import { Refusal } from '../refusal.js';
-import { getCatalogueItem } from './cartLines.js';
+import { getCatalogItem } from './cartLines.js';
 
 /** An archived service can still be billed when it was booked or is held on a course. */
 function assertForSale(line, item) {
@@ -33,7 +33,7 @@ function assertPerformer(line, item, appointment, { staff, profiles, today }) {
 
 export function assertLinesSellable(lines, facts) {
   for (const line of lines) {
-    const item = getCatalogueItem(line, facts);
+    const item = getCatalogItem(line, facts);
     const appointment = line.appointmentId && facts.appointments[line.appointmentId];
 
     assertForSale(line, item);

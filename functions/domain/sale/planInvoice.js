@@ -40,7 +40,7 @@ export function planInvoice(sale, facts, identity) {
     customerId: facts.customerId,
     staffId: facts.cashierId,
     status: sale.debt > 0 ? 'partial' : 'paid',
-    lines: lines.map((line) => ({ ...addCommission(line, cardsById, facts), refundedQty: 0 })),
+    lines: lines.map((line) => ({ ...addCommission(line, cardsById, facts), refundedQty: 0, refundedAmount: 0 })),
     isTaxIncluded: facts.business.tax?.isIncluded ?? false,
     voucherId: voucher?.id ?? null,
     voucherCode: voucher?.code ?? null,

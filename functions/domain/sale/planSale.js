@@ -1,4 +1,3 @@
-import { sumBy } from 'remeda';
 import { Refusal } from '../refusal.js';
 import { assertCoursesCover } from './cardUse.js';
 import { resolveLine } from './cartLines.js';
@@ -17,9 +16,7 @@ import { assertVoucherApplies } from './voucher.js';
 export function planSale(input, facts) {
   const lines = input.lines.map((cartLine) => resolveLine(cartLine, facts));
   assertLinesSellable(lines, facts);
-  if (input.voucherCode) {
-    assertVoucherApplies(facts.voucher, { subtotal: sumBy(lines, (line) => line.subtotal), today: facts.today });
-  }
+  if (input.voucherCode) assertVoucherApplies(facts.voucher, lines, facts.today);
 
   const pricedSale = priceLines(lines, facts);
   assertCoursesCover(pricedSale.lines, facts);

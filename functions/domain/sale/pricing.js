@@ -21,10 +21,11 @@ function priceLine(line, voucherDiscount, taxSettings) {
   return { ...line, discount, taxRate, tax, total, coursePaid: line.courseCardId ? total : 0 };
 }
 
-function assertAmountsInRange(lines) {
+export function assertAmountsInRange(lines) {
   if (sumBy(lines, (line) => line.subtotal) > MAX_AMOUNT) throw new Refusal('sale_too_large');
   const overDiscountedLine = lines.find((line) => line.manualDiscount > line.subtotal);
-  if (overDiscountedLine) throw new Refusal('discount_exceeds_price', { name: overDiscountedLine.name });
+  if (overDiscountedLine)
+    throw new Refusal('discount_exceeds_price', { field: 'discount', name: overDiscountedLine.name });
 }
 
 /**

@@ -1,14 +1,16 @@
 import { mapValues } from 'remeda';
+import { getLineStaffId, toInvoiceSource } from '../invoices/invoiceRecord.js';
 
-function toRevenueLine(line, cashierId) {
+function toRevenueLine(invoice, line) {
   const { kind, refId, qty, tax, discount } = line;
   const cardPaid = line.coursePaid + line.prepaidPaid;
-  const staffId = line.performerId ?? cashierId;
+  const staffId = getLineStaffId(invoice, line);
   return { kind, refId, staffId, qty, revenue: line.total - cardPaid, cardPaid, tax, discount };
 }
 
 /** A customer counts once a day: as new on the day of their first invoice, and as returning on later days. */
-function toRevenueEntry({ customerId, voucherId, staffId, day, lines }, account) {
+function toRevenueEntry(invoice, account) {
+  const { customerId, voucherId, day, lines } = invoice;
   const lastInvoiceDay = account?.lastInvoiceDay;
   return {
     customerId,
@@ -16,7 +18,7 @@ function toRevenueEntry({ customerId, voucherId, staffId, day, lines }, account)
     invoiceCount: 1,
     newCustomerCount: customerId && !lastInvoiceDay ? 1 : 0,
     returningCustomerCount: lastInvoiceDay && lastInvoiceDay !== day ? 1 : 0,
-    lines: lines.map((line) => toRevenueLine(line, staffId)),
+    lines: lines.map((line) => toRevenueLine(invoice, line)),
   };
 }
 
@@ -48,7 +50,7 @@ export function createSalePosting({ invoice, account, cardMoves, stockMoves }) {
   };
   return {
     event: 'sale',
-    source: { kind: 'invoice', id: invoiceId, label: `Invoice ${invoice.number}` },
+    source: toInvoiceSource(invoice),
     ...mapValues(recordsByLedger, (records) => records.map((record) => ({ ...record, invoiceId }))),
   };
 }

@@ -12,11 +12,12 @@ import { voucherCodeSchema } from '../offers/schemas.js';
 import { MONEY_METHODS } from '../posting/accounts.js';
 
 export const MAX_PARKED_CARTS = 30;
+export const MAX_GIFT_VOUCHERS = 15;
 const MAX_LINES = 100;
 const MAX_PAYMENTS = 20;
 const MAX_ISSUED_CARDS = 50;
 
-export function hasManualPricing({ unitPrice, discount }) {
+function hasManualPricing({ unitPrice, discount }) {
   return typeof unitPrice === 'number' || discount > 0;
 }
 
@@ -86,6 +87,8 @@ export const checkoutSchema = z.strictObject({
   parkedCartId: allowBlank(idSchema),
   override: flagSchema,
 });
+
+export const voucherEntrySchema = z.strictObject({ voucherCode: voucherCodeSchema });
 
 export const parkCartSchema = z.strictObject({ id: allowBlank(idSchema), ...cartFields });
 

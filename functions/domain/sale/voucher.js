@@ -1,4 +1,4 @@
-import { sum } from 'remeda';
+import { sum, sumBy } from 'remeda';
 import { allocateAmount, applyPercent } from '../money/arithmetic.js';
 import { Refusal } from '../refusal.js';
 import { acceptsVoucherAndPrepaid } from './cartLines.js';
@@ -11,14 +11,15 @@ export function getVoucherStatus(voucher, today) {
 }
 
 /** `voucher` is null when no voucher has the code that was entered. */
-export function assertVoucherApplies(voucher, { subtotal, today }) {
+export function assertVoucherApplies(voucher, lines, today) {
   const field = 'voucherCode';
   if (!voucher) throw new Refusal('voucher_unknown', { field });
 
   const { startsAt, endsAt, minSpend } = voucher;
   const status = getVoucherStatus(voucher, today);
   if (status !== 'active') throw new Refusal(`voucher_${status}`, { field, startsAt, endsAt });
-  if (subtotal < minSpend) throw new Refusal('voucher_below_min_spend', { field, minSpend });
+  if (sumBy(lines, (line) => line.subtotal) < minSpend)
+    throw new Refusal('voucher_below_min_spend', { field, minSpend });
 }
 
 /** Returns each line's share of the discount. A voucher applies to what remains after a manual discount. */

@@ -1,1 +1,9 @@
-export default [];
+export default [
+  {
+    name: 'Checkout',
+    path: 'checkout',
+    title: 'Checkout',
+    permission: 'manageSales',
+    load: () => import('../../screens/manager/checkout/CheckoutScreen'),
+  },
+];

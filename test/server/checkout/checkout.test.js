@@ -28,7 +28,7 @@ describe('the invoice', () => {
     expect([first.number, second.number]).toEqual([1, 2]);
   });
 
-  test('keeps its lines when the catalogue changes', async () => {
+  test('keeps its lines when the catalog changes', async () => {
     const invoice = await checkOut(salon, cashSale);
 
     await addService(salon, { id: service.id, name: 'Renamed', price: 900_000, commissionValue: 50 });

@@ -1,0 +1,50 @@
+import { MONEY_METHODS } from '@bluebell/functions/domain/posting/accounts';
+import { listPrepaidCards } from '@bluebell/functions/domain/till/tender';
+import { sumBy } from 'remeda';
+import Button from '../../../components/Button';
+import Row from '../../../components/Row';
+import { PAYMENT_METHOD_DISPLAY } from '../../../constants/moneyLabels';
+import useSalon from '../../../hooks/useSalon';
+import { toOptions } from '../../../utils/options';
+import GiftVoucherButton from './GiftVoucherButton';
+import SplitPaymentRow from './SplitPaymentRow';
+import useTill from './useTill';
+
+export default function SplitPayment({ payment, onChange }) {
+  const { formatMoney } = useSalon();
+  const { facts, preview } = useTill();
+  const sourceOptions = [
+    ...toOptions(PAYMENT_METHOD_DISPLAY, MONEY_METHODS),
+    ...listPrepaidCards(facts).map(({ id, name, balance }) => ({
+      value: id,
+      label: `${name} · ${formatMoney(balance)}`,
+    })),
+  ];
+  const rows = payment.splitRows.filter((row) => sourceOptions.some((option) => option.value === row.source));
+  const unusedOption = sourceOptions.find((option) => !rows.some((row) => row.source === option.value));
+  const setRows = (splitRows) => onChange({ splitRows });
+
+  function addRow() {
+    const remainder = preview.totals.due - sumBy(rows, (row) => row.amount || 0);
+    setRows([...rows, { source: unusedOption.value, amount: remainder > 0 ? remainder : null }]);
+  }
+
+  return (
+    <>
+      {rows.map((row, index) => (
+        <SplitPaymentRow
+          key={index}
+          row={row}
+          number={index + 1}
+          sourceOptions={sourceOptions}
+          onChange={(changedRow) => setRows(rows.map((other) => (other === row ? changedRow : other)))}
+          onRemove={() => setRows(rows.filter((other) => other !== row))}
+        />
+      ))}
+      <Row justify="space-between" wrap>
+        <Button label="Add a payment" icon="add-circle" variant="link" disabled={!unusedOption} onPress={addRow} />
+        <GiftVoucherButton />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import AmountInput from '../../../components/form/AmountInput';
+import Labeled from '../../../components/form/Labeled';
+import PickerInput from '../../../components/form/PickerInput';
+import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
+import Stack from '../../../components/Stack';
+
+export default function SplitPaymentRow({ row, number, sourceOptions, onChange, onRemove }) {
+  const error = Number.isNaN(row.amount) ? 'Enter a valid amount' : undefined;
+  return (
+    <Labeled error={error}>
+      <Row gap={6}>
+        <Stack fill>
+          <PickerInput
+            label={`Method of payment ${number}`}
+            options={sourceOptions}
+            value={row.source}
+            onChange={(source) => onChange({ ...row, source })}
+          />
+        </Stack>
+        <Stack fill>
+          <AmountInput
+            label={`Amount of payment ${number}`}
+            value={row.amount}
+            onChange={(amount) => onChange({ ...row, amount })}
+            error={error}
+          />
+        </Stack>
+        <IconButton icon="close" label={`Remove payment ${number}`} variant="plain" onPress={onRemove} />
+      </Row>
+    </Labeled>
+  );
+}

@@ -1,0 +1,50 @@
+import { formatCount } from '@bluebell/functions/domain/text';
+import { previewCart } from '@bluebell/functions/domain/till/previewCart';
+import { formatTime } from '@bluebell/functions/domain/time/timeText';
+import QueryScreen from '../../../components/frame/QueryScreen';
+import Skeleton from '../../../components/Skeleton';
+import useIsWide from '../../../hooks/useIsWide';
+import DeskTill from './DeskTill';
+import ParkedCartsButton from './ParkedCartsButton';
+import PhoneTill from './PhoneTill';
+import useCheckoutParams from './useCheckoutParams';
+import useSaleFacts from './useSaleFacts';
+import { TillContext } from './useTill';
+import { isVisitInCart } from './visitLines';
+
+// Narrower than this, the catalog does not fit between the sidebar and the cart.
+const DESK_BREAKPOINT = 1000;
+
+function describeSale(cart, { appointments, business }) {
+  const visits = Object.values(appointments).filter((appointment) => isVisitInCart(appointment, cart));
+  if (visits.length === 1) return `Appointment at ${formatTime(visits[0].start, business.timezone)}`;
+  return visits.length > 1 ? formatCount(visits.length, 'appointment') : 'New sale';
+}
+
+export default function Till({ cart, charge: { chargeCart, chargedPreview }, params }) {
+  const isDesk = useIsWide(DESK_BREAKPOINT);
+  const isStartingSale = useCheckoutParams(params, cart);
+  const { catalogQuery, cartQuery, facts } = useSaleFacts(cart);
+
+  if (!catalogQuery.data || cartQuery.error || isStartingSale) {
+    const { error, retry } = cartQuery.error ? cartQuery : catalogQuery;
+    return <QueryScreen isTab title="Checkout" query={{ error, retry }} skeleton={<Skeleton blockHeights={[70]} />} />;
+  }
+
+  // Frozen while charging, because the listeners can report the sale's own effects before its reply arrives.
+  const preview = chargedPreview ?? previewCart(cart, facts);
+  const till = {
+    cart,
+    facts,
+    preview,
+    chargeCart,
+    isLoading: cartQuery.isLoading,
+    isCharging: Boolean(chargedPreview),
+  };
+  const Layout = isDesk ? DeskTill : PhoneTill;
+  return (
+    <TillContext value={till}>
+      <Layout isTab title="Checkout" subtitle={describeSale(cart, facts)} actions={<ParkedCartsButton />} />
+    </TillContext>
+  );
+}
