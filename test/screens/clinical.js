@@ -1,1 +1,52 @@
-export default [];
+async function findRecord(salon, collection, where) {
+  const [record] = await salon.listRecords(collection, { where, limit: 1 });
+  return record;
+}
+
+async function getCustomerPath(salon) {
+  return `/customers/${(await findRecord(salon, 'customers', [['name', '==', 'Linh Tran']])).id}`;
+}
+
+async function getConsentPath(salon) {
+  const visit = await findRecord(salon, 'appointments', [
+    ['isClinical', '==', true],
+    ['status', '==', 'confirmed'],
+  ]);
+  return `/calendar/consent?appointmentId=${visit.id}&serviceId=${visit.serviceIds[0]}`;
+}
+
+const pressButton = (name) => (page) => page.getByRole('button', { name }).first().click();
+
+export default [
+  { route: 'Practitioners', path: '/practitioners', readyText: 'Dermatologist' },
+  { route: 'Practitioner', path: (salon) => `/practitioners/${salon.staff.doctor.id}`, readyText: 'Valid through' },
+  {
+    route: 'PractitionerForm',
+    path: (salon) => `/practitioners/${salon.staff.doctor.id}/edit`,
+    readyText: 'Licence number',
+    states: { services: pressButton(/Services.*All services/) },
+  },
+  {
+    route: 'Chart',
+    as: 'doctor',
+    path: async (salon) => `${await getCustomerPath(salon)}/chart`,
+    readyText: 'Medical history',
+    states: { edit: pressButton('Edit'), amend: pressButton('Add amendment') },
+  },
+  {
+    route: 'Chart',
+    variant: 'owner',
+    path: async (salon) => `/customers/${(await findRecord(salon, 'consents', [])).customerId}/chart`,
+    readyText: 'Medical history',
+    states: { consent: pressButton('Consent to') },
+  },
+  {
+    route: 'VisitNote',
+    as: 'doctor',
+    path: async (salon) => `${await getCustomerPath(salon)}/note?id=unsaved-note`,
+    readyText: 'Assessment',
+  },
+  { route: 'Consent', as: 'manager', path: getConsentPath, readyText: 'Signed by' },
+  { route: 'TreatmentRegister', as: 'doctor', path: '/practitioners/register', readyText: /\d treatments/ },
+  { route: 'ChartAccessLog', path: '/practitioners/chart-access', readyText: /Opened/ },
+];

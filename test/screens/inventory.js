@@ -1,1 +1,51 @@
-export default [];
+async function findProductId(salon) {
+  const [product] = await salon.listRecords('products', { where: [['sku', '==', '400101']], limit: 1 });
+  return product.id;
+}
+
+async function findFirstId(salon, collection) {
+  const [record] = await salon.listRecords(collection, { orderBy: [['at', 'asc']], limit: 1 });
+  return record.id;
+}
+
+const pressButton = (name) => (page) => page.getByRole('button', { name }).click();
+
+export default [
+  { route: 'Inventory', path: '/inventory', readyText: 'Argan oil' },
+  { route: 'Inventory', variant: 'practitioner', as: 'practitioner', path: '/inventory', readyText: 'Argan oil' },
+  {
+    route: 'Product',
+    path: async (salon) => `/inventory/products/${await findProductId(salon)}`,
+    readyText: 'Stock moves',
+    states: { adjust: pressButton('Adjust stock') },
+  },
+  {
+    route: 'ProductForm',
+    path: async (salon) => `/inventory/products/edit?id=${await findProductId(salon)}`,
+    readyText: 'Remove product',
+  },
+  {
+    route: 'DeliveryForm',
+    path: async (salon) => `/inventory/receive?productId=${await findProductId(salon)}`,
+    readyText: 'Argan oil',
+    states: { addProduct: pressButton('Add product') },
+  },
+  {
+    route: 'Delivery',
+    path: async (salon) => `/inventory/deliveries/${await findFirstId(salon, 'deliveries')}`,
+    readyText: 'Received by',
+    states: { void: pressButton('Void delivery') },
+  },
+  {
+    route: 'StockCountForm',
+    path: '/inventory/count',
+    readyText: 'Argan oil',
+    states: { counted: (page) => page.getByLabel('Counted Clay mask').fill('120') },
+  },
+  {
+    route: 'StockCount',
+    path: async (salon) => `/inventory/counts/${await findFirstId(salon, 'stockCounts')}`,
+    readyText: 'Change in value',
+  },
+  { route: 'StockHistory', path: '/inventory/history', readyText: /\d product/ },
+];

@@ -1,20 +1,18 @@
+import { visitNoteAddressSchema } from '../../domain/clinical/schemas.js';
 import { assertEditable } from '../../domain/clinical/visitNote.js';
-import { idInputSchema } from '../../domain/fieldSchemas.js';
+import { loadVisitNote, updateVisitNoteStatus } from './visitNoteStore.js';
 
 export default {
-  schema: idInputSchema,
+  schema: visitNoteAddressSchema,
   permission: 'writeCharts',
 
-  async execute({ store, caller, input }) {
-    const note = await store.getRequired('visitNotes', input.id);
+  async execute(context) {
+    const { store, caller } = context;
+    const note = await loadVisitNote(context);
     assertEditable(note, caller);
-    const appointment = await store.getIfGiven('appointments', note.appointmentId);
 
     store.delete('visitNotes', note.id);
-    // After a reassignment the visit may have another doctor's signed note.
-    if (appointment?.visitNoteStatus === 'draft') {
-      store.update('appointments', appointment.id, { visitNoteStatus: 'none' });
-    }
+    await updateVisitNoteStatus(store, note, 'none');
     return { id: note.id };
   },
 };

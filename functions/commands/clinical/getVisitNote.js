@@ -1,5 +1,5 @@
 import { CHART_DEFAULTS } from '../../domain/clinical/chart.js';
-import { getVisitNoteSchema } from '../../domain/clinical/schemas.js';
+import { visitNoteAddressSchema } from '../../domain/clinical/schemas.js';
 import { logChartAccess } from './logChartAccess.js';
 import { loadVisitNote } from './visitNoteStore.js';
 
@@ -19,7 +19,7 @@ async function findPreviousNote(store, note) {
 
 /** Returns what the note editor shows: the note, the chart's summary and the last signed note before it. */
 export default {
-  schema: getVisitNoteSchema,
+  schema: visitNoteAddressSchema,
   permission: 'writeCharts',
   isQuery: true,
 

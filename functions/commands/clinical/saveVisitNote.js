@@ -10,7 +10,7 @@ export default {
     const { store, caller, input, now } = context;
     const note = await loadVisitNote(context);
 
-    writeVisitNote(store, planDraftUpdate({ note, content: input.content, author: caller, now }));
+    await writeVisitNote(store, planDraftUpdate({ note, content: input.content, author: caller, now }));
     return { id: note.id };
   },
 };

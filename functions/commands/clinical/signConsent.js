@@ -15,7 +15,7 @@ export default {
     ]);
     await store.getRequired('customers', appointment.customerId);
 
-    const id = store.create('consents', planConsent({ appointment, service, input, witnessStaffId: caller.id, now }));
+    const id = store.create('consents', planConsent({ appointment, service, input, witness: caller, now }));
     store.update('appointments', appointment.id, {
       consentedServiceIds: [...appointment.consentedServiceIds, service.id],
     });

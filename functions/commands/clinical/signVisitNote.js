@@ -11,7 +11,7 @@ export default {
     const { store, caller, input, now } = context;
     const [note, profile] = await Promise.all([loadVisitNote(context), store.get('practitionerProfiles', caller.id)]);
 
-    writeVisitNote(store, planSigning({ note, content: input.content, author: caller, profile, now }));
+    await writeVisitNote(store, planSigning({ note, content: input.content, author: caller, profile, now }));
     return { id: note.id };
   },
 };

@@ -40,8 +40,15 @@ export async function loadVisitNote(context) {
   return note;
 }
 
-/** Copies the note's status to its appointment, where clients can read it without opening the chart. */
-export function writeVisitNote(store, note) {
+/** Stores the status on the note's appointment, where clients can read it without opening the chart. */
+export async function updateVisitNoteStatus(store, note, visitNoteStatus) {
+  const appointment = await store.getIfGiven('appointments', note.appointmentId);
+  // After the visit moves to another customer or doctor, this note no longer documents it.
+  if (appointment?.customerId !== note.customerId || appointment.staffId !== note.authorStaffId) return;
+  store.update('appointments', appointment.id, { visitNoteStatus });
+}
+
+export async function writeVisitNote(store, note) {
   store.set('visitNotes', note.id, note);
-  if (note.appointmentId) store.update('appointments', note.appointmentId, { visitNoteStatus: note.status });
+  await updateVisitNoteStatus(store, note, note.status);
 }

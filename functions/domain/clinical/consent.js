@@ -15,11 +15,18 @@ export function acceptsConsent(appointment) {
 }
 
 /** `input.text` is what the customer read. It must still be the service's text, and the record keeps a copy. */
-export function planConsent({ appointment, service, input, witnessStaffId, now }) {
+export function planConsent({ appointment, service, input, witness, now }) {
   const isNeeded = appointment.serviceIds.includes(service.id) && requiresConsent(service);
   if (!isNeeded || !acceptsConsent(appointment)) throw new Refusal('consent_not_required');
   if (hasConsent(appointment, service.id)) throw new Refusal('consent_already_signed');
   if (input.text !== service.consentText) throw new Refusal('consent_text_changed');
 
-  return { ...input, customerId: appointment.customerId, serviceName: service.name, witnessStaffId, at: now };
+  return {
+    ...input,
+    customerId: appointment.customerId,
+    serviceName: service.name,
+    witnessStaffId: witness.id,
+    witnessName: witness.name,
+    at: now,
+  };
 }

@@ -49,7 +49,7 @@ export const getChartSchema = z.strictObject({
   cursor: allowBlank(z.tuple([instantSchema, idSchema])),
 });
 
-export const visitNoteContentSchema = z.strictObject({
+const visitNoteContentSchema = z.strictObject({
   findings: allowBlank(noteSchema),
   diagnosis: allowBlank(noteSchema),
   procedure: allowBlank(noteSchema),
@@ -69,7 +69,7 @@ function createNoteCommandSchema(shape) {
     .refine((input) => Boolean(input.id) !== Boolean(input.appointmentId), 'Choose either a note or a visit');
 }
 
-export const getVisitNoteSchema = createNoteCommandSchema({});
+export const visitNoteAddressSchema = createNoteCommandSchema({});
 export const saveVisitNoteSchema = createNoteCommandSchema({ content: visitNoteContentSchema });
 export const amendVisitNoteSchema = z.strictObject({ id: idSchema, text: noteSchema });
 

@@ -19,10 +19,10 @@ function formatPoint({ x, y }, padWidth) {
 }
 
 /** `point` is in the coordinates of a pad that is `padWidth` wide. */
-export function startStroke(point, padWidth) {
-  return `M${formatPoint(point, padWidth)}`;
+export function startStroke(path, point, padWidth) {
+  return `${path}M${formatPoint(point, padWidth)}`;
 }
 
-export function extendStroke(stroke, point, padWidth) {
-  return `${stroke}L${formatPoint(point, padWidth)}`;
+export function extendStroke(path, point, padWidth) {
+  return `${path}L${formatPoint(point, padWidth)}`;
 }

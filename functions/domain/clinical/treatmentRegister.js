@@ -4,11 +4,11 @@ import { Refusal } from '../refusal.js';
 export const MAX_REGISTER_ROWS = 3000;
 
 function toNoteRow({ id, at, customerId, services, content, amendments }) {
-  return { id, at, customerId, serviceNames: services.map(({ name }) => name), content, amendments };
+  return { id, at, customerId, services, content, amendments };
 }
 
 function toVisitRow({ id, start, customerId, items }) {
-  return { id, at: start, customerId, serviceNames: items.map(({ name }) => name), content: null, amendments: [] };
+  return { id, at: start, customerId, services: items, content: null, amendments: [] };
 }
 
 /** One row per signed note, and one with null `content` per clinical visit that has none, oldest first. */

@@ -1,5 +1,8 @@
 import { sumBy } from 'remeda';
 import { SYSTEM_CATEGORIES } from '../cashBook/categories.js';
+import { reverseRecords } from '../posting/ledgers.js';
+
+const toSource = (id) => ({ kind: 'delivery', id, label: 'Delivery' });
 
 function toExpenseEntry({ totalCost, account, supplier }) {
   return {
@@ -27,13 +30,19 @@ export function planDelivery({ id, input, productsById, staffId, now, today }) {
     byStaffId: staffId,
     at: now,
     day: today,
+    voided: null,
   };
   const posting = {
     event: 'delivery',
-    source: { kind: 'delivery', id, label: 'Delivery' },
+    source: toSource(id),
     note: delivery.note,
     stockMoves: input.lines.map((line) => ({ ...line, reason: 'receive' })),
     cashEntries: delivery.account && delivery.totalCost > 0 ? [toExpenseEntry(delivery)] : [],
   };
   return { delivery, posting };
+}
+
+/** `postedRecords` holds the delivery's stored `stockMoves` and `cashEntries`. */
+export function planDeliveryVoid({ id, postedRecords, reason }) {
+  return { event: 'void', source: toSource(id), note: reason, ...reverseRecords(postedRecords) };
 }

@@ -17,8 +17,8 @@ import {
 import { ACCOUNTS } from '../posting/accounts.js';
 
 export const PRODUCT_KINDS = ['retail', 'consumable'];
-export const MAX_DELIVERY_LINES = 200;
-export const MAX_COUNT_LINES = 500;
+const MAX_DELIVERY_LINES = 200;
+const MAX_COUNT_LINES = 500;
 const MAX_SKU_LENGTH = 64;
 const MAX_UNIT_LENGTH = 20;
 
@@ -48,6 +48,8 @@ export const receiveStockSchema = z.strictObject({
   note: allowBlank(noteSchema),
 });
 
+export const voidDeliverySchema = z.strictObject({ id: idSchema, reason: reasonSchema });
+
 export const adjustStockSchema = z.strictObject({
   productId: productIdSchema,
   qty: signedQuantitySchema.refine((qty) => qty !== 0, 'Enter a quantity above zero'),
@@ -64,5 +66,4 @@ export const countStockSchema = z.strictObject({
     .min(1, 'Count at least one product')
     .max(MAX_COUNT_LINES, `Count at most ${MAX_COUNT_LINES} products at a time`)
     .refine(hasUniqueProducts, 'Count each product once'),
-  note: allowBlank(noteSchema),
 });

@@ -21,12 +21,11 @@ function toCountLine(inputLine, product) {
 /** Returns the stock count record and the posting of its differences. */
 export function planStockCount({ id, input, productsById, staffId, now, today }) {
   const lines = input.lines.map((line) => toCountLine(line, productsById[line.productId]));
-  const note = input.note ?? '';
   const stockMoves = lines
     .filter((line) => line.difference !== 0)
     .map((line) => ({ productId: line.productId, qty: line.difference, reason: 'adjust' }));
   return {
-    stockCount: { id, lines, note, value: sumBy(lines, (line) => line.value), byStaffId: staffId, at: now, day: today },
-    posting: { event: 'count', source: { kind: 'stockCount', id, label: 'Stock count' }, note, stockMoves },
+    stockCount: { id, lines, value: sumBy(lines, (line) => line.value), byStaffId: staffId, at: now, day: today },
+    posting: { event: 'count', source: { kind: 'stockCount', id, label: 'Stock count' }, stockMoves },
   };
 }

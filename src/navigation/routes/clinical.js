@@ -1,1 +1,58 @@
-export default [];
+export default [
+  {
+    name: 'Chart',
+    path: 'customers/:customerId/chart',
+    title: 'Chart',
+    permission: 'readCharts',
+    load: () => import('../../screens/practitioner/charts/ChartScreen'),
+  },
+  {
+    name: 'VisitNote',
+    path: 'customers/:customerId/note',
+    title: 'Visit note',
+    permission: 'writeCharts',
+    load: () => import('../../screens/practitioner/charts/VisitNoteScreen'),
+  },
+  {
+    name: 'Consent',
+    path: 'calendar/consent',
+    title: 'Consent',
+    permission: 'manageOwnAppointments',
+    load: () => import('../../screens/practitioner/charts/ConsentScreen'),
+  },
+  {
+    name: 'Practitioners',
+    path: 'practitioners',
+    title: 'Practitioners',
+    permission: 'member',
+    load: () => import('../../screens/practitioner/profiles/PractitionersScreen'),
+  },
+  {
+    name: 'TreatmentRegister',
+    path: 'practitioners/register',
+    title: 'Treatment register',
+    permission: 'writeCharts',
+    load: () => import('../../screens/practitioner/charts/TreatmentRegisterScreen'),
+  },
+  {
+    name: 'ChartAccessLog',
+    path: 'practitioners/chart-access',
+    title: 'Chart access',
+    permission: 'manageBusiness',
+    load: () => import('../../screens/practitioner/charts/ChartAccessLogScreen'),
+  },
+  {
+    name: 'PractitionerForm',
+    path: 'practitioners/:staffId/edit',
+    title: 'Edit profile',
+    permission: 'member',
+    load: () => import('../../screens/practitioner/profiles/PractitionerFormScreen'),
+  },
+  {
+    name: 'Practitioner',
+    path: 'practitioners/:staffId',
+    title: 'Practitioner',
+    permission: 'member',
+    load: () => import('../../screens/practitioner/profiles/PractitionerScreen'),
+  },
+];

@@ -1,1 +1,58 @@
-export default [];
+export default [
+  {
+    name: 'Inventory',
+    path: 'inventory',
+    title: 'Inventory',
+    permission: 'member',
+    load: () => import('../../screens/manager/inventory/InventoryScreen'),
+  },
+  {
+    name: 'ProductForm',
+    path: 'inventory/products/edit',
+    title: 'Product details',
+    permission: 'manageStock',
+    load: () => import('../../screens/manager/inventory/ProductFormScreen'),
+  },
+  {
+    name: 'Product',
+    path: 'inventory/products/:id',
+    title: 'Product',
+    permission: 'manageStock',
+    load: () => import('../../screens/manager/inventory/ProductScreen'),
+  },
+  {
+    name: 'DeliveryForm',
+    path: 'inventory/receive',
+    title: 'Receive stock',
+    permission: 'manageStock',
+    load: () => import('../../screens/manager/inventory/DeliveryFormScreen'),
+  },
+  {
+    name: 'Delivery',
+    path: 'inventory/deliveries/:id',
+    title: 'Delivery',
+    permission: 'manageStock',
+    load: () => import('../../screens/manager/inventory/DeliveryScreen'),
+  },
+  {
+    name: 'StockCountForm',
+    path: 'inventory/count',
+    title: 'Count stock',
+    permission: 'manageStock',
+    load: () => import('../../screens/manager/inventory/StockCountFormScreen'),
+  },
+  {
+    name: 'StockCount',
+    path: 'inventory/counts/:id',
+    title: 'Stock count',
+    permission: 'manageStock',
+    load: () => import('../../screens/manager/inventory/StockCountScreen'),
+  },
+  {
+    name: 'StockHistory',
+    path: 'inventory/history',
+    title: 'Deliveries and counts',
+    permission: 'manageStock',
+    load: () => import('../../screens/manager/inventory/StockHistoryScreen'),
+  },
+];

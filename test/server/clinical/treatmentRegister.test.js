@@ -22,7 +22,7 @@ const signVisitNote = (content) =>
 test('lists a visit once, with its signed note', async () => {
   await signVisitNote({ procedure: 'Laser', lot: 'A17' });
 
-  expect(await listRows()).toMatchObject([{ serviceNames: ['Laser'], content: { lot: 'A17' } }]);
+  expect(await listRows()).toMatchObject([{ services: [{ name: 'Laser' }], content: { lot: 'A17' } }]);
 });
 
 test('lists a clinical visit that has no signed note', async () => {

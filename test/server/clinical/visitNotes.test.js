@@ -15,6 +15,7 @@ const runAsDoctor = (name, input) => salon.runCommand(name, input, { as: 'doctor
 const addressNote = (fields) => ({ customerId: visit.customerId, appointmentId: visit.id, ...fields });
 const saveDraft = (content = { findings: 'Redness' }) => runAsDoctor('saveVisitNote', addressNote({ content }));
 const signNote = (content = { procedure: 'Laser' }) => runAsDoctor('signVisitNote', addressNote({ content }));
+const discardNote = () => runAsDoctor('discardVisitNote', addressNote());
 const getNoteStatusOfVisit = async () => (await salon.getRecord('appointments', visit.id)).visitNoteStatus;
 
 describe('a draft', () => {
@@ -34,7 +35,9 @@ describe('a draft', () => {
   });
 
   test('resets its visit when discarded', async () => {
-    await runAsDoctor('discardVisitNote', await saveDraft());
+    await saveDraft();
+
+    await discardNote();
 
     expect(await getNoteStatusOfVisit()).toBe('none');
   });
@@ -95,7 +98,7 @@ describe('a signed note', () => {
   });
 
   test('cannot be discarded', async () => {
-    await expect(runAsDoctor('discardVisitNote', { id })).rejects.toMatchObject({ reason: 'note_already_signed' });
+    await expect(discardNote()).rejects.toMatchObject({ reason: 'note_already_signed' });
   });
 
   test('keeps its content under a dated amendment', async () => {

@@ -69,6 +69,33 @@ describe('receiveStock', () => {
   });
 });
 
+describe('voidDelivery', () => {
+  let voidDelivery;
+  beforeEach(async () => {
+    const { id } = await receiveStock(salon, { productId, qty: 5, totalCost: 650_000, account: 'bank' });
+    voidDelivery = () => salon.runCommand('voidDelivery', { id, reason: 'Entered twice' });
+  });
+
+  test('restores the stock and its value', async () => {
+    await voidDelivery();
+
+    expect(await getProduct()).toMatchObject({ stock: 10, stockValue: 1_000_000 });
+  });
+
+  test('reverses the expense', async () => {
+    await voidDelivery();
+
+    expect(await salon.getRecord('dayTotals', '2027-03-01')).toMatchObject({ expenses: { 'Stock purchases': 0 } });
+  });
+
+  test('changes nothing the second time', async () => {
+    await voidDelivery();
+    await voidDelivery();
+
+    expect(await listMoves('void')).toHaveLength(1);
+  });
+});
+
 describe('adjustStock', () => {
   const adjustStock = (qty, reason = 'Broken') => salon.runCommand('adjustStock', { productId, qty, reason });
 

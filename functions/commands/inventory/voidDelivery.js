@@ -1,0 +1,29 @@
+import { planDeliveryVoid } from '../../domain/inventory/delivery.js';
+import { voidDeliverySchema } from '../../domain/inventory/schemas.js';
+import { formatMoney } from '../../domain/money/amountText.js';
+import { commitPosting } from '../../pipeline/commitPosting.js';
+import { logActivity } from '../../pipeline/logActivity.js';
+
+export default {
+  schema: voidDeliverySchema,
+  permission: 'manageStock',
+
+  async execute(context) {
+    const { store, business, caller, now } = context;
+    const { id, reason } = context.input;
+    const listPostedRecords = (collection) => store.query({ collection, where: [['refId', '==', id]] });
+    const [delivery, stockMoves, cashEntries] = await Promise.all([
+      store.getRequired('deliveries', id),
+      listPostedRecords('stockMoves'),
+      listPostedRecords('cashEntries'),
+    ]);
+    if (delivery.voided) return { id };
+
+    const posting = planDeliveryVoid({ id, postedRecords: { stockMoves, cashEntries }, reason });
+    await commitPosting(context, posting);
+    store.update('deliveries', id, { voided: { reason, byStaffId: caller.id, at: now } });
+    const summary = `Voided a delivery of ${formatMoney(delivery.totalCost, business)}`;
+    logActivity(context, { action: 'void', summary, reason, source: posting.source });
+    return { id };
+  },
+};

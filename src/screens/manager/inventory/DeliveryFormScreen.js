@@ -1,0 +1,89 @@
+import { receiveStockSchema } from '@bluebell/functions/domain/inventory/schemas';
+import { formatQuantity } from '@bluebell/functions/domain/quantity';
+import { joinCaption } from '@bluebell/functions/domain/text';
+import { sumBy } from 'remeda';
+import AmountRow from '../../../components/AmountRow';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import ChipGroup from '../../../components/ChipGroup';
+import Field from '../../../components/form/Field';
+import FormScreen from '../../../components/form/FormScreen';
+import Labeled from '../../../components/form/Labeled';
+import Grid from '../../../components/Grid';
+import OptionSheet from '../../../components/overlay/OptionSheet';
+import { ACCOUNT_LABELS } from '../../../constants/moneyLabels';
+import useAppNavigation from '../../../hooks/useAppNavigation';
+import { useProducts } from '../../../hooks/useCatalog';
+import useCommandForm from '../../../hooks/useCommandForm';
+import useDisclosure from '../../../hooks/useDisclosure';
+import { getVisibleError } from '../../../hooks/useForm';
+import useSalon from '../../../hooks/useSalon';
+import { toOptions } from '../../../utils/options';
+import DeliveryLineFields from './DeliveryLineFields';
+
+const ACCOUNT_OPTIONS = [{ value: null, label: 'No expense' }, ...toOptions(ACCOUNT_LABELS, ['drawer', 'bank'])];
+
+const createLine = (productId) => ({ productId, qty: null, totalCost: null });
+
+function toProductOption({ id, name, sku, stock, unit }) {
+  return { value: id, label: name, caption: joinCaption(`${formatQuantity(stock, unit)} in stock`, sku) };
+}
+
+export default function DeliveryFormScreen({ productId }) {
+  const { formatMoney } = useSalon();
+  const { replaceScreen } = useAppNavigation();
+  const products = useProducts();
+  const productSheet = useDisclosure();
+  const form = useCommandForm({
+    command: 'receiveStock',
+    schema: receiveStockSchema,
+    initialValues: { lines: productId ? [createLine(productId)] : [], supplier: '', account: null, note: '' },
+    successMessage: 'Stock received',
+    onSaved: ({ id }) => replaceScreen('Delivery', { id }),
+  });
+
+  const { lines, account } = form.values;
+  const setLines = (newLines) => form.setFieldValue('lines', newLines);
+  const unlistedProducts = products.active.filter(({ id }) => !lines.some((line) => line.productId === id));
+
+  return (
+    <FormScreen title="Receive stock" form={form} submit={{ label: 'Save delivery' }}>
+      <Card title="Products">
+        {lines.map((line, index) => (
+          <DeliveryLineFields
+            key={line.productId}
+            index={index}
+            product={products.byId[line.productId]}
+            onRemove={() => setLines(lines.filter((other) => other !== line))}
+          />
+        ))}
+        <Labeled error={getVisibleError(form, 'lines')}>
+          <Button label="Add product" icon="add" variant="secondary" isCompact onPress={productSheet.open} />
+        </Labeled>
+        <AmountRow label="Total" value={formatMoney(sumBy(lines, (line) => line.totalCost || 0))} isTotal />
+      </Card>
+      <Card>
+        <Grid>
+          <Field name="supplier" label="Supplier" autoCapitalize="words" />
+          <Field
+            name="account"
+            label="Paid from"
+            hint={account ? 'The total goes into the cash book as an expense.' : 'The cash book is not changed.'}
+            as={ChipGroup}
+            options={ACCOUNT_OPTIONS}
+          />
+        </Grid>
+        <Field name="note" label="Note" placeholder="Such as the supplier’s invoice number" />
+      </Card>
+      {productSheet.isOpen && (
+        <OptionSheet
+          title="Add product"
+          options={unlistedProducts.map(toProductOption)}
+          emptyMessage="There is no other product. Add new ones in Inventory."
+          onSelect={(id) => setLines([...lines, createLine(id)])}
+          onClose={productSheet.close}
+        />
+      )}
+    </FormScreen>
+  );
+}

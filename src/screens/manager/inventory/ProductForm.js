@@ -1,0 +1,79 @@
+import { PRODUCT_DEFAULTS } from '@bluebell/functions/domain/inventory/productRecord';
+import { saveProductSchema } from '@bluebell/functions/domain/inventory/schemas';
+import { QUANTITY_DECIMALS } from '@bluebell/functions/domain/quantity';
+import { pick } from 'remeda';
+import Card from '../../../components/Card';
+import ChipGroup from '../../../components/ChipGroup';
+import AmountInput from '../../../components/form/AmountInput';
+import Field from '../../../components/form/Field';
+import FormScreen from '../../../components/form/FormScreen';
+import NumberInput from '../../../components/form/NumberInput';
+import Grid from '../../../components/Grid';
+import useAppNavigation from '../../../hooks/useAppNavigation';
+import { useProducts } from '../../../hooks/useCatalog';
+import useCommandForm from '../../../hooks/useCommandForm';
+import { askConfirmation } from '../../../store/feedback';
+import { toOptions } from '../../../utils/options';
+import { PRODUCT_KIND_DISPLAY } from './inventoryDisplay';
+import RemoveProductButton from './RemoveProductButton';
+
+const NEW_PRODUCT = { ...PRODUCT_DEFAULTS, name: '', price: null, cost: null };
+
+export default function ProductForm({ product = NEW_PRODUCT }) {
+  const { goBack, replaceScreen } = useAppNavigation();
+  const products = useProducts();
+
+  function confirmSharedSku({ sku }) {
+    const otherProduct = products.active.find((other) => other.id !== product.id && other.sku === sku.trim());
+    if (!otherProduct?.sku) return true;
+    return askConfirmation({
+      title: 'This SKU is in use',
+      message: `${otherProduct.name} has the same SKU, so a scanner cannot tell the two apart.`,
+      confirmLabel: 'Save anyway',
+    });
+  }
+
+  const form = useCommandForm({
+    command: 'saveProduct',
+    schema: saveProductSchema,
+    initialValues: {
+      ...pick(product, ['id', 'name', 'kind', 'sku', 'unit', 'price', 'cost', 'lowStockAt']),
+      stock: null,
+    },
+    confirmSubmit: confirmSharedSku,
+    successMessage: 'Product saved',
+    onSaved: ({ id }) => (product.id ? goBack() : replaceScreen('Product', { id })),
+  });
+  const isRetail = form.values.kind === 'retail';
+  const quantityProps = { as: NumberInput, decimals: QUANTITY_DECIMALS, suffix: form.values.unit };
+
+  return (
+    <FormScreen title={product.id ? 'Edit product' : 'New product'} form={form} submit={{ label: 'Save product' }}>
+      <Card>
+        <Field name="name" label="Name" autoFocus={!product.id} />
+        <Grid>
+          <Field
+            name="kind"
+            label="Kind"
+            hint={isRetail ? 'Sold at checkout.' : 'Used up by services.'}
+            as={ChipGroup}
+            options={toOptions(PRODUCT_KIND_DISPLAY)}
+          />
+          <Field name="sku" label="SKU or barcode" autoCapitalize="characters" autoCorrect={false} />
+          {isRetail && <Field name="price" label="Price" as={AmountInput} />}
+          <Field name="cost" label="Cost per unit" hint="What you usually pay your supplier." as={AmountInput} />
+        </Grid>
+      </Card>
+      <Card title="Stock">
+        <Grid>
+          <Field name="unit" label="Unit" hint="Such as ml or g. Leave empty for pieces." autoCapitalize="none" />
+          {!product.id && (
+            <Field name="stock" label="Opening stock" hint="What is on the shelf now." {...quantityProps} />
+          )}
+          <Field name="lowStockAt" label="Low-stock level" hint="Home warns you at or below it." {...quantityProps} />
+        </Grid>
+      </Card>
+      {product.id && product.active ? <RemoveProductButton product={product} /> : null}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,23 @@
+import { formatLicenceExpiry, getLicenceStatus } from '@bluebell/functions/domain/clinical/licenceStatus';
+
+const BADGE_BY_STATUS = {
+  missing: { label: 'No licence', hue: 'red' },
+  valid: { label: 'Licensed', hue: 'green' },
+  first_warning: { label: 'Renew soon', hue: 'yellow' },
+  final_warning: { label: 'Renew now', hue: 'red' },
+  expired: { label: 'Licence ended', hue: 'red' },
+};
+
+export function getLicenceBadge(licence, today) {
+  return BADGE_BY_STATUS[getLicenceStatus(licence, today)];
+}
+
+/** Returns the props of a Notice about `doctor`'s licence, or null when it needs no attention. */
+export function getLicenceNotice({ name, licence }, today) {
+  const status = getLicenceStatus(licence, today);
+  if (status === 'valid') return null;
+  const message = licence
+    ? `The licence of ${name} ${formatLicenceExpiry(licence, today)}.`
+    : `${name} needs a licence on file to take clinical services.`;
+  return { message, hue: BADGE_BY_STATUS[status].hue, icon: 'ribbon' };
+}

@@ -1,0 +1,40 @@
+import { markup } from '@bluebell/functions/domain/html';
+import { formatCount, joinCaption } from '@bluebell/functions/domain/text';
+import { formatDay, formatDayRange, formatTime } from '@bluebell/functions/domain/time/timeText';
+import { getDay } from '@bluebell/functions/domain/time/zonedTime';
+import { formatServiceNames } from '../clinicalText';
+import { createDocument } from './documentPage';
+import { renderTable } from './documentTable';
+
+const COLUMNS = ['Date', 'Customer', 'Treatment', 'Product and lot', 'Adverse events'].map((title) => ({ title }));
+
+function renderLines(lines) {
+  return lines.filter(Boolean).map((line) => markup`<p style="min-width: 7em">${line}</p>`);
+}
+
+function listTreatmentLines({ content, amendments }) {
+  if (!content) return ['No signed note'];
+  const amendmentLines = amendments.map(({ text }) => `Amended: ${text}`);
+  return [content.diagnosis, content.procedure, joinCaption(content.site, content.dose), ...amendmentLines];
+}
+
+export function createTreatmentRegisterDocument({ business, doctor, range, rows, getCustomerName }) {
+  function toCells(row) {
+    const { at, customerId, services, content } = row;
+    return [
+      [formatDay(getDay(at, business.timezone), 'd MMM yyyy'), formatTime(at, business.timezone)],
+      [getCustomerName(customerId)],
+      [markup`<strong>${formatServiceNames(services)}</strong>`, ...listTreatmentLines(row)],
+      [content?.product, content?.lot],
+      [content?.adverseEvents],
+    ].map(renderLines);
+  }
+
+  const { name, title, licence } = doctor;
+  const body = markup`
+    <h2>${name}</h2>
+    <p class="muted">${joinCaption(title, licence && `Licence ${licence.number}, ${licence.issuer}`)}</p>
+    ${renderTable({ columns: COLUMNS, rows: rows.map(toCells) })}
+    <p class="muted">${formatCount(rows.length, 'treatment')}</p>`;
+  return createDocument({ business, title: 'Treatment register', subtitle: formatDayRange(range), body });
+}

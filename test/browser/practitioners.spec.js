@@ -1,0 +1,35 @@
+import { addDays } from '../../functions/domain/time/days.js';
+import { addClinicalVisit, addLicence, addSignedNote } from '../support/clinicalBuilders.js';
+import { getPrintedPage, getVisibleText } from './appDriver.js';
+import { expect, test } from './fixtures.js';
+
+test('the owner records a doctor’s licence', async ({ page, openApp, salon }) => {
+  await openApp('/practitioners');
+
+  await page.getByRole('button', { name: 'Dana Diaz' }).click();
+  await page.getByRole('button', { name: 'Add licence' }).click();
+  await page.getByLabel('Licence number').fill('MD-7');
+  await page.getByLabel('Issued by').fill('Medical Board');
+  await page.getByLabel('Valid through').fill(addDays(salon.today, 61));
+  await page.getByRole('button', { name: 'Save profile' }).click();
+
+  await expect(getVisibleText(page, 'Licensed')).toBeVisible();
+});
+
+test('the owner’s Dashboard warns 60 days before a licence ends', async ({ page, openApp, salon }) => {
+  await addLicence(salon, { expiresAt: addDays(salon.today, 60) });
+
+  await openApp('/');
+
+  await expect(getVisibleText(page, 'The licence of Dana Diaz ends in 60 days.')).toBeVisible();
+});
+
+test('a doctor prints their treatment register', async ({ page, openApp, salon }) => {
+  const { id: appointmentId, customerId } = await addClinicalVisit(salon, { start: salon.clock.now });
+  await addSignedNote(salon, { customerId, appointmentId, content: { procedure: 'One pass', lot: 'LOT-17' } });
+  await openApp('/practitioners/register', { as: 'doctor' });
+
+  await page.getByRole('button', { name: 'Print register' }).click();
+
+  await expect(getPrintedPage(page)).toContainText(/MD-20417.*Linh Tran.*One pass.*LOT-17/s);
+});

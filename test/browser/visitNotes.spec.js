@@ -1,0 +1,100 @@
+import { addDays } from '../../functions/domain/time/days.js';
+import { addClinicalVisit, addSignedNote } from '../support/clinicalBuilders.js';
+import { getVisibleText } from './appDriver.js';
+import { expect, test } from './fixtures.js';
+
+let noteAddress;
+let notePath;
+test.beforeEach(async ({ salon }) => {
+  const { id: appointmentId, customerId } = await addClinicalVisit(salon, { start: salon.clock.now });
+  noteAddress = { customerId, appointmentId };
+  notePath = `/customers/${customerId}/note?appointmentId=${appointmentId}`;
+});
+
+test('a visit leaves the doctor’s Dashboard once its note is signed', async ({ page, openApp }) => {
+  await openApp('/', { as: 'doctor' });
+
+  await page.getByRole('button', { name: /Linh Tran.*No note/ }).click();
+  await page.getByLabel('Procedure').fill('One pass');
+  await page.getByRole('button', { name: 'Sign note' }).click();
+  await page.getByRole('button', { name: 'Sign', exact: true }).click();
+  await expect(getVisibleText(page, 'Signed by Dana Diaz')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Lotus Spa' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Notes to sign' })).toBeHidden();
+});
+
+test('a draft saves itself and survives a reload', async ({ page, openApp }) => {
+  await openApp(notePath, { as: 'doctor' });
+
+  await page.getByLabel('Findings').fill('Mild redness');
+  await expect(getVisibleText(page, 'Draft saved')).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByLabel('Findings')).toHaveValue('Mild redness');
+});
+
+test('leaving straight after typing saves the draft', async ({ page, openApp, salon }) => {
+  await openApp(notePath, { as: 'doctor' });
+
+  await page.getByLabel('Findings').fill('Mild redness');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Lotus Spa' })).toBeVisible();
+  expect(await salon.listRecords('visitNotes')).toMatchObject([{ content: { findings: 'Mild redness' } }]);
+});
+
+test('text typed offline is saved when the connection returns', async ({ page, openApp }) => {
+  await openApp(notePath, { as: 'doctor' });
+  await page.getByLabel('Findings').waitFor();
+
+  await page.context().setOffline(true);
+  await page.getByLabel('Findings').fill('Mild redness');
+  await expect(getVisibleText(page, 'Not saved yet')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect(getVisibleText(page, 'Draft saved')).toBeVisible();
+});
+
+test('a discarded draft is deleted', async ({ page, openApp, salon }) => {
+  await openApp(notePath, { as: 'doctor' });
+
+  await page.getByLabel('Findings').fill('Wrong customer');
+  await page.getByRole('button', { name: 'Discard draft' }).click();
+  await page.getByRole('button', { name: 'Discard', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'Lotus Spa' })).toBeVisible();
+  expect(await salon.listRecords('visitNotes')).toEqual([]);
+});
+
+test('a note starts from the previous one', async ({ page, openApp, salon }) => {
+  await addSignedNote(salon, { ...noteAddress, content: { procedure: 'Two passes' } });
+  await openApp(`/customers/${noteAddress.customerId}/chart`, { as: 'doctor' });
+
+  await page.getByRole('button', { name: 'New note' }).click();
+  await page.getByRole('button', { name: 'Start from the note of' }).click();
+
+  await expect(page.getByLabel('Procedure')).toHaveValue('Two passes');
+});
+
+test('an amendment shows under the signed note', async ({ page, openApp, salon }) => {
+  await addSignedNote(salon, noteAddress);
+  await openApp(notePath, { as: 'doctor' });
+
+  await page.getByRole('button', { name: 'Add amendment' }).click();
+  await page.getByLabel('Correction or addition').fill('Two passes, not one');
+  await page.getByRole('button', { name: 'Sign amendment' }).click();
+
+  await expect(page.getByRole('main')).toContainText(/Laser, one pass.*Amended by Dana Diaz.*Two passes, not one/);
+});
+
+test('a follow-up books in one tap', async ({ page, openApp, salon }) => {
+  const followUpDay = addDays(salon.today, 14);
+  await addSignedNote(salon, { ...noteAddress, content: { procedure: 'One pass', followUpDay } });
+  await openApp(notePath, { as: 'doctor' });
+
+  await page.getByRole('button', { name: 'Book follow-up' }).click();
+
+  await expect(page.getByRole('button', { name: /Booked \d/ })).toBeVisible();
+});
