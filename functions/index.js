@@ -85,6 +85,7 @@ export const {
   unsubscribe,
   pollOutreach,
   sendReminders,
+  readImportFile,
   startDailyJob,
   continueDailyJob,
 } = functions;
