@@ -4,8 +4,10 @@ import { filterBySearchText } from '../functions/domain/text.js';
 import { addDays, listDays } from '../functions/domain/time/days.js';
 import { formatDateTime } from '../functions/domain/time/timeText.js';
 import { getDay } from '../functions/domain/time/zonedTime.js';
+import { getBusinessRef } from '../functions/pipeline/BusinessStore.js';
 import { toRecord } from '../functions/pipeline/firestoreQuery.js';
 import { signInAsCustomer } from './customerClient.js';
+import { findDemoSalon } from './demo/demoSalon.js';
 import { db } from './emulatorAdmin.js';
 
 const SEARCHED_DAY_COUNT = 14;
@@ -22,10 +24,9 @@ const { values: options, positionals } = parseArgs({
 
 /** Stands in for the customer app's choice of salon. Everything else goes through the callables. */
 async function findBusiness() {
-  const { docs } = await db.collection('businesses').get();
-  const isChosen = ({ id, onlineBooking }) => (options.salon ? id === options.salon : onlineBooking);
-  const business = docs.map(toRecord).find(isChosen);
-  if (!business) throw new Error('No business matches --salon or has onlineBooking=true');
+  const businessId = options.salon ?? (await findDemoSalon())?.id;
+  const business = businessId && toRecord(await getBusinessRef(db, businessId).get());
+  if (!business) throw new Error('Pass --salon with the salon ID from Settings > Online booking');
   return business;
 }
 

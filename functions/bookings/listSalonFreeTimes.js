@@ -1,7 +1,7 @@
 import { assertAcceptsRequests } from '../domain/bookings/requestRules.js';
 import { freeTimesSchema } from '../domain/bookings/schemas.js';
 import { createCustomerHandler } from './createCustomerHandler.js';
-import { loadFreeTimes } from './loadOffer.js';
+import { loadFreeTimes } from './loadFreeTimes.js';
 
 export const listSalonFreeTimes = createCustomerHandler({
   schema: freeTimesSchema,

@@ -2,7 +2,7 @@ import { pick, sortBy } from 'remeda';
 import { assertAcceptsRequests } from '../domain/bookings/requestRules.js';
 import { salonSchema } from '../domain/bookings/schemas.js';
 import { createCustomerHandler } from './createCustomerHandler.js';
-import { listQualifiedStaffIds, loadPerformers } from './loadOffer.js';
+import { listQualifiedStaffIds, loadPerformers } from './loadFreeTimes.js';
 
 const MAX_SERVICE_COUNT = 2000;
 
@@ -26,7 +26,7 @@ export const listSalonServices = createCustomerHandler({
     return {
       salon: pick(business, ['name', 'address', 'phone', 'currency', 'country', 'timezone']),
       services: sortBy(offeredServices, (service) => service.name),
-      staff: performers.map(({ member }) => pick(member, ['id', 'name'])),
+      staff: performers.staff.map((member) => pick(member, ['id', 'name'])),
     };
   },
 });

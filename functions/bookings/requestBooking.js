@@ -7,7 +7,7 @@ import { planCustomer } from '../domain/customers/customerRecord.js';
 import { Refusal } from '../domain/refusal.js';
 import { getDay } from '../domain/time/zonedTime.js';
 import { createCustomerHandler } from './createCustomerHandler.js';
-import { loadFreeTimes } from './loadOffer.js';
+import { loadFreeTimes } from './loadFreeTimes.js';
 import { describeBooking, loadOpenRequests, loadRecentBookings } from './loadOwnBookings.js';
 
 /** Matches on the verified e-mail address only, since anyone can type a phone. A matched record is not changed. */

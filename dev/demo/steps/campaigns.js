@@ -6,6 +6,7 @@ import { addDays, countDaysBetween, listDays } from '../../../functions/domain/t
 import { createVerifiedAuth } from '../business.js';
 
 const SEARCHED_DAY_COUNT = 7;
+const EARLIEST_REQUEST_MINUTE = 14 * 60;
 
 const REQUESTS = [
   {
@@ -52,7 +53,7 @@ async function saveAndSendCampaign(salon, input) {
   while (salon.queuedTasks.length > 0) await sendCampaignChunk(salon.dependencies, salon.queuedTasks.shift().data);
 }
 
-/** Requests the last free time of the first day, from `daysAhead` on, that has one. */
+/** Requests the first free afternoon time from `daysAhead` on. */
 async function requestOnline(salon, { email, staffAlias, serviceAlias, daysAhead, ...contactFields }) {
   const auth = await createVerifiedAuth(email);
   const visit = {
@@ -65,10 +66,11 @@ async function requestOnline(salon, { email, staffAlias, serviceAlias, daysAhead
     toDay: addDays(salon.today, SEARCHED_DAY_COUNT),
   })) {
     const { freeTimes } = await listSalonFreeTimes(salon.dependencies, { auth, data: { ...visit, day } });
-    if (freeTimes.length === 0) continue;
+    const freeTime = freeTimes.find(({ start }) => start >= salon.getInstant(day, EARLIEST_REQUEST_MINUTE));
+    if (!freeTime) continue;
     await requestBooking(salon.dependencies, {
       auth,
-      data: { ...visit, ...contactFields, start: freeTimes.at(-1).start },
+      data: { ...visit, ...contactFields, start: freeTime.start },
     });
     return;
   }

@@ -12,9 +12,3 @@ export function buildRecipientsQuery({ campaignId, status }) {
     orderBy: [['index', 'asc']],
   };
 }
-
-export const RECENT_VOUCHERS_QUERY = { collection: 'vouchers', orderBy: [['createdAt', 'desc']], limit: 200 };
-
-export function buildVoucherQuery(id) {
-  return { collection: 'vouchers', id };
-}

@@ -10,7 +10,7 @@ import useCommandForm from '../../../hooks/useCommandForm';
 import useCommandQuery from '../../../hooks/useCommandQuery';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import useSalon from '../../../hooks/useSalon';
-import { buildVoucherQuery } from '../../../services/queries/campaigns';
+import { buildVoucherQuery } from '../../../services/queries/catalog';
 import AudienceFields from './AudienceFields';
 import AudienceSummary from './AudienceSummary';
 import CampaignPreview from './CampaignPreview';

@@ -8,7 +8,7 @@ import MoneyCard from '../../../components/MoneyCard';
 import ProgressBar from '../../../components/ProgressBar';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import useSalon from '../../../hooks/useSalon';
-import { buildVoucherQuery } from '../../../services/queries/campaigns';
+import { buildVoucherQuery } from '../../../services/queries/catalog';
 import { getCampaignBadge } from './campaignText';
 
 const formatNumber = (count) => count.toLocaleString('en');

@@ -5,11 +5,13 @@ import Field from '../../../components/form/Field';
 import SelectInput from '../../../components/form/SelectInput';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import useSalon from '../../../hooks/useSalon';
-import { RECENT_VOUCHERS_QUERY } from '../../../services/queries/campaigns';
+import { VOUCHERS_QUERY } from '../../../services/queries/catalog';
+
+const MAX_LISTED_VOUCHERS = 200;
 
 export default function VoucherField({ selectedVoucher }) {
   const { today, formatMoney } = useSalon();
-  const { data: vouchers = [] } = useLiveQuery(RECENT_VOUCHERS_QUERY);
+  const { data: vouchers = [] } = useLiveQuery({ ...VOUCHERS_QUERY, limit: MAX_LISTED_VOUCHERS });
   const otherVouchers = vouchers.filter(
     (voucher) => voucher.id !== selectedVoucher?.id && canAnnounceVoucher(voucher, today),
   );

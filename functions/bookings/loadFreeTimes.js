@@ -1,15 +1,15 @@
 import { loadCalendar } from '../commands/appointments/loadCalendar.js';
+import { filterPerformers } from '../domain/availability/performers.js';
 import { listFreeTimes } from '../domain/availability/startTimes.js';
 import { isBookableDay } from '../domain/bookings/requestRules.js';
-import { mayPerform } from '../domain/clinical/licence.js';
 import { Refusal } from '../domain/refusal.js';
 import { addDays } from '../domain/time/days.js';
 
 const MAX_PERFORMER_COUNT = 500;
 
-/** Resolves to `{ member, profile }` for each active staff member who takes bookings. */
+/** Resolves to `{ staff, profiles }` of the active members who take bookings. */
 export async function loadPerformers(store) {
-  const members = await store.query({
+  const staff = await store.query({
     collection: 'staff',
     where: [
       ['active', '==', true],
@@ -17,15 +17,12 @@ export async function loadPerformers(store) {
     ],
     limit: MAX_PERFORMER_COUNT,
   });
-  return Promise.all(
-    members.map(async (member) => ({ member, profile: await store.get('practitionerProfiles', member.id) })),
-  );
+  const profiles = await Promise.all(staff.map(({ id }) => store.get('practitionerProfiles', id)));
+  return { staff, profiles: profiles.filter(Boolean) };
 }
 
 export function listQualifiedStaffIds(performers, { services, day }) {
-  return performers
-    .filter((performer) => services.every((service) => mayPerform({ ...performer, service, day })))
-    .map(({ member }) => member.id);
+  return filterPerformers({ ...performers, services, day }).map((member) => member.id);
 }
 
 /** Resolves to `[{ start, staffIds }]` for `staffId`, or for everyone who performs all of `serviceIds`. */
