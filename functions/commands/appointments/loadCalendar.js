@@ -1,5 +1,6 @@
 import { chunk, unique, uniqueBy } from 'remeda';
 import { buildAppointmentsQuery, buildTimeOffQuery, MAX_DAYS_PER_QUERY } from '../../domain/appointments/queries.js';
+import { needsRoom } from '../../domain/availability/assignRooms.js';
 
 async function queryDays(store, buildQuery, { days, staffId }) {
   const dayChunks = chunk(unique(days), MAX_DAYS_PER_QUERY);
@@ -10,10 +11,8 @@ async function queryDays(store, buildQuery, { days, staffId }) {
 /** Loads the facts that decide whether `staffIds` can perform `services` on `days`. */
 export async function loadCalendar({ store, business }, { days, staffIds, services }) {
   const onlyStaffId = staffIds.length === 1 ? staffIds[0] : null;
-  // Rooms are shared, so colleagues' appointments matter only when a service needs one.
-  const needsRoom = services.some((service) => service.roomIds.length > 0);
   const [appointments, timeOff, schedules] = await Promise.all([
-    queryDays(store, buildAppointmentsQuery, { days, staffId: needsRoom ? null : onlyStaffId }),
+    queryDays(store, buildAppointmentsQuery, { days, staffId: needsRoom(services) ? null : onlyStaffId }),
     queryDays(store, buildTimeOffQuery, { days, staffId: onlyStaffId }),
     Promise.all(staffIds.map((staffId) => store.get('staffSchedules', staffId))),
   ]);

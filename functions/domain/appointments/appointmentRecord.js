@@ -32,6 +32,12 @@ export function listBookedServices({ serviceIds, servicesById, bookedItems = [] 
   }));
 }
 
+/** `occupiedDays` has a second day when the visit or its clean-up runs past midnight. */
+export function getDayFields({ start, cleanupEnd }, timezone) {
+  const day = getDay(start, timezone);
+  return { day, occupiedDays: listDays({ fromDay: day, toDay: getDay(cleanupEnd - 1, timezone) }) };
+}
+
 export function hasSlotChanged(before, after) {
   return !before || !isDeepEqual(pick(before, SLOT_FIELDS), pick(after, SLOT_FIELDS));
 }
@@ -49,15 +55,13 @@ export function planAppointment({ existing, fields, servicesById, timezone, now 
   const { end, cleanupEnd } = getVisitTimes(start, services);
   if (end - start > DAY_MS) throw new Refusal('appointment_too_long', { field: 'serviceIds' });
 
-  const day = getDay(start, timezone);
   const isSameCustomer = appointment.customerId === existing?.customerId;
   return {
     ...appointment,
     ...(isSameCustomer ? {} : CHART_MARKER_DEFAULTS),
     end,
     cleanupEnd,
-    day,
-    occupiedDays: listDays({ fromDay: day, toDay: getDay(cleanupEnd - 1, timezone) }),
+    ...getDayFields({ start, cleanupEnd }, timezone),
     items: services.map(({ id, name, price, durationMin }) => ({ serviceId: id, name, price, durationMin })),
     isClinical: services.some((service) => service.isClinical),
     consumables: consumables && sumConsumables([...consumables, ...sumRecipes(addedServices)]),

@@ -26,7 +26,7 @@ export const serviceIdsSchema = z
 
 const statusSchema = z.enum(APPOINTMENT_STATUSES);
 
-const repeatSchema = z.strictObject({
+export const repeatSchema = z.strictObject({
   intervalWeeks: createIntegerSchema({ min: 1, max: MAX_SERIES_INTERVAL_WEEKS }),
   count: createIntegerSchema({ min: 2, max: MAX_SERIES_LENGTH }),
   skippedDays: allowBlank(z.array(daySchema).max(MAX_SERIES_LENGTH)),

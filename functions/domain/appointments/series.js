@@ -4,7 +4,7 @@ import { addDays, countDaysBetween } from '../time/days.js';
 import { getDay, getInstant, getMinuteOfDay } from '../time/zonedTime.js';
 import { UPCOMING_STATUSES } from './statuses.js';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 function addLocalDays(instant, dayCount, timezone) {
   return getInstant(addDays(getDay(instant, timezone), dayCount), getMinuteOfDay(instant, timezone), timezone);

@@ -1,6 +1,11 @@
 import { MINUTE_MS } from '../time/durations.js';
 import { isOverlapping } from './intervals.js';
 
+/** Rooms are shared, so colleagues' appointments affect a booking only when this is true. */
+export function needsRoom(services) {
+  return services.some((service) => service.roomIds.length > 0);
+}
+
 /**
  * Gives each service that needs a room the first free one of its `roomIds`, for its duration and clean-up.
  * When none is free the service takes the first, so that an overridden booking still holds a room.

@@ -20,7 +20,7 @@ function areBreaksWithinHours({ startMinute, endMinute, breaks }) {
   return breaks.every((period) => period.startMinute >= startMinute && period.endMinute <= endMinute);
 }
 
-const workingDaySchema = periodSchema
+export const workingDaySchema = periodSchema
   .safeExtend({ breaks: z.array(periodSchema).max(MAX_BREAKS_PER_DAY).default([]) })
   .refine(areBreaksWithinHours, { path: ['endMinute'], message: 'Keep breaks inside these hours' });
 

@@ -1,9 +1,9 @@
 import { sortBy } from 'remeda';
 import { isOverlapping } from '../availability/intervals.js';
 import { filterPerformers } from '../availability/performers.js';
-import { listFreeTimes } from '../availability/startTimes.js';
+import { createFreeStaffLookup, listSlotStarts } from '../availability/startTimes.js';
 import { getVisitTimes } from '../availability/visitTimes.js';
-import { getMinuteOfDay } from '../time/zonedTime.js';
+import { getInstant } from '../time/zonedTime.js';
 
 /** When a visit may start, in minutes of the day. The outer bounds matter to a business without opening hours. */
 export const DAY_PARTS = {
@@ -13,9 +13,10 @@ export const DAY_PARTS = {
   evening: { startMinute: 17 * 60, endMinute: 21 * 60 },
 };
 
-function isInDayPart(start, dayPart, timezone) {
-  const minuteOfDay = getMinuteOfDay(start, timezone);
-  return minuteOfDay >= DAY_PARTS[dayPart].startMinute && minuteOfDay < DAY_PARTS[dayPart].endMinute;
+function listDayPartStarts(day, dayPart, timezone) {
+  const partStart = getInstant(day, DAY_PARTS[dayPart].startMinute, timezone);
+  const partEnd = getInstant(day, DAY_PARTS[dayPart].endMinute, timezone);
+  return listSlotStarts(day, timezone).filter((start) => start >= partStart && start < partEnd);
 }
 
 function findMatch(calendar, entry, { day, servicesById, staff, profiles, now, freedInterval }) {
@@ -24,10 +25,12 @@ function findMatch(calendar, entry, { day, servicesById, staff, profiles, now, f
     .map((member) => member.id)
     .filter((staffId) => !entry.staffId || staffId === entry.staffId);
 
-  const freeTime = listFreeTimes(calendar, { day, staffIds, services, notBefore: now })
-    .filter(({ start }) => !freedInterval || isOverlapping(getVisitTimes(start, services), freedInterval))
-    .find(({ start }) => isInDayPart(start, entry.dayPart, calendar.business.timezone));
-  return freeTime && { entry, start: freeTime.start, staffId: freeTime.staffIds[0] };
+  const listFreeStaffIds = createFreeStaffLookup(calendar, { day, staffIds, services });
+  const freeStart = listDayPartStarts(day, entry.dayPart, calendar.business.timezone)
+    .filter((start) => start >= now)
+    .filter((start) => !freedInterval || isOverlapping(getVisitTimes(start, services), freedInterval))
+    .find((start) => listFreeStaffIds(start).length > 0);
+  return freeStart && { entry, start: freeStart, staffId: listFreeStaffIds(freeStart)[0] };
 }
 
 /**

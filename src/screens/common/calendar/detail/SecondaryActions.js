@@ -1,0 +1,34 @@
+import { isEditable, STATUS_TRANSITIONS } from '@bluebell/functions/domain/appointments/statuses';
+import Button from '../../../../components/Button';
+import ButtonRow from '../../../../components/ButtonRow';
+import useAppNavigation from '../../../../hooks/useAppNavigation';
+import useCustomerDirectory from '../../../../hooks/useCustomerDirectory';
+import CancelButton from './CancelButton';
+
+export default function SecondaryActions({ appointment, isBusy, setStatus, onReschedule }) {
+  const { openScreen } = useAppNavigation();
+  const { status, customerId, staffId, serviceIds } = appointment;
+  const hasCustomer = Boolean(useCustomerDirectory().getEntry(customerId));
+  const nextStatuses = STATUS_TRANSITIONS[status];
+  const buttonProps = { variant: 'secondary', isCompact: true, isWrite: true, disabled: isBusy };
+
+  const bookAgain = () => openScreen('AppointmentForm', { customerId, staffId, serviceIds: serviceIds.join(',') });
+  return (
+    <ButtonRow>
+      {isEditable(appointment) && <Button label="Reschedule" icon="calendar" onPress={onReschedule} {...buttonProps} />}
+      {hasCustomer && status !== 'requested' && (
+        <Button label="Book again" icon="repeat" onPress={bookAgain} {...buttonProps} />
+      )}
+      {nextStatuses.includes('no_show') && (
+        <Button label="No-show" icon="ban" onPress={() => setStatus('no_show')} {...buttonProps} variant="danger" />
+      )}
+      {nextStatuses.includes('cancelled') && (
+        <CancelButton
+          appointment={appointment}
+          disabled={isBusy}
+          onCancel={(options) => setStatus('cancelled', options)}
+        />
+      )}
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,36 @@
+import { useFormikContext } from 'formik';
+import ChipGroup from '../../../../components/ChipGroup';
+import Field from '../../../../components/form/Field';
+import SelectInput from '../../../../components/form/SelectInput';
+
+const MAX_CHIP_COUNT = 8;
+const ANYONE_OPTION = { value: null, label: 'Anyone' };
+
+export default function StaffField({ staff, availability }) {
+  const { values, setValues } = useFormikContext();
+  const { staffId, start, isWalkIn } = values;
+  const { performerIds, listFreeStaffIds } = availability;
+  const availableIds = start ? listFreeStaffIds(start) : performerIds;
+  const hasChips = staff.length <= MAX_CHIP_COUNT;
+
+  function toOption({ id, name }) {
+    const isAvailable = availableIds.includes(id);
+    const marker = hasChips ? { isDimmed: !isAvailable } : { caption: isAvailable ? undefined : 'Not available' };
+    return { value: id, label: name, ...marker };
+  }
+
+  // With "Anyone", picking a time decides who it is.
+  const selectStaff = (newStaffId) => setValues({ ...values, staffId: newStaffId, start: newStaffId && start });
+
+  const hasAnyoneOption = staff.length > 1 && !isWalkIn;
+  return (
+    <Field
+      name="staffId"
+      label="Staff member"
+      hint={staffId && !performerIds.includes(staffId) ? 'They are not listed for these services.' : undefined}
+      as={hasChips ? ChipGroup : SelectInput}
+      options={[...(hasAnyoneOption ? [ANYONE_OPTION] : []), ...staff.map(toOption)]}
+      onChange={selectStaff}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { getInstant, getMinuteOfDay } from '@bluebell/functions/domain/time/zonedTime';
+import { useFormikContext } from 'formik';
+import { StyleSheet } from 'react-native';
+import Card from '../../../../components/Card';
+import DateInput from '../../../../components/form/DateInput';
+import Field from '../../../../components/form/Field';
+import SwitchRow from '../../../../components/form/SwitchRow';
+import TimeInput from '../../../../components/form/TimeInput';
+import Row from '../../../../components/Row';
+import { SPACE } from '../../../../constants/layout';
+import useSalon from '../../../../hooks/useSalon';
+import FirstAvailableButton from './FirstAvailableButton';
+import FreeTimes from './FreeTimes';
+import { getCurrentMinuteStart } from './useAppointmentForm';
+
+export default function StartCard({ availability }) {
+  const { business, today } = useSalon();
+  const { timezone } = business;
+  const { values, setValues } = useFormikContext();
+  const { id, day, start, staffId, isWalkIn } = values;
+  const startMinute = start && getMinuteOfDay(start, timezone);
+
+  function selectDay(newDay) {
+    setValues({ ...values, day: newDay, start: start && getInstant(newDay, startMinute, timezone) });
+  }
+
+  function selectStart(newStart) {
+    setValues({ ...values, start: newStart, staffId: staffId ?? availability.listFreeStaffIds(newStart)[0] ?? null });
+  }
+
+  function toggleWalkIn() {
+    const walkInValues = isWalkIn ? {} : { day: today, start: getCurrentMinuteStart(), repeat: null };
+    setValues({ ...values, ...walkInValues, isWalkIn: !isWalkIn });
+  }
+
+  function isFree(slotStart) {
+    const freeStaffIds = availability.listFreeStaffIds(slotStart);
+    return staffId ? freeStaffIds.includes(staffId) : freeStaffIds.length > 0;
+  }
+
+  return (
+    <Card>
+      {!isWalkIn && (
+        <>
+          <Row gap={SPACE.md} align="flex-start">
+            <Field
+              name="day"
+              label="Date"
+              as={DateInput}
+              minDay="2000-01-02"
+              onChange={selectDay}
+              style={styles.date}
+            />
+            <Field
+              name="start"
+              label="Time"
+              as={TimeInput}
+              value={startMinute}
+              onChange={(minute) => selectStart(getInstant(day, minute, timezone))}
+              style={styles.time}
+            />
+          </Row>
+          <FreeTimes key={`${day}/${start}`} day={day} value={start} isFree={isFree} onChange={selectStart} />
+          <FirstAvailableButton />
+        </>
+      )}
+      {!id && (
+        <SwitchRow
+          label="Walk-in"
+          hint="Starts now, and is checked in at once."
+          value={isWalkIn}
+          onChange={toggleWalkIn}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { flex: 6 },
+  time: { flex: 5 },
+});

@@ -1,0 +1,1 @@
+export const DAY_PART_LABELS = { any: 'Any time', morning: 'Mornings', afternoon: 'Afternoons', evening: 'Evenings' };
