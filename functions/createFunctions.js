@@ -1,6 +1,7 @@
 import { createAuthFunctions } from './auth/index.js';
 import { createBookingFunctions } from './bookings/index.js';
 import { createCampaignFunctions } from './campaigns/index.js';
+import { createImportFunctions } from './dataImport/index.js';
 import { createJobFunctions } from './jobs/index.js';
 import { createCallable } from './pipeline/createCallable.js';
 import { runCommand } from './pipeline/runCommand.js';
@@ -12,6 +13,7 @@ export function createFunctions(dependencies) {
     ...createAuthFunctions(dependencies),
     ...createBookingFunctions(dependencies),
     ...createCampaignFunctions(dependencies),
+    ...createImportFunctions(dependencies),
     ...createJobFunctions(dependencies),
   };
 }

@@ -32,6 +32,7 @@ export const {
   unsubscribe,
   pollOutreach,
   sendReminders,
+  readImportFile,
   startDailyJob,
   continueDailyJob,
 } = createFunctions({

@@ -2,7 +2,7 @@ import { pickHue } from '../utils/hues';
 import AppText from './AppText';
 import TintedSquare from './TintedSquare';
 
-function getInitials(name) {
+export function getInitials(name) {
   const initials = name
     .normalize()
     .trim()

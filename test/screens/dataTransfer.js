@@ -1,1 +1,25 @@
-export default [];
+export async function chooseImportFile(page, fileName) {
+  const chooserPromise = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose file' }).click();
+  await (await chooserPromise).setFiles(`test/fixtures/imports/${fileName}`);
+  await page.getByRole('heading', { name: 'Columns' }).waitFor({ timeout: 60_000 });
+}
+
+export default [
+  {
+    route: 'Import',
+    path: '/settings/import',
+    readyText: 'Past imports',
+    states: {
+      preview: (page) => chooseImportFile(page, 'customers-split-names.csv'),
+      question: (page) => chooseImportFile(page, 'customers-unclear-dates.csv'),
+    },
+  },
+  { route: 'Export', path: '/settings/export', readyText: 'The whole business' },
+  {
+    route: 'Duplicates',
+    path: '/settings/duplicates',
+    readyText: 'Name and phone',
+    states: { merge: (page) => page.getByRole('button', { name: 'Name and phone' }).first().click() },
+  },
+];

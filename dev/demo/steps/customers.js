@@ -18,6 +18,22 @@ function createCustomerInput(name, index) {
   };
 }
 
+/** Imports a few customers from an earlier system, one of whom duplicates a customer that the desk added. */
+export async function runToday(salon) {
+  const kind = 'customers';
+  const rows = [
+    { name: 'Helen Marsh', phone: '(201) 555-0180', debt: 6500 },
+    { name: 'Victor Lam', phone: '(201) 555-0181', debt: 0 },
+    { name: 'Weber, Tom', phone: salon.customers.find(({ name }) => name === 'Tom Weber').phone, debt: 0 },
+  ].map((fields, index) => ({ fingerprint: `demo-${index}`, fields }));
+  const { id: importId } = await salon.runCommand('startImport', {
+    kind,
+    fileName: 'Old client list.xlsx',
+    rowCount: rows.length,
+  });
+  await salon.runCommand('importRows', { kind, importId, rows });
+}
+
 export async function setUp(salon) {
   const saveCustomer = async (input) => ({ ...input, ...(await salon.runCommand('saveCustomer', input)) });
   salon.customers = await Promise.all(NAMES.map(createCustomerInput).map(saveCustomer));

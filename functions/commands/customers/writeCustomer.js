@@ -1,9 +1,19 @@
+import { groupBy, mapToObj } from 'remeda';
 import { getShardId, packEntry } from '../../domain/customers/directory.js';
 import { DELETE_FIELD } from '../../pipeline/BusinessStore.js';
 
-/** Writes a customer together with their directory entry, so that the two never disagree. */
+/** Writes customers together with their directory entries, so that the two never disagree. */
+export function writeCustomers(store, customers) {
+  customers.forEach((customer) => store.set('customers', customer.id, customer));
+  for (const [shardId, shardCustomers] of Object.entries(groupBy(customers, (customer) => getShardId(customer.id)))) {
+    const entries = mapToObj(shardCustomers, (customer) => [
+      customer.id,
+      customer.deletedAt ? DELETE_FIELD : packEntry(customer),
+    ]);
+    store.merge('customerDirectory', shardId, { entries });
+  }
+}
+
 export function writeCustomer(store, id, customer) {
-  store.set('customers', id, customer);
-  const entry = customer.deletedAt ? DELETE_FIELD : packEntry(customer);
-  store.merge('customerDirectory', getShardId(id), { entries: { [id]: entry } });
+  writeCustomers(store, [{ ...customer, id }]);
 }

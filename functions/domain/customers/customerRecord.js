@@ -33,17 +33,16 @@ export function planCustomer({ existing, fields, country, now }) {
   return { ...customer, birthMonth: getBirthMonth(customer.birthday) };
 }
 
-/** Returns the anonymous record that replaces `customer`, so that invoices keep a valid reference. */
+/** The record that replaces a deleted customer, so that their invoices keep a valid reference. */
+export function anonymizeCustomer({ id, createdAt }, now) {
+  return { ...CUSTOMER_DEFAULTS, id, createdAt, name: DELETED_CUSTOMER_NAME, deletedAt: now };
+}
+
 export function planCustomerDeletion({ customer, account, cards, today, now }) {
   if (account?.debt > 0) throw new Refusal('customer_has_debt', { debt: account.debt });
 
   const cardCount = cards.filter((card) => getCardStatus(card, today) === 'active').length;
   if (cardCount > 0) throw new Refusal('customer_has_active_cards', { cardCount });
 
-  return {
-    ...CUSTOMER_DEFAULTS,
-    ...pick(customer, ['createdAt', 'visitCount', 'noShowCount', 'cancellationCount']),
-    name: DELETED_CUSTOMER_NAME,
-    deletedAt: now,
-  };
+  return { ...anonymizeCustomer(customer, now), ...pick(customer, ['visitCount', 'noShowCount', 'cancellationCount']) };
 }

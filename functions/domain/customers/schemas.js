@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   allowBlank,
+  createIdSchema,
   daySchema,
   emailSchema,
   flagSchema,
@@ -26,3 +27,12 @@ export const saveCustomerSchema = z.strictObject({
   notes: allowBlank(noteSchema),
   marketingOptIn: flagSchema,
 });
+
+const customerIdSchema = createIdSchema('Choose a customer');
+
+export const mergeCustomersSchema = z
+  .strictObject({ keptId: customerIdSchema, duplicateId: customerIdSchema })
+  .refine(({ keptId, duplicateId }) => keptId !== duplicateId, {
+    path: ['duplicateId'],
+    message: 'Choose another customer',
+  });

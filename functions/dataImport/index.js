@@ -1,0 +1,12 @@
+import { createCallable } from '../pipeline/createCallable.js';
+
+/** Loads the file parsers on first use, so that no other function pays for them at start-up. */
+async function readImportFile(dependencies, request) {
+  const handlerModule = await import('./readImportFile.js');
+  return handlerModule.readImportFile(dependencies, request);
+}
+
+export function createImportFunctions(dependencies) {
+  // Not a command, because parsing takes most of an instance's memory and would stall the tills that share it.
+  return { readImportFile: createCallable(dependencies, readImportFile, { concurrency: 1, timeoutSeconds: 120 }) };
+}

@@ -1,0 +1,48 @@
+import { isDeepEqual } from 'remeda';
+import { normalizeSearchText } from '../text.js';
+import { cleanCell } from './cells/index.js';
+import { countFilledCells, isEmptyCell } from './headers.js';
+
+const TOTAL_LABEL = /^((grand |sub ?)?totals?|sum|summe|gesamt|tong cong|tong)[\s:]*(\(?\d.*)?$/;
+
+function pickFieldCells(cells, columns) {
+  const cellsByField = {};
+  columns.forEach((fieldName, index) => {
+    const cell = fieldName && cleanCell(cells[index]);
+    if (cell !== null) cellsByField[fieldName] ??= cell;
+  });
+  return cellsByField;
+}
+
+/** Contact details tell a customer called Tong, and a code a product called Total, from a total row. */
+function isTotalRow({ cells, cellsByField: { phone, email, sku } }) {
+  const firstCell = cells.find((cell) => !isEmptyCell(cell));
+  return !phone && !email && !sku && TOTAL_LABEL.test(normalizeSearchText(String(firstCell)));
+}
+
+/** The index of the first of the trailing one-cell rows that a blank or total row separates from the data. */
+function findFooterIndex(table, headerIndex) {
+  if (countFilledCells(table[headerIndex]) < 2) return table.length;
+  const lastWideIndex = table.findLastIndex((cells) => countFilledCells(cells) > 1);
+  const blankIndex = table.findIndex((cells, index) => index > lastWideIndex && countFilledCells(cells) === 0);
+  return lastWideIndex === headerIndex || blankIndex === -1 ? table.length : blankIndex;
+}
+
+/**
+ * Lists the rows below the header as `{ rowNumber, cells, cellsByField, isFooter }`, without blank rows, totals and
+ * repeats of the header. `rowNumber` is the one that a spreadsheet shows.
+ */
+export function listDataRows(table, { headerIndex, columns }) {
+  const footerIndex = findFooterIndex(table, headerIndex);
+  return table
+    .map((cells, index) => ({
+      rowNumber: index + 1,
+      cells,
+      cellsByField: pickFieldCells(cells, columns),
+      isFooter: index >= footerIndex,
+    }))
+    .slice(headerIndex + 1)
+    .filter(
+      (row) => countFilledCells(row.cells) > 0 && !isDeepEqual(row.cells, table[headerIndex]) && !isTotalRow(row),
+    );
+}

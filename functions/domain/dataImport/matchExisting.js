@@ -1,0 +1,83 @@
+// Compares a file's rows with what the business already holds. Each function returns `{ rows, problems }`.
+import { normalizeSearchText } from '../text.js';
+
+/** Two records of a kind are the same when these values are. */
+export const GET_IDENTITY_BY_KIND = {
+  customers: ({ name, phone }) => [normalizeSearchText(name), phone || ''].join('\n'),
+  services: ({ name, durationMin }) => [normalizeSearchText(name), durationMin].join('\n'),
+  products: ({ name, sku }) => [normalizeSearchText(name), sku || ''].join('\n'),
+  // The remainder is left out, so that a later export of the old system does not add a card again.
+  cards: ({ customerId, code, kind, name, serviceId, expiresAt }) =>
+    [customerId ?? code, kind, normalizeSearchText(name), serviceId, expiresAt].join('\n'),
+};
+
+function groupIntoMap(records, getKey) {
+  const groups = new Map();
+  for (const record of records) {
+    const key = getKey(record);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(record);
+  }
+  return groups;
+}
+
+/** `resolveRow(fields)` returns `{ fields }` to keep a row, or `{ problem }` to leave it out. */
+function resolveRows(rows, resolveRow) {
+  const result = { rows: [], problems: [] };
+  for (const row of rows) {
+    const { fields, problem } = resolveRow(row.fields);
+    if (problem) result.problems.push({ row: row.rowNumber, message: problem, isLeftOut: true });
+    else result.rows.push({ ...row, fields });
+  }
+  return result;
+}
+
+/** Each existing record accounts for one row, so two namesakes in the file still become two records. */
+export function dropExistingRows(kind, rows, existingRecords) {
+  const getIdentity = GET_IDENTITY_BY_KIND[kind];
+  const unmatchedRecords = groupIntoMap(existingRecords, getIdentity);
+  return resolveRows(rows, (fields) => {
+    const isExisting = unmatchedRecords.get(getIdentity(fields))?.pop();
+    return isExisting ? { problem: 'Already in Bluebell, and stays as it is' } : { fields };
+  });
+}
+
+function createHolderFinder(customers) {
+  const customersByPhone = groupIntoMap(customers, (customer) => customer.phone);
+  const customersByName = groupIntoMap(customers, (customer) => customer.searchName);
+
+  return ({ phone, customerName }) => {
+    const searchName = normalizeSearchText(customerName ?? '');
+    const candidates = (phone ? customersByPhone.get(phone) : customersByName.get(searchName)) ?? [];
+    const matches =
+      candidates.length > 1 ? candidates.filter((customer) => customer.searchName === searchName) : candidates;
+    if (matches.length === 1) return { customerId: matches[0].id };
+    const searchedText = phone ? `the phone ${phone}` : `the name ${customerName}`;
+    return {
+      problem:
+        candidates.length === 0
+          ? `No customer has ${searchedText}`
+          : `${candidates.length} customers have ${searchedText}`,
+    };
+  };
+}
+
+/** Adds `customerId` and `serviceId` to card rows. A row with only a `code` is a gift voucher. */
+export function linkCardRows(rows, { customers, services }) {
+  const findHolder = createHolderFinder(customers);
+  const servicesByName = groupIntoMap(services, (service) => normalizeSearchText(service.name));
+
+  return resolveRows(rows, (fields) => {
+    const isGift = fields.kind === 'prepaid' && !fields.phone && !fields.customerName;
+    const { customerId = null, problem } = isGift ? {} : findHolder(fields);
+    if (problem) return { problem };
+    if (fields.kind === 'prepaid') return { fields: { ...fields, customerId } };
+
+    const namesakes = servicesByName.get(normalizeSearchText(fields.serviceName)) ?? [];
+    const matches = namesakes.length > 1 ? namesakes.filter((service) => service.active) : namesakes;
+    if (matches.length === 1) return { fields: { ...fields, customerId, serviceId: matches[0].id } };
+    return {
+      problem: `${namesakes.length === 0 ? 'No service is' : 'Several services are'} called ${fields.serviceName}`,
+    };
+  });
+}

@@ -1,0 +1,42 @@
+import { buildImportableTable } from '@bluebell/functions/domain/dataExport/importableTables';
+import { MAX_FILE_BYTES, MAX_ROW_COUNT_BY_KIND, MEGABYTE } from '@bluebell/functions/domain/dataImport/limits';
+import { formatCount } from '@bluebell/functions/domain/text';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import Card from '../../../components/Card';
+import ChipGroup from '../../../components/ChipGroup';
+import ListRow from '../../../components/ListRow';
+import useAsyncAction from '../../../hooks/useAsyncAction';
+import { shareCsv } from '../../../services/csvSharing';
+import { pickImportFile } from '../../../services/dataImport';
+import { toOptions } from '../../../utils/options';
+import { IMPORT_KIND_DISPLAY } from './importKinds';
+
+export default function FileChooserCard({ kind, onChangeKind, onPick }) {
+  const { label, icon, hue, hint } = IMPORT_KIND_DISPLAY[kind];
+  const chooseFile = useAsyncAction(async () => onPick(await pickImportFile()));
+  const shareTemplate = useAsyncAction(() =>
+    shareCsv({ title: `${label} template`, rows: buildImportableTable(kind) }),
+  );
+
+  return (
+    <Card title="What is in the file?">
+      <ChipGroup
+        label="Kind of records"
+        options={toOptions(IMPORT_KIND_DISPLAY)}
+        value={kind}
+        onChange={onChangeKind}
+      />
+      <ListRow icon={icon} hue={hue} title={label} caption={hint} />
+      <ButtonRow>
+        <Button label="Choose file" icon="document-attach" isWrite onPress={chooseFile.run} />
+        <Button label="Template" icon="download" variant="secondary" onPress={shareTemplate.run} />
+      </ButtonRow>
+      <AppText variant="caption" color="secondary">
+        CSV or XLSX, up to {formatCount(MAX_ROW_COUNT_BY_KIND[kind], 'row')} and {MAX_FILE_BYTES / MEGABYTE} MB. You
+        check a preview before anything is saved.
+      </AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import EmptyState from '../../../components/EmptyState';
+import Screen from '../../../components/frame/Screen';
+import Notice from '../../../components/Notice';
+import ProgressBar from '../../../components/ProgressBar';
+import useSalon from '../../../hooks/useSalon';
+import { getRefusalMessage } from '../../../utils/refusalMessage';
+import ControlTotals from './ControlTotals';
+import { formatRecordCount } from './formatRecordCount';
+import ProblemsCard from './ProblemsCard';
+
+export default function ImportProgress({ kind, fileName, importRun, onClose }) {
+  const { business } = useSalon();
+  const { reading, fraction, importedCount, error, start } = importRun;
+
+  if (importedCount === undefined) {
+    return (
+      <Screen isNarrow title="Importing" subtitle={fileName}>
+        <Card title={`${Math.round(fraction * 100)}% of ${formatRecordCount(kind, reading.rows.length)}`}>
+          <ProgressBar label="Import progress" fraction={fraction} />
+          <AppText color="secondary">
+            Keep Bluebell open. If this stops, import the same file again: nothing is added twice.
+          </AppText>
+        </Card>
+        {error && (
+          <Notice
+            hue="red"
+            message={getRefusalMessage(error, business)}
+            action={{ label: 'Resume', isWrite: true, onPress: () => start(reading) }}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const skippedCount = reading.rows.length - importedCount;
+  const message =
+    skippedCount > 0
+      ? `${formatRecordCount(kind, skippedCount)} had been imported before, and stayed as they were.`
+      : 'Hold these totals against your old system.';
+  return (
+    <Screen isNarrow title="Import finished" subtitle={fileName} footer={<Button label="Done" onPress={onClose} />}>
+      <EmptyState
+        icon="checkmark-done"
+        hue="green"
+        title={`${formatRecordCount(kind, importedCount)} imported`}
+        message={message}
+      />
+      {skippedCount === 0 && <ControlTotals totals={reading.totals} />}
+      <ProblemsCard reading={reading} />
+    </Screen>
+  );
+}

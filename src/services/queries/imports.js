@@ -1,0 +1,1 @@
+export const IMPORTS_QUERY = { collection: 'imports', orderBy: [['at', 'desc']] };
