@@ -8,7 +8,7 @@ export function listFilledFields(record, labels) {
     .filter(({ text }) => text);
 }
 
-export function formatServiceNames(services) {
+export function formatNoteTitle(services) {
   return services.map((service) => service.name).join(', ') || 'Chart note';
 }
 

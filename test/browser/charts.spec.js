@@ -27,9 +27,7 @@ test('a doctor edits the medical history', async ({ page, openApp }) => {
 });
 
 test('a receptionist sees the alert on the appointment, but no link to the chart', async ({ page, openApp }) => {
-  await openApp(`/customers/${customerId}`, { as: 'manager' });
-
-  await page.getByRole('button', { name: 'Laser' }).click();
+  await openApp(`/calendar/appointments/${visit.id}`, { as: 'manager' });
 
   await expect(getVisibleText(page, 'Consent needed')).toBeVisible();
   await expect(getVisibleText(page, 'Allergy: latex')).toBeVisible();
@@ -81,7 +79,7 @@ test.describe('a chart with more notes than one page', () => {
   test('shows the older notes on request', async ({ page }) => {
     await page.getByRole('button', { name: 'Show older' }).click();
 
-    await expect(page.getByText('Laser, one pass')).toHaveCount(noteCount);
+    await expect(page.getByRole('button', { name: 'Chart note' })).toHaveCount(noteCount);
   });
 
   test('exports every note', async ({ page }) => {
@@ -92,8 +90,7 @@ test.describe('a chart with more notes than one page', () => {
 });
 
 test('consent signed on the screen shows on the appointment', async ({ page, openApp }) => {
-  await openApp(`/customers/${customerId}`, { as: 'manager' });
-  await page.getByRole('button', { name: 'Laser' }).click();
+  await openApp(`/calendar/appointments/${visit.id}`, { as: 'manager' });
   await page.getByRole('button', { name: 'Sign consent to Laser' }).click();
 
   const signaturePad = page.getByRole('img', { name: 'Signature' });

@@ -8,10 +8,7 @@ async function getCustomerPath(salon) {
 }
 
 async function getConsentPath(salon) {
-  const visit = await findRecord(salon, 'appointments', [
-    ['isClinical', '==', true],
-    ['status', '==', 'confirmed'],
-  ]);
+  const visit = await findRecord(salon, 'appointments', [['isClinical', '==', true]]);
   return `/calendar/consent?appointmentId=${visit.id}&serviceId=${visit.serviceIds[0]}`;
 }
 

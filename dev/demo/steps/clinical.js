@@ -58,6 +58,12 @@ const LASER_NOTE = {
   aftercare: 'Gentle cleanser and SPF 50. No make-up for two days.',
 };
 
+const REVIEW_NOTE = {
+  findings: 'Patches are lighter since the peel. No irritation.',
+  diagnosis: 'Epidermal melasma, improving.',
+  aftercare: 'Azelaic acid cream twice a day, and SPF 50.',
+};
+
 function runAsDoctor(salon, commandName, input) {
   return salon.runCommand(commandName, input, { as: 'doctor' });
 }
@@ -107,12 +113,12 @@ export async function runPastDay(salon, day) {
 /** Today's visits get no note, so that the doctor's Dashboard lists them. */
 export async function runToday(salon) {
   const customerId = salon.customers[0].id;
-  const content = { ...PEEL_NOTE, followUpDay: addDays(salon.today, 28) };
+  const content = { ...REVIEW_NOTE, followUpDay: addDays(salon.today, 28) };
   salon.setClock(salon.today, 8 * 60 + 30);
   await runAsDoctor(salon, 'getChart', { customerId });
   const { id } = await runAsDoctor(salon, 'signVisitNote', { customerId, id: 'demo-note', content });
   salon.setClock(salon.today, 9 * 60);
-  await runAsDoctor(salon, 'amendVisitNote', { id, text: 'The peel was left on for two minutes, not three.' });
+  await runAsDoctor(salon, 'amendVisitNote', { id, text: 'Apply the cream once a day, in the evening.' });
 
   for (const visit of await listAttendedVisits(salon, salon.today)) await takeConsent(salon, visit);
 }

@@ -56,7 +56,3 @@ export function buildFollowUpVisitsQuery({ customerId, staffId, day }) {
     ],
   };
 }
-
-export function buildAppointmentQuery(id) {
-  return { collection: 'appointments', id };
-}

@@ -10,7 +10,7 @@ import {
   formatAmendmentHeading,
   formatConsentSignature,
   formatNoteSignature,
-  formatServiceNames,
+  formatNoteTitle,
   listFilledFields,
 } from '../clinicalText';
 import { createDocument } from './documentPage';
@@ -24,7 +24,7 @@ function renderNote({ day, services, content, signature, amendments }, timezone)
     renderField({ label: formatAmendmentHeading(amendment, timezone), text: amendment.text });
   return markup`
     <section class="keep-together">
-      <h2>${joinCaption(formatDay(day), formatServiceNames(services))}</h2>
+      <h2>${joinCaption(formatDay(day), formatNoteTitle(services))}</h2>
       ${listFilledFields(content, NOTE_FIELD_LABELS).map(renderField)}
       ${content.followUpDay && renderField({ label: 'Follow-up', text: formatDay(content.followUpDay) })}
       <p class="muted">${formatNoteSignature(signature, timezone)}</p>

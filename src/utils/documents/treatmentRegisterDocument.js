@@ -2,7 +2,7 @@ import { markup } from '@bluebell/functions/domain/html';
 import { formatCount, joinCaption } from '@bluebell/functions/domain/text';
 import { formatDay, formatDayRange, formatTime } from '@bluebell/functions/domain/time/timeText';
 import { getDay } from '@bluebell/functions/domain/time/zonedTime';
-import { formatServiceNames } from '../clinicalText';
+import { formatNoteTitle } from '../clinicalText';
 import { createDocument } from './documentPage';
 import { renderTable } from './documentTable';
 
@@ -24,7 +24,7 @@ export function createTreatmentRegisterDocument({ business, doctor, range, rows,
     return [
       [formatDay(getDay(at, business.timezone), 'd MMM yyyy'), formatTime(at, business.timezone)],
       [getCustomerName(customerId)],
-      [markup`<strong>${formatServiceNames(services)}</strong>`, ...listTreatmentLines(row)],
+      [markup`<strong>${formatNoteTitle(services)}</strong>`, ...listTreatmentLines(row)],
       [content?.product, content?.lot],
       [content?.adverseEvents],
     ].map(renderLines);

@@ -16,9 +16,11 @@ export default function ProductRow({ product }) {
       icon={icon}
       hue={hue}
       title={product.name}
-      caption={joinCaption(product.kind === 'retail' ? formatMoney(product.price) : kindLabel, product.sku)}
+      caption={joinCaption(
+        product.kind === 'retail' ? `Price ${formatMoney(product.price)}` : kindLabel,
+        canManage && `value ${formatMoney(product.stockValue)}`,
+      )}
       value={`${formatQuantity(product.stock, product.unit)} left`}
-      valueCaption={canManage && `worth ${formatMoney(product.stockValue)}`}
       badge={getStockBadge(product)}
       onPress={canManage ? () => openScreen('Product', { id: product.id }) : undefined}
     />

@@ -22,6 +22,7 @@ export default function AppointmentClinicalCard({ appointment }) {
   const consentServices = (services.data ?? []).filter(
     (service) => serviceIds.includes(service.id) && (requiresConsent(service) || hasConsent(appointment, service.id)),
   );
+  const attendedCaption = isOwnVisit ? 'Tap to open' : 'Kept in the chart';
   const openNote = () => openScreen('VisitNote', { customerId, appointmentId });
   const chartAction = hasPermission('readCharts') && {
     label: 'Open chart',
@@ -37,7 +38,7 @@ export default function AppointmentClinicalCard({ appointment }) {
         icon="document-text"
         hue="purple"
         title="Visit note"
-        caption={isOwnVisit && isAttended ? 'Tap to open' : 'The doctor writes it after check-in'}
+        caption={isAttended ? attendedCaption : 'The doctor writes it after check-in'}
         badge={isAttended && NOTE_STATUS_BADGES[visitNoteStatus]}
         onPress={isOwnVisit && isAttended ? openNote : undefined}
       />

@@ -1,19 +1,16 @@
 import { formatBirthday } from '@bluebell/functions/domain/customers/birthday';
 import { joinCaption } from '@bluebell/functions/domain/text';
 import { randomUUID } from 'expo-crypto';
-import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/frame/Screen';
-import Grid from '../../../components/Grid';
 import Notice from '../../../components/Notice';
 import SectionTitle from '../../../components/SectionTitle';
-import { CHART_FIELD_LABELS } from '../../../constants/clinicalLabels';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useSalon from '../../../hooks/useSalon';
 import ChartTimeline from './ChartTimeline';
-import ClinicalField from './ClinicalField';
 import ExportChartButton from './ExportChartButton';
+import MedicalHistoryCard from './MedicalHistoryCard';
 import MedicalHistorySheet from './MedicalHistorySheet';
 
 export default function ChartDetail({ customer, firstPage, onChanged }) {
@@ -22,6 +19,7 @@ export default function ChartDetail({ customer, firstPage, onChanged }) {
   const editSheet = useDisclosure();
 
   const { chart, timeline } = firstPage;
+  const latestNote = timeline.find((entry) => entry.kind === 'note');
   const canWrite = hasPermission('writeCharts') && !customer.deletedAt;
   const startNote = () => openScreen('VisitNote', { customerId: customer.id, id: randomUUID() });
   const accessLogAction = hasPermission('manageBusiness') && {
@@ -38,13 +36,10 @@ export default function ChartDetail({ customer, firstPage, onChanged }) {
       addAction={canWrite && { label: 'New note', onPress: startNote }}
     >
       {customer.alert ? <Notice message={customer.alert} /> : null}
-      <Card title="Medical history" action={canWrite && { label: 'Edit', isWrite: true, onPress: editSheet.open }}>
-        <Grid>
-          {Object.entries(CHART_FIELD_LABELS).map(([name, label]) => (
-            <ClinicalField key={name} label={label} text={chart[name]} />
-          ))}
-        </Grid>
-      </Card>
+      <MedicalHistoryCard
+        chart={chart}
+        action={canWrite && { label: 'Edit', isWrite: true, onPress: editSheet.open }}
+      />
       <SectionTitle title="Notes and consent" />
       {timeline.length === 0 && (
         <EmptyState
@@ -55,7 +50,7 @@ export default function ChartDetail({ customer, firstPage, onChanged }) {
           action={canWrite && { label: 'Write a note', isWrite: true, onPress: startNote }}
         />
       )}
-      <ChartTimeline customer={customer} page={firstPage} onChanged={onChanged} />
+      <ChartTimeline customer={customer} page={firstPage} expandedNoteId={latestNote?.id} onChanged={onChanged} />
       <Notice hue="blue" icon="eye" message="Opening a chart is logged." action={accessLogAction} />
       {editSheet.isOpen && (
         <MedicalHistorySheet customer={customer} chart={chart} onSaved={onChanged} onClose={editSheet.close} />

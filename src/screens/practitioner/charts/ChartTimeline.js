@@ -6,7 +6,7 @@ import ConsentCard from './ConsentCard';
 import VisitNoteCard from './VisitNoteCard';
 
 /** Renders one page of notes and consents, and then itself for the next page once that is requested. */
-export default function ChartTimeline({ customer, page, onChanged }) {
+export default function ChartTimeline({ customer, page, expandedNoteId, onChanged }) {
   const [isNextPageShown, setIsNextPageShown] = useState(false);
   const { timeline, nextCursor } = page;
   const nextPageInput = isNextPageShown && nextCursor && { customerId: customer.id, cursor: nextCursor };
@@ -16,7 +16,12 @@ export default function ChartTimeline({ customer, page, onChanged }) {
     <>
       {timeline.map((entry) =>
         entry.kind === 'note' ? (
-          <VisitNoteCard key={entry.id} note={entry} onChanged={onChanged} />
+          <VisitNoteCard
+            key={entry.id}
+            note={entry}
+            isInitiallyExpanded={entry.id === expandedNoteId}
+            onChanged={onChanged}
+          />
         ) : (
           <ConsentCard key={entry.id} consent={entry} />
         ),

@@ -2,7 +2,7 @@ import QueryScreen from '../../../components/frame/QueryScreen';
 import { useServices } from '../../../hooks/useCatalog';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useLiveQuery from '../../../hooks/useLiveQuery';
-import { buildAppointmentQuery } from '../../../services/queries/clinical';
+import { buildAppointmentQuery } from '../../../services/queries/calendar';
 import { combineQueries } from '../../../utils/combineQueries';
 import ConsentForm from './ConsentForm';
 

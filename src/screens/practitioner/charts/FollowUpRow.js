@@ -51,7 +51,14 @@ export default function FollowUpRow({ note }) {
         />
       ) : null}
       {visits && !bookedVisit ? (
-        <Button label="Book follow-up" isCompact isWrite isBusy={saveAppointment.isBusy} onPress={bookFollowUp} />
+        <Button
+          label="Book follow-up"
+          variant="secondary"
+          isCompact
+          isWrite
+          isBusy={saveAppointment.isBusy}
+          onPress={bookFollowUp}
+        />
       ) : null}
     </Row>
   );

@@ -15,7 +15,7 @@ import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useSalon from '../../../hooks/useSalon';
 import { printDocument } from '../../../services/printing';
-import { formatServiceNames } from '../../../utils/clinicalText';
+import { formatNoteTitle } from '../../../utils/clinicalText';
 import { createTreatmentRegisterDocument } from '../../../utils/documents/treatmentRegisterDocument';
 import { usePractitioner } from '../profiles/usePractitioners';
 import { NOTE_STATUS_BADGES } from './noteStatusBadges';
@@ -48,7 +48,7 @@ export default function TreatmentRegisterScreen() {
       <ListRow
         avatarName={directory.getName(customerId)}
         title={directory.getName(customerId)}
-        caption={joinCaption(formatRelativeDay(getDay(at, business.timezone), today), formatServiceNames(services))}
+        caption={joinCaption(formatRelativeDay(getDay(at, business.timezone), today), formatNoteTitle(services))}
         badge={content ? NOTE_STATUS_BADGES.signed : { label: 'Not signed', hue: 'orange' }}
         onPress={() => openScreen('Chart', { customerId })}
       />

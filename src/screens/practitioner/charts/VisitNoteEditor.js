@@ -9,9 +9,9 @@ import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCommand from '../../../hooks/useCommand';
 import useCommandForm from '../../../hooks/useCommandForm';
 import { askConfirmation } from '../../../store/feedback';
-import { formatServiceNames } from '../../../utils/clinicalText';
+import { formatNoteTitle } from '../../../utils/clinicalText';
 import AutosaveStatus from './AutosaveStatus';
-import MedicalHistoryNotice from './MedicalHistoryNotice';
+import MedicalHistoryCard from './MedicalHistoryCard';
 import PreviousNoteButton from './PreviousNoteButton';
 import useDraftAutosave from './useDraftAutosave';
 import VisitNoteFields from './VisitNoteFields';
@@ -61,11 +61,11 @@ export default function VisitNoteEditor({ note, noteAddress, previousNote, chart
     <FormikProvider value={form}>
       <Screen
         title="Visit note"
-        subtitle={joinCaption(customerName, formatServiceNames(note.services), formatDay(note.day))}
+        subtitle={joinCaption(customerName, formatNoteTitle(note.services), formatDay(note.day))}
         isNarrow
         footer={footer}
       >
-        <MedicalHistoryNotice chart={chart} />
+        <MedicalHistoryCard chart={chart} />
         {previousNote ? <PreviousNoteButton previousNote={previousNote} /> : null}
         <VisitNoteFields visitDay={note.day} />
         <Button

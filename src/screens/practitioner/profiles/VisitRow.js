@@ -3,7 +3,7 @@ import { formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/t
 import ListRow from '../../../components/ListRow';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useSalon from '../../../hooks/useSalon';
-import { formatServiceNames } from '../../../utils/clinicalText';
+import { formatServiceNames } from '../../common/calendar/appointmentText';
 
 /** An appointment by customer, time and services. `rowProps` go to the ListRow. */
 export default function VisitRow({ appointment, ...rowProps }) {
