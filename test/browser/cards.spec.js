@@ -1,7 +1,7 @@
 import { addDays } from '../../functions/domain/time/days.js';
 import { formatDay } from '../../functions/domain/time/timeText.js';
 import { addCourseTemplate, addService } from '../support/catalogueBuilders.js';
-import { addImportedCard } from '../support/invoiceBuilders.js';
+import { addImportedCard, refundInvoice } from '../support/invoiceBuilders.js';
 import { checkOut, createServiceLine, sellCard } from '../support/saleBuilders.js';
 import { getVisibleText } from './appDriver.js';
 import { expect, test } from './fixtures.js';
@@ -41,7 +41,7 @@ test('a customer’s card is handed to another customer', async ({ page, openApp
 test('the unused part of a card is refunded from its screen', async ({ page, openApp }) => {
   await openApp(`/offers/sold-cards/${card.id}`, { as: 'manager' });
 
-  await page.getByRole('button', { name: 'Refund the rest' }).click();
+  await page.getByRole('button', { name: 'Refund' }).click();
   await expect(page.getByRole('group', { name: 'What will change' })).toContainText('Cash−₫2,800,000');
   await page.getByLabel('Reason').fill('Moving away');
   await page.getByRole('button', { name: 'Issue credit note' }).click();
@@ -67,4 +67,22 @@ test('an imported card is cancelled', async ({ page, openApp, salon }) => {
   await page.getByRole('button', { name: 'Cancel it' }).click();
 
   await expect(getVisibleText(page, 'Olivia Owens · Listed twice')).toBeVisible();
+});
+
+test.describe('a refunded card', () => {
+  test.beforeEach(({ salon }) => refundInvoice(salon, card.invoiceId));
+
+  test('is listed among all of its customer’s cards', async ({ page, openApp }) => {
+    await openApp(`/customers/${customerId}`);
+
+    await page.getByRole('button', { name: 'Show all' }).click();
+
+    await expect(page.getByRole('button', { name: /Ten massages.*Cancelled/ })).toBeVisible();
+  });
+
+  test('is listed under its status', async ({ page, openApp }) => {
+    await openApp('/offers/sold-cards?status=cancelled');
+
+    await expect(page.getByRole('button', { name: 'Linh Tran Ten massages' })).toBeVisible();
+  });
 });

@@ -36,7 +36,8 @@ test('the printed statement includes an imported debt', async ({ page, openApp, 
   await addOpeningDebt(salon, { customerId, amount: 70_000 });
   await openApp('/debts', { as: 'manager' });
 
-  await page.getByRole('button', { name: 'Linh Tran' }).click();
+  await page.getByRole('radio', { name: 'Oldest first' }).click();
+  await page.getByRole('button', { name: 'Linh Tran Opening debt' }).click();
   await page.getByRole('button', { name: 'Print' }).click();
 
   await expect(getPrintedPage(page)).toContainText('Opening debt');

@@ -41,3 +41,10 @@ test('a receipt is e-mailed to the address on file', async ({ page }) => {
 
   await expect(getVisibleText(page, 'Receipt sent')).toBeVisible();
 });
+
+test('“Book again” opens a booking with the same customer, service and performer', async ({ page }) => {
+  await page.getByRole('button', { name: 'Book again' }).click();
+  await expect(page.getByRole('heading', { name: 'Receipt' })).toBeHidden();
+
+  for (const text of ['Linh Tran', SERVICE_NAME, 'Priya Patel']) await expect(getVisibleText(page, text)).toBeVisible();
+});

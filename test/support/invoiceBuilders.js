@@ -37,9 +37,21 @@ export function addOpeningDebt(salon, { customerId, amount }) {
   return writeImportedRecord(salon, {
     collection: 'invoices',
     record: {
-      ...{ number: null, customerId, staffId: salon.staff.owner.id, status: 'partial' },
-      ...{ subtotal: amount, total: amount, debt: amount, paid: 0, refunded: 0, writtenOff: 0 },
-      ...{ lines: [], payments: [], tipPayments: [], cardsAfter: [], appointmentIds: [] },
+      number: null,
+      customerId,
+      staffId: salon.staff.owner.id,
+      status: 'partial',
+      subtotal: amount,
+      total: amount,
+      debt: amount,
+      paid: 0,
+      refunded: 0,
+      writtenOff: 0,
+      lines: [],
+      payments: [],
+      tipPayments: [],
+      cardsAfter: [],
+      appointmentIds: [],
     },
     createPosting: (invoiceId) => ({ debtMoves: [{ customerId, invoiceId, amount, purpose: 'opening' }] }),
   });
@@ -50,8 +62,15 @@ export function addImportedCard(salon, { customerId, balance }) {
   return writeImportedRecord(salon, {
     collection: 'cards',
     record: {
-      ...{ customerId, kind: 'prepaid', name: 'Old card', status: 'active', creditValue: balance, balance: 0 },
-      ...{ pricePaid: 0, expiresAt: null, invoiceId: null },
+      customerId,
+      kind: 'prepaid',
+      name: 'Old card',
+      status: 'active',
+      creditValue: balance,
+      balance: 0,
+      pricePaid: 0,
+      expiresAt: null,
+      invoiceId: null,
     },
     createPosting: (cardId) => ({ cardMoves: [{ cardId, cardKind: 'prepaid', delta: balance, purpose: 'issue' }] }),
   });

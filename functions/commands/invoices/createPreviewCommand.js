@@ -26,8 +26,8 @@ export function createPreviewCommand({ schema, permission, loadPlan }) {
     isQuery: true,
 
     async execute(context) {
-      const { posting } = await loadPlan(context);
-      return { id: context.input.id, effects: await describeEffects(context.store, posting) };
+      const { posting, creditNote = null } = await loadPlan(context);
+      return { id: context.input.id, creditNote, effects: await describeEffects(context.store, posting) };
     },
   };
 }

@@ -6,10 +6,11 @@ import { compileSections, listReceiptFacts } from './receiptParts.js';
 export function buildCollectionReceipt(collection, context) {
   const sections = [
     {
-      rows: collection.allocations.map(({ invoiceNumber, amount, debtAfter }) => ({
+      rows: collection.allocations.map(({ invoiceId, invoiceNumber, amount, debtAfter }) => ({
         label: formatInvoiceTitle(invoiceNumber),
         caption: debtAfter > 0 ? `${formatMoney(debtAfter, context.business)} left to pay` : 'Paid in full',
         amount,
+        source: { refKind: 'invoice', refId: invoiceId },
       })),
     },
     {

@@ -17,9 +17,14 @@ function listHistoryRows(debtMoves) {
     'desc',
   ]);
   return postings.map((moves) => {
-    const [{ purpose, refLabel, event, day }] = moves;
+    const [{ purpose, refKind, refId, refLabel, event, day }] = moves;
     const title = purpose === 'opening' ? formatInvoiceTitle(null) : refLabel;
-    return { label: joinCaption(title, EVENT_SUFFIXES[event]), caption: formatDay(day), amount: sumAmounts(moves) };
+    return {
+      label: joinCaption(title, EVENT_SUFFIXES[event]),
+      caption: formatDay(day),
+      amount: sumAmounts(moves),
+      source: { refKind, refId },
+    };
   });
 }
 
@@ -33,6 +38,7 @@ export function buildDebtStatement({ debt, openInvoices, debtMoves, today }, { b
         label: formatInvoiceTitle(invoice.number),
         caption: joinCaption(formatDay(invoice.day), formatDebtAge(invoice, today)),
         amount: invoice.debt,
+        source: { refKind: 'invoice', refId: invoice.id },
       })),
     },
     { rows: [{ label: 'Total owed', amount: debt, isTotal: true }] },

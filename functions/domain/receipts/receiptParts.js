@@ -1,5 +1,6 @@
 // A receipt is plain data, `{ title, notice, facts, sections }`, which the screen, the printer and the e-mail render.
-// A fact is `{ label, value }`; a section is `{ title, rows }`; a row is `{ label, caption, code, value, isTotal }`.
+// A fact is `{ label, value }`; a section is `{ title, rows }`; a row is `{ label, caption, code, value, isTotal }`,
+// plus a `source` (`{ refKind, refId }`) when it stands for another record.
 import { formatMoney } from '../money/amountText.js';
 import { formatPhone } from '../phone.js';
 import { formatDateTime } from '../time/timeText.js';

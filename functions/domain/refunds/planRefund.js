@@ -73,7 +73,7 @@ function markRefundedLines(invoice, refundLines) {
     return {
       ...line,
       refundedQty: sumQuantities([line.refundedQty, refundLine.qty]),
-      refundedAmount: (line.refundedAmount ?? 0) + refundLine.total,
+      refundedAmount: line.refundedAmount + refundLine.total,
     };
   });
 }

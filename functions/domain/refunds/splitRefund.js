@@ -34,7 +34,7 @@ export function splitRefund({ invoice, refundLines, payments, debt, method }) {
   const total = sumBy(refundLines, (refundLine) => refundLine.total);
   const eligibleRefund = sumBy(refundLines, getPrepaidWeight);
   const eligibleValue = sumBy(invoice.lines, (line) =>
-    getPrepaidWeight({ line, total: line.total - (line.refundedAmount ?? 0) }),
+    getPrepaidWeight({ line, total: line.total - line.refundedAmount }),
   );
 
   // Balance that the remaining lines cannot absorb must return to its card, or it would end up paying for a card.

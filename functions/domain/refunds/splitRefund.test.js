@@ -10,7 +10,8 @@ const createPayments = ({ prepaid, cash }) => [
 
 function splitWholeLine({ lines, index, prepaid, cash, debt }) {
   const refundLines = [{ line: lines[index], total: lines[index].total }];
-  return splitRefund({ invoice: { lines }, refundLines, payments: createPayments({ prepaid, cash }), debt });
+  const invoice = { lines: lines.map((line) => ({ ...line, refundedAmount: 0 })) };
+  return splitRefund({ invoice, refundLines, payments: createPayments({ prepaid, cash }), debt });
 }
 
 describe('a gift voucher of 600 and a service of 400, paid by 400 prepaid and 400 cash', () => {

@@ -1,7 +1,7 @@
 import { addDays } from '@bluebell/functions/domain/time/days';
 
 export const ENDING_SOON_DAY_COUNT = 30;
-const MAX_CUSTOMER_CARDS = 20;
+const MAX_CUSTOMER_CARDS = 100;
 
 export function buildCardQuery(id) {
   return { collection: 'cards', id };

@@ -12,8 +12,9 @@ import {
 } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 
-const RUN_COUNT = Number(process.env.SEQUENCE_RUN_COUNT ?? 12);
+const RUN_COUNT = 15;
 const LINE_COUNT = 5;
+const COMMAND_COUNT = 6;
 const reason = 'Generated';
 
 const methodArbitrary = fc.constantFrom('cash', 'card', 'transfer');
@@ -65,7 +66,7 @@ async function addMixedSale(salon, tender) {
   });
 }
 
-/** A generated step may be invalid in the current state, so a refusal is an accepted outcome. */
+/** Resolves to whether the step was committed. A generated step may be invalid in the current state, and be refused. */
 async function runStep(salon, { id, customerId }, { name, alias, ...fields }) {
   const [collection] = await salon.listRecords('debtCollections', { orderBy: [['debtAfter', 'asc']], limit: 1 });
   const baseInputByName = {
@@ -76,8 +77,10 @@ async function runStep(salon, { id, customerId }, { name, alias, ...fields }) {
   };
   try {
     await salon.runCommand(name, { ...(baseInputByName[name] ?? { id, reason }), ...fields });
+    return true;
   } catch (error) {
     if (!(error instanceof Refusal) || error.reason === 'invalid_input') throw error;
+    return false;
   }
 }
 
@@ -118,6 +121,7 @@ async function expectBalancedBooks(salon, { id, customerId }) {
 }
 
 test('the books balance after any sequence of collections, refunds, corrections, write-offs and voids', async () => {
+  const committedCommandNames = new Set();
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 4, maxLength: 12 });
   const property = fc.asyncProperty(tenderArbitrary, stepsArbitrary, async (tender, steps) => {
     const tax = { serviceRate: 8, productRate: 10, isIncluded: false };
@@ -125,10 +129,12 @@ test('the books balance after any sequence of collections, refunds, corrections,
     const invoice = await addMixedSale(salon, tender);
 
     for (const step of steps) {
-      await runStep(salon, invoice, step);
+      if (await runStep(salon, invoice, step)) committedCommandNames.add(step.name);
       await expectBalancedBooks(salon, invoice);
     }
   });
 
   await fc.assert(property, { seed: 2027, numRuns: RUN_COUNT, endOnFailure: true });
+  // Guards against a run that passes because its steps were refused.
+  expect(committedCommandNames.size).toBe(COMMAND_COUNT);
 });

@@ -22,7 +22,7 @@ export default function CardActions({ card }) {
           <Button {...buttonProps} label="Hand over" icon="people" onPress={transferSheet.open} />
         ) : null}
         {card.invoiceId ? (
-          <Button {...buttonProps} label="Refund the rest" icon="arrow-undo" onPress={openRefund} />
+          <Button {...buttonProps} label="Refund" icon="arrow-undo" onPress={openRefund} />
         ) : (
           <Button {...buttonProps} label="Cancel card" variant="danger" onPress={cancelSheet.open} />
         )}

@@ -1,16 +1,14 @@
 import { getCardStatus, getRemainingUnits } from '@bluebell/functions/domain/posting/cardBalance';
 import { joinCaption } from '@bluebell/functions/domain/text';
-import CustomerRow from '../../../components/customers/CustomerRow';
 import FigureRow from '../../../components/FigureRow';
 import Screen from '../../../components/frame/Screen';
 import Grid from '../../../components/Grid';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import Stack from '../../../components/Stack';
-import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useCatalog';
-import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useSalon from '../../../hooks/useSalon';
+import CustomerLinkRow from '../invoices/CustomerLinkRow';
 import CardActions from './CardActions';
 import { CARD_STATUS_DISPLAY, getCardKindDisplay } from './cardDisplay';
 import CardFace from './CardFace';
@@ -18,8 +16,6 @@ import CardHistory from './CardHistory';
 
 export default function CardDetail({ card }) {
   const { today, formatMoney } = useSalon();
-  const { openScreen } = useAppNavigation();
-  const { getEntry, getName } = useCustomerDirectory();
   const services = useServices();
   const status = CARD_STATUS_DISPLAY[getCardStatus(card, today)];
   const { customerId } = card;
@@ -41,10 +37,7 @@ export default function CardDetail({ card }) {
           />
           <ListCard>
             {customerId ? (
-              <CustomerRow
-                customer={getEntry(customerId) ?? { name: getName(customerId) }}
-                onPress={() => openScreen('Customer', { id: customerId })}
-              />
+              <CustomerLinkRow customerId={customerId} />
             ) : (
               <ListRow icon="gift" hue="pink" title={card.code} caption="Whoever has this code can spend it" />
             )}

@@ -22,10 +22,11 @@ export default function CardHistory({ card }) {
   function renderMove(move) {
     const { detail, ...rowProps } = describeCardMove(move, getName);
     const route = move.invoiceId && getSourceRoute(move);
+    const authorName = !route && staff.byId[move.byStaffId]?.name;
     return (
       <ListRow
         {...rowProps}
-        caption={joinCaption(formatRelativeDay(move.day, today), detail, staff.byId[move.byStaffId]?.name, move.note)}
+        caption={joinCaption(formatRelativeDay(move.day, today), detail, authorName, move.note)}
         value={move.delta !== 0 && formatCardDelta(card.kind, move.delta, business)}
         valueCaption={`${formatCardUnits(card.kind, move.remainingAfter, business)} left`}
         onPress={route && (() => openScreen(route.name, route.params))}

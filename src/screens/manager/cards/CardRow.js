@@ -1,6 +1,6 @@
-import { formatCardRemainder, formatCardValidity } from '@bluebell/functions/domain/cards/cardText';
+import { formatCardRemainder } from '@bluebell/functions/domain/cards/cardText';
 import { getCardStatus } from '@bluebell/functions/domain/posting/cardBalance';
-import { joinCaption } from '@bluebell/functions/domain/text';
+import { formatRelativeDay } from '@bluebell/functions/domain/time/timeText';
 import ListRow from '../../../components/ListRow';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useSalon from '../../../hooks/useSalon';
@@ -16,8 +16,9 @@ export default function CardRow({ card, title = card.name, caption }) {
       icon={getCardKindDisplay(card).icon}
       hue="pink"
       title={title}
-      caption={joinCaption(caption, formatCardValidity(card))}
+      caption={caption}
       value={formatCardRemainder(card, business)}
+      valueCaption={status === 'active' && card.expiresAt && `Last day: ${formatRelativeDay(card.expiresAt, today)}`}
       badge={status !== 'active' && CARD_STATUS_DISPLAY[status]}
       onPress={() => openScreen('Card', { id: card.id })}
     />

@@ -11,6 +11,7 @@ import useLiveQuery from '../../../hooks/useLiveQuery';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import useSalon from '../../../hooks/useSalon';
 import { buildActiveCustomerCardsQuery, buildAllCustomerCardsQuery } from '../../../services/queries/cards';
+import { getCardKindDisplay } from './cardDisplay';
 import CardFace from './CardFace';
 import CardRow from './CardRow';
 
@@ -43,7 +44,7 @@ export default function CustomerCards({ customerId }) {
       {isShowingAll ? (
         <PagedListCard
           query={allCardsQuery}
-          renderRow={(card) => <CardRow card={card} />}
+          renderRow={(card) => <CardRow card={card} caption={getCardKindDisplay(card).label} />}
           empty={{
             icon: 'gift',
             hue: 'pink',

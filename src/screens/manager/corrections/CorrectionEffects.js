@@ -35,7 +35,7 @@ export default function CorrectionEffects({ effects }) {
       {changedAreas.map(renderArea)}
       {unchangedAreas.length > 0 && (
         <AppText variant="caption" color="secondary">
-          No change to {unchangedAreas.map(({ title }) => title.toLowerCase()).join(', ')}.
+          Unchanged: {unchangedAreas.map(({ title }) => title.toLowerCase()).join(', ')}
         </AppText>
       )}
     </Card>

@@ -3,15 +3,14 @@ import { formatInvoiceTitle } from '@bluebell/functions/domain/invoices/invoiceR
 import { joinCaption } from '@bluebell/functions/domain/text';
 import { useState } from 'react';
 import ChipGroup from '../../../components/ChipGroup';
-import CustomerRow from '../../../components/customers/CustomerRow';
 import Screen from '../../../components/frame/Screen';
 import RecordList from '../../../components/RecordList';
 import useAppNavigation from '../../../hooks/useAppNavigation';
-import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import useSalon from '../../../hooks/useSalon';
 import { DEBTORS_QUERY, UNPAID_INVOICES_QUERY } from '../../../services/queries/debts';
 import { toOptions } from '../../../utils/options';
+import CustomerLinkRow from '../invoices/CustomerLinkRow';
 import DebtAgeSummary from './DebtAgeSummary';
 
 const VIEW_LABELS = { customers: 'By customer', invoices: 'Oldest first' };
@@ -25,14 +24,13 @@ const EMPTY_STATE = {
 export default function DebtsScreen() {
   const { today, formatMoney } = useSalon();
   const { openScreen } = useAppNavigation();
-  const { getEntry, getName } = useCustomerDirectory();
   const [view, setView] = useState('customers');
   const debtsQuery = usePagedQuery(view === 'customers' ? DEBTORS_QUERY : UNPAID_INVOICES_QUERY);
 
   function renderDebt({ customerId, debt }, rowProps) {
     return (
-      <CustomerRow
-        customer={getEntry(customerId) ?? { name: getName(customerId) }}
+      <CustomerLinkRow
+        customerId={customerId}
         value={formatMoney(debt)}
         valueColor="danger"
         onPress={() => openScreen('DebtStatement', { customerId })}

@@ -1,4 +1,3 @@
-import { formatCardRemainder } from '@bluebell/functions/domain/cards/cardText';
 import { formatInvoiceTitle } from '@bluebell/functions/domain/invoices/invoiceRecord';
 import { listAmountSections } from '@bluebell/functions/domain/receipts/invoiceReceipt';
 import { joinCaption } from '@bluebell/functions/domain/text';
@@ -6,19 +5,17 @@ import { formatDateTime } from '@bluebell/functions/domain/time/timeText';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
-import CustomerRow from '../../../components/customers/CustomerRow';
 import Screen from '../../../components/frame/Screen';
 import Grid from '../../../components/Grid';
 import ListCard from '../../../components/ListCard';
-import ListRow from '../../../components/ListRow';
 import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useStaff } from '../../../hooks/useCatalog';
-import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useSalon from '../../../hooks/useSalon';
-import { getCardKindDisplay } from '../cards/cardDisplay';
 import InvoiceCorrections from '../corrections/InvoiceCorrections';
 import ReceiptSections from '../receipts/ReceiptSections';
+import CustomerLinkRow from './CustomerLinkRow';
+import InvoiceCards from './InvoiceCards';
 import InvoiceHistory from './InvoiceHistory';
 import InvoiceLines from './InvoiceLines';
 import InvoiceTotalCard from './InvoiceTotalCard';
@@ -26,7 +23,6 @@ import InvoiceTotalCard from './InvoiceTotalCard';
 export default function InvoiceDetail({ invoice }) {
   const { business } = useSalon();
   const { openScreen } = useAppNavigation();
-  const { getEntry, getName } = useCustomerDirectory();
   const staff = useStaff();
   const { id, customerId } = invoice;
   const hasDebt = invoice.debt > 0;
@@ -52,10 +48,7 @@ export default function InvoiceDetail({ invoice }) {
           </ButtonRow>
           {customerId ? (
             <ListCard>
-              <CustomerRow
-                customer={getEntry(customerId) ?? { name: getName(customerId) }}
-                onPress={() => openScreen('Customer', { id: customerId })}
-              />
+              <CustomerLinkRow customerId={customerId} />
             </ListCard>
           ) : null}
           {invoice.lines.length > 0 && <InvoiceLines lines={invoice.lines} />}
@@ -64,20 +57,7 @@ export default function InvoiceDetail({ invoice }) {
           </Card>
         </Stack>
         <Stack>
-          {invoice.cardsAfter.length > 0 && (
-            <ListCard title="Cards">
-              {invoice.cardsAfter.map((card) => (
-                <ListRow
-                  key={card.id}
-                  icon={getCardKindDisplay(card).icon}
-                  hue="pink"
-                  title={card.name}
-                  caption={joinCaption(`${formatCardRemainder(card, business)} after this sale`, card.code)}
-                  onPress={() => openScreen('Card', { id: card.id })}
-                />
-              ))}
-            </ListCard>
-          )}
+          {invoice.cardsAfter.length > 0 && <InvoiceCards cards={invoice.cardsAfter} />}
           <InvoiceHistory invoice={invoice} />
           {invoice.status !== 'void' && <InvoiceCorrections invoice={invoice} />}
         </Stack>

@@ -59,9 +59,13 @@ export default function InvoicesScreen(params) {
         onNumberChange={setNumberText}
         onStatusChange={(status) => navigation.setParams({ status })}
       />
-      {numberText === '' && <InvoiceFilters filters={filters} onChange={(changes) => navigation.setParams(changes)} />}
       <RecordList
         query={numberText ? numberQuery : filteredQuery}
+        header={
+          numberText === '' && (
+            <InvoiceFilters filters={filters} onChange={(changes) => navigation.setParams(changes)} />
+          )
+        }
         renderRow={(invoice) => <InvoiceRow invoice={invoice} customerName={getName(invoice.customerId)} />}
         empty={numberText || Object.values(filters).some(Boolean) ? NO_MATCH_STATE : noInvoicesState}
       />

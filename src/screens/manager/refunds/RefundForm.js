@@ -12,6 +12,7 @@ import ListCard from '../../../components/ListCard';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import { getVisibleError } from '../../../hooks/useForm';
+import useSalon from '../../../hooks/useSalon';
 import CorrectionPreview from '../corrections/CorrectionPreview';
 import { MONEY_METHOD_OPTIONS } from '../corrections/methodOptions';
 import useCorrectionForm from '../corrections/useCorrectionForm';
@@ -28,6 +29,7 @@ function createInitialValues({ id, lines }, cardId) {
 }
 
 export default function RefundForm({ invoice, cardId }) {
+  const { formatMoney } = useSalon();
   const { replaceScreen } = useAppNavigation();
   const { getName } = useCustomerDirectory();
   const { form, previewQuery, isSubmitDisabled } = useCorrectionForm({
@@ -39,13 +41,17 @@ export default function RefundForm({ invoice, cardId }) {
     successMessage: 'Refund recorded',
     onSaved: ({ id }) => replaceScreen('CreditNote', { id }),
   });
+  const creditNote = previewQuery.data?.creditNote;
 
   return (
     <FormScreen
       title="Refund"
       subtitle={joinCaption(formatInvoiceTitle(invoice.number), getName(invoice.customerId))}
       form={form}
-      submit={{ label: 'Issue credit note', disabled: isSubmitDisabled }}
+      submit={{
+        label: joinCaption('Issue credit note', creditNote && formatMoney(creditNote.total)),
+        disabled: isSubmitDisabled,
+      }}
     >
       <Labeled error={getVisibleError(form, 'lines')}>
         <ListCard title="What comes back?">
