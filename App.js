@@ -9,7 +9,7 @@ import { InjectedContext } from './src/hooks/useInjected';
 import RootNavigator from './src/navigation/RootNavigator';
 import { createStore } from './src/store/createStore';
 
-/** The entry point initializes the backend first, and hands in `billing` and an optional `SignInFooter`. */
+/** The entry point initializes the backend first, and hands in what `useInjected` returns. */
 export default function App(injected) {
   const [store] = useState(createStore);
   return (

@@ -1,3 +1,6 @@
-const { expo: releaseConfig } = require('../../app.json');
+const releaseConfig = require('../../app.json');
 
-module.exports = { ...releaseConfig, slug: 'bluebell-dev' };
+// Expo resolves asset paths from this directory.
+const { expo } = JSON.parse(JSON.stringify(releaseConfig).replaceAll('./assets/', '../../assets/'));
+
+module.exports = { ...expo, slug: 'bluebell-dev' };

@@ -3,6 +3,7 @@ import '../../src/services/intlPolyfills';
 import { registerRootComponent } from 'expo';
 import App from '../../App';
 import { signInWithToken } from '../../src/services/authSession';
+import BillingControls from './BillingControls';
 import billingStandIn from './billingStandIn';
 import { connectToEmulators } from './connectToEmulators';
 import DemoSignIn from './DemoSignIn';
@@ -13,4 +14,6 @@ connectToEmulators(DEV_HOST);
 // Browser tests and the benchmark sign in through this.
 globalThis.signInWithToken = signInWithToken;
 
-registerRootComponent(() => <App billing={billingStandIn} SignInFooter={DemoSignIn} />);
+registerRootComponent(() => (
+  <App billing={billingStandIn} SignInFooter={DemoSignIn} SubscriptionFooter={BillingControls} />
+));

@@ -8,6 +8,8 @@ import { createSmsSender } from '../../functions/delivery/smsSender.js';
 import { createSmtpSender } from '../../functions/delivery/smtpSender.js';
 import { HOST, OUTBOX_URL, PORTS, SERVER_SETTINGS } from '../environment.js';
 
+export { simulateBilling } from './simulateBilling.js';
+
 initializeApp();
 
 export const {

@@ -13,7 +13,13 @@ function getRangeError({ fromDay, toDay }) {
 }
 
 /** Edits `range`, which is `{ fromDay, toDay }` with both ends included. */
-export default function DayRangeSheet({ range, onChange, onClose }) {
+export default function DayRangeSheet({
+  title = 'Choose dates',
+  confirmLabel = 'Show these dates',
+  range,
+  onChange,
+  onClose,
+}) {
   const [fromDay, setFromDay] = useState(range.fromDay);
   const [toDay, setToDay] = useState(range.toDay);
   const error = getRangeError({ fromDay, toDay });
@@ -25,9 +31,9 @@ export default function DayRangeSheet({ range, onChange, onClose }) {
 
   return (
     <Sheet
-      title="Choose dates"
+      title={title}
       onClose={onClose}
-      footer={<Button label="Show these dates" disabled={Boolean(error)} onPress={applyRange} />}
+      footer={<Button label={confirmLabel} disabled={Boolean(error)} onPress={applyRange} />}
     >
       <Labeled label="From">
         <DateInput label="From" value={fromDay} onChange={setFromDay} />

@@ -24,5 +24,7 @@ export const ACCESS_TABLE = [
     ownRecordReaders: EVERY_MEMBER,
   }),
   ...listRows('activity chartAccessLog imports subscriptionEvents', { readers: OWNER }),
-  ...listRows('charts commandKeys consents counters sendQuotas visitNotes', { readers: NOBODY }),
+  ...listRows('charts commandKeys consents counters expiryNotices importedRows sendQuotas visitNotes', {
+    readers: NOBODY,
+  }),
 ];

@@ -5,7 +5,7 @@ import { negate } from '../../domain/money/arithmetic.js';
 import { getRemainingUnits } from '../../domain/posting/cardBalance.js';
 import { writeCustomers } from '../customers/writeCustomer.js';
 
-async function removeCustomers({ store, now }, customers) {
+async function removeCustomers({ store, caller, now }, customers) {
   const openingInvoices = await Promise.all(customers.map((customer) => store.get('invoices', customer.id)));
   writeCustomers(
     store,
@@ -20,8 +20,7 @@ async function removeCustomers({ store, now }, customers) {
     store.update('invoices', invoice.id, {
       status: 'void',
       debt: 0,
-      voidedAt: now,
-      voidReason: 'The import was undone',
+      voided: { at: now, byStaffId: caller.id, reason: 'The import was undone' },
     }),
   );
   return {

@@ -1,4 +1,5 @@
 import { unpackShard } from '../../../functions/domain/customers/directory.js';
+import { addAppointment } from '../../support/appointmentBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 
 let salon;
@@ -70,6 +71,14 @@ describe('deleteCustomer', () => {
     await salon.runCommand('deleteCustomer', { id });
 
     expect(await salon.getRecord('customers', id)).toMatchObject({ name: 'Deleted customer', phone: null, notes: '' });
+  });
+
+  test('cancels an upcoming appointment and clears its note', async () => {
+    const appointment = await addAppointment(salon, { note: 'Call her at home' });
+
+    await salon.runCommand('deleteCustomer', { id: appointment.customerId });
+
+    expect(await salon.getRecord('appointments', appointment.id)).toMatchObject({ status: 'cancelled', note: '' });
   });
 
   test('removes the directory entry', async () => {

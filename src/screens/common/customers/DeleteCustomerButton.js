@@ -10,7 +10,8 @@ export default function DeleteCustomerButton({ customer }) {
   async function handlePress() {
     const isConfirmed = await askConfirmation({
       title: `Delete ${customer.name}?`,
-      message: 'Their personal details are erased for good. Invoices, totals and signed clinical notes are kept.',
+      message:
+        'Their personal details are erased for good, and their upcoming visits are cancelled. Invoices, totals and signed clinical notes are kept.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });

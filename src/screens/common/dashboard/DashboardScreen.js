@@ -4,7 +4,7 @@ import Grid from '../../../components/Grid';
 import Stack from '../../../components/Stack';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import useSalon from '../../../hooks/useSalon';
-import { buildTodayAppointmentsQuery } from '../../../services/queries/dashboard';
+import { buildCalendarAppointmentsQuery } from '../../../services/queries/calendar';
 import TrialBanner from '../../owner/subscription/TrialBanner';
 import TrialPill from '../../owner/subscription/TrialPill';
 import ClinicalReminders from '../../practitioner/charts/ClinicalReminders';
@@ -21,7 +21,7 @@ import UpNext from './UpNext';
 export default function DashboardScreen() {
   const { business, member, today, hasPermission } = useSalon();
   const staffId = hasPermission('manageAllAppointments') ? null : member.id;
-  const appointmentsQuery = useLiveQuery(buildTodayAppointmentsQuery({ today, staffId }));
+  const appointmentsQuery = useLiveQuery(buildCalendarAppointmentsQuery({ days: [today], staffId }));
 
   return (
     <Screen isTab title={business.name} subtitle={formatDay(today, 'EEEE d MMMM')} actions={<TrialPill />}>
