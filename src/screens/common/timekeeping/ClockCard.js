@@ -37,7 +37,7 @@ export default function ClockCard() {
           onPress={toggleClock}
         />
       </Row>
-      <ClockQueueNotices />
+      <ClockQueueNotices hasJustClocked={isBusy} />
     </Card>
   );
 }

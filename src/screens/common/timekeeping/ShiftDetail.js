@@ -35,7 +35,7 @@ export default function ShiftDetail({ shift }) {
       {flagTexts.length > 0 && (
         <Notice
           icon="flag"
-          message={`This shift ${flagTexts.join(' and ')}. It counts once the owner has corrected or confirmed it.`}
+          message={`This shift ${flagTexts.join(' and ')}. It counts towards pay once the owner has checked and saved its times.`}
         />
       )}
       <FigureRow

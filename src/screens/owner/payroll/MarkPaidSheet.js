@@ -10,6 +10,7 @@ import { useStaff } from '../../../hooks/useCatalog';
 import useCommand from '../../../hooks/useCommand';
 import useSalon from '../../../hooks/useSalon';
 import { toOptions } from '../../../utils/options';
+import PreviousMonthNotice from './PreviousMonthNotice';
 
 export default function MarkPaidSheet({ payslip, onChanged, onClose }) {
   const { formatMoney } = useSalon();
@@ -33,6 +34,7 @@ export default function MarkPaidSheet({ payslip, onChanged, onClose }) {
       onClose={onClose}
       footer={<Button label={confirmLabel} isWrite isBusy={payPayroll.isBusy} onPress={confirmPayment} />}
     >
+      <PreviousMonthNotice payslip={payslip} />
       {!isCarriedForward && (
         <Labeled label="Pay from" hint="The cash book shows the entry without the name.">
           <ChipGroup label="Pay from" options={toOptions(ACCOUNT_LABELS)} value={account} onChange={setAccount} />

@@ -71,6 +71,6 @@ export default function PayrollCard({ payslip, onChanged }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACE.xs, paddingBottom: SPACE.md },
-  figure: { flexGrow: 1, minWidth: '30%', minHeight: TOUCH_TARGET },
-  footer: { minHeight: TOUCH_TARGET + SPACE.xs },
+  figure: { minWidth: '31%', minHeight: TOUCH_TARGET },
+  footer: { minHeight: TOUCH_TARGET + SPACE.xs, alignContent: 'center' },
 });

@@ -1,5 +1,6 @@
+import { isEmptyPayslip } from '@bluebell/functions/domain/payroll/payslip';
 import { formatMonth } from '@bluebell/functions/domain/time/timeText';
-import { indexBy } from 'remeda';
+import { indexBy, sortBy } from 'remeda';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/frame/Screen';
 import Grid from '../../../components/Grid';
@@ -42,7 +43,7 @@ export default function PayrollScreen() {
       <>
         <PayrollSummary payslips={payslips} />
         <Grid>
-          {payslips.map((payslip) => (
+          {sortBy(payslips, isEmptyPayslip).map((payslip) => (
             <PayrollCard key={payslip.staffId} payslip={payslip} onChanged={payrollQuery.retry} />
           ))}
         </Grid>
