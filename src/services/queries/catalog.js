@@ -1,6 +1,4 @@
 export const CARD_TEMPLATES_QUERY = { collection: 'cardTemplates' };
-export const PROFILES_QUERY = { collection: 'practitionerProfiles' };
-export const ROOMS_QUERY = { collection: 'rooms' };
 export const VOUCHERS_QUERY = { collection: 'vouchers', orderBy: [['createdAt', 'desc']] };
 
 export function buildVoucherQuery(id) {

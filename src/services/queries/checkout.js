@@ -27,10 +27,6 @@ export function buildGiftCardsQuery(codes) {
   return { collection: 'cards', where: [['code', 'in', codes]], limit: codes.length };
 }
 
-export function buildAppointmentQuery(id) {
-  return { collection: 'appointments', id };
-}
-
 export function buildUnbilledVisitsQuery(customerId) {
   return {
     collection: 'appointments',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch } from 'react-redux';
 import useLiveQuery from '../../../hooks/useLiveQuery';
-import { buildAppointmentQuery } from '../../../services/queries/checkout';
+import { buildAppointmentQuery } from '../../../services/queries/calendar';
 import { cartActions } from '../../../store/cartSlice';
 import useParkCart from './useParkCart';
 import { isVisitInCart, listVisitLines } from './visitLines';

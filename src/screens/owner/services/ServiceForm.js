@@ -14,7 +14,7 @@ import Grid from '../../../components/Grid';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useNamedRecords, useServices } from '../../../hooks/useCatalog';
 import useCommandForm from '../../../hooks/useCommandForm';
-import { ROOMS_QUERY } from '../../../services/queries/catalog';
+import { ROOMS_QUERY } from '../../../services/queries/calendar';
 import { toRecordOptions } from '../../../utils/options';
 import RecipeCard from './RecipeCard';
 import { listCategoryOptions } from './serviceCategories';

@@ -9,7 +9,7 @@ import Notice from '../../../components/Notice';
 import Sheet from '../../../components/overlay/Sheet';
 import { useNamedRecords, useProducts } from '../../../hooks/useCatalog';
 import useSalon from '../../../hooks/useSalon';
-import { ROOMS_QUERY } from '../../../services/queries/catalog';
+import { ROOMS_QUERY } from '../../../services/queries/calendar';
 
 /** A service's details, for whoever cannot edit it. */
 export default function ServiceSheet({ service, onClose }) {
