@@ -26,12 +26,26 @@ test('a past range shows its own opening and closing balances', async ({ page, o
   await addCashEntry(salon, { amount: 150_000, day });
   await addCashEntry(salon, { type: 'revenue', category: 'Other income', amount: 40_000, day });
   await addCashEntry(salon, { amount: 500_000 });
+  await openApp('/cash-book');
 
-  await openApp(`/cash-book?fromDay=${day}&toDay=${day}`);
+  await page.getByRole('button', { name: 'Other dates' }).click();
+  await page.getByRole('radio', { name: 'Choose dates' }).click();
+  await page.getByLabel('From', { exact: true }).fill(day);
+  await page.getByLabel('To', { exact: true }).fill(day);
+  await page.getByRole('button', { name: 'Show these dates' }).click();
 
   await expect(page.getByRole('main')).toContainText(
     ['₫890,000', 'Closing balance', '₫1,000,000', 'Opening', '+₫40,000', 'In', '−₫150,000', 'Out'].join(''),
   );
+});
+
+test('the running balance continues on the next page', async ({ page, openApp, salon }) => {
+  for (let index = 0; index < 31; index += 1) await addCashEntry(salon, { amount: 1000 });
+  await openApp('/cash-book');
+
+  await page.getByRole('button', { name: 'Show more' }).click();
+
+  await expect(page.getByRole('button', { name: '−₫1,000 ₫999,000' })).toBeVisible();
 });
 
 test('entries can be filtered by type, category and author', async ({ page, openApp, salon }) => {
@@ -62,7 +76,7 @@ test('a transfer delivers its amount less the fee', async ({ page, openApp }) =>
   await page.getByRole('button', { name: 'Save transfer' }).click();
   await page.getByRole('radiogroup', { name: 'Account' }).getByRole('radio', { name: 'All' }).click();
 
-  await expect(getVisibleText(page, 'Drawer ₫400,000 · Bank ₫595,000')).toBeVisible();
+  await expect(getVisibleText(page, 'Drawer: ₫400,000 Bank: ₫595,000')).toBeVisible();
 });
 
 test('a wrong entry is reversed and replaced in one step', async ({ page, openApp, salon }) => {

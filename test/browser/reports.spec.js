@@ -1,5 +1,7 @@
 import { DAY_MS } from '../../functions/domain/time/durations.js';
+import { addPrepaidTemplate } from '../support/catalogueBuilders.js';
 import { addSalesHistory, SALES_HISTORY_SETTINGS } from '../support/reportBuilders.js';
+import { sellCard } from '../support/saleBuilders.js';
 import { getPrintedPage, getVisibleText } from './appDriver.js';
 import { downloadCsv } from './exportDriver.js';
 import { expect, test } from './fixtures.js';
@@ -17,6 +19,17 @@ test('the owner opens Reports from the menu', async ({ page, openApp }) => {
   await getVisibleText(page, 'Reports', { exact: true }).click();
 
   await expect(getVisibleText(page, 'No sales on these dates')).toBeVisible();
+});
+
+test('unused card value leaves out a card that ended before the daily job ran', async ({ page, openApp, salon }) => {
+  const { id: customerId } = await salon.runCommand('saveCustomer', { name: 'Linh Tran' });
+  salon.clock.now -= 5 * DAY_MS;
+  await sellCard(salon, await addPrepaidTemplate(salon, { name: 'Short', price: 700_000, validDays: 2 }), customerId);
+  await sellCard(salon, await addPrepaidTemplate(salon, { name: 'Open-ended', price: 900_000 }), customerId);
+
+  await openApp('/reports');
+
+  await expect(page.getByRole('button', { name: 'Unused card value' })).toContainText('₫900,000');
 });
 
 test.describe('with two days of sales', () => {
@@ -60,6 +73,7 @@ test.describe('with two days of sales', () => {
   test('each figure opens the records behind it', async ({ page }) => {
     const recordByFigure = {
       'Laundry ₫150,000': 'Laundry Today · Drawer −₫150,000',
+      'Argan oil': 'Invoice 3',
       'Other income Was': 'Room or chair hire Today · Drawer +₫300,000',
       'Debts written off': 'Invoice 3 ₫70,000',
       'Tips for the team': 'Invoice 3 · Cash ₫50,000',

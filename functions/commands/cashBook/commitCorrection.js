@@ -8,7 +8,7 @@ import { logActivity } from '../../pipeline/logActivity.js';
  * Returns the id of the replacement, or of the reversal when there is none.
  */
 export async function commitCorrection(context, replacementEntries) {
-  const { store, business, input } = context;
+  const { store, business, input, now } = context;
   const { id, reason } = input;
   const [entry, reversal] = await Promise.all([
     store.getRequired('cashEntries', id),
@@ -17,7 +17,7 @@ export async function commitCorrection(context, replacementEntries) {
   assertCorrectable({ entry, reversal });
 
   const entries = await store.query({ collection: 'cashEntries', where: [['groupId', '==', entry.groupId]] });
-  await commitPosting(context, planCorrection({ entries, replacementEntries, reason }));
+  await commitPosting(context, planCorrection({ entries, replacementEntries, reason, now }));
   logActivity(context, {
     action: 'correction',
     summary: `Corrected a cash entry: ${entry.category}, ${formatMoney(entry.amount, business)}`,

@@ -19,14 +19,15 @@ export function assertCorrectable({ entry, reversal }) {
 }
 
 /** Returns one posting, dated the day it is made, that reverses `entries` and adds `replacementEntries`. */
-export function planCorrection({ entries, replacementEntries, reason }) {
+export function planCorrection({ entries, replacementEntries, reason, now }) {
   const replacementId = replacementEntries[0]?.id ?? null;
   const reversals = reverseRecords({ cashEntries: entries }).cashEntries.map((reversal) => ({
     ...omit(reversal, ['groupId', 'replacesId']),
     id: getReversalId(reversal.reversesId),
     replacementId,
   }));
-  const replacements = replacementEntries.map((entry) => ({ ...entry, replacesId: entries[0].groupId }));
+  // One millisecond later, so that a running balance never counts the wrong and the right entry together.
+  const replacements = replacementEntries.map((entry) => ({ ...entry, at: now + 1, replacesId: entries[0].groupId }));
   return { event: 'correction', note: reason, cashEntries: [...reversals, ...replacements] };
 }
 

@@ -29,10 +29,12 @@ function compareByMonths(range, monthCount) {
 /** A running month or year is compared with the same days of the one before, not with the whole of it. */
 const GET_PERIOD_BY_PRESET = {
   today: (today) => compareByDays({ fromDay: today, toDay: today }),
+  yesterday: (today) => getPresetPeriod('today', addDays(today, -1)),
   week: (today) => compareByDays({ fromDay: addDays(today, -6), toDay: today }),
   month: (today) => compareByMonths({ fromDay: `${getMonth(today)}-01`, toDay: today }, 1),
   lastMonth: (today) => compareByMonths(getMonthRange(addMonths(getMonth(today), -1)), 1),
   year: (today) => compareByMonths({ fromDay: `${today.slice(0, 4)}-01-01`, toDay: today }, 12),
+  lastYear: (today) => getPresetPeriod('year', `${Number(today.slice(0, 4)) - 1}-12-31`),
 };
 
 /** A period is `{ range, previousRange }`: the days to report, and the days to compare them with. */

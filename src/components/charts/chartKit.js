@@ -17,5 +17,8 @@ export const CHART_THEME = {
   mutedText: palette.secondary,
   tooltip: { background: palette.navy, border: palette.navy, text: palette.onBrand, mutedText: palette.onNavyMuted },
   // SVG text in a browser defaults to a serif font.
-  typography: { fontFamily: Platform.select({ web: 'system-ui, Roboto, sans-serif' }), axisLabelSize: 11 },
+  typography: {
+    fontFamily: Platform.select({ web: '-apple-system, "Segoe UI", Roboto, sans-serif' }),
+    axisLabelSize: 11,
+  },
 };

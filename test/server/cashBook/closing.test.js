@@ -50,6 +50,10 @@ describe('closing a day of sales, a collection, a refund, an expense and a depos
     });
   });
 
+  test("records the day's takings by method", () => {
+    expect(closing.takings).toEqual({ cash: 6_430_000 });
+  });
+
   test('posts the shortage as an expense', async () => {
     const { expenses } = await salon.getRecord('dayTotals', '2027-03-01');
 

@@ -2,7 +2,6 @@ import { buildStatement, getAccountBalance } from '@bluebell/functions/domain/ca
 import { formatSignedMoney } from '@bluebell/functions/domain/money/amountText';
 import { negate } from '@bluebell/functions/domain/money/arithmetic';
 import { ACCOUNTS } from '@bluebell/functions/domain/posting/accounts';
-import { joinCaption } from '@bluebell/functions/domain/text';
 import { formatDay, formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/timeText';
 import FigureRow from '../../../components/FigureRow';
 import MoneyCard from '../../../components/MoneyCard';
@@ -21,8 +20,8 @@ export default function AccountStatement({ totals, account, range }) {
   const isPast = range.toDay < today;
 
   function getCaption() {
-    const formatBalance = (name) => `${ACCOUNT_LABELS[name]} ${formatMoney(getAccountBalance(totals.balances, name))}`;
-    if (!account) return joinCaption(...ACCOUNTS.map(formatBalance));
+    const formatBalance = (name) => `${ACCOUNT_LABELS[name]}: ${formatMoney(getAccountBalance(totals.balances, name))}`;
+    if (!account) return ACCOUNTS.map(formatBalance).join('\n');
     if (isPast) return 'Closing balance';
     if (account === 'bank') return 'Transfers, deposits and card payouts';
     if (account === 'terminal') return 'Card payments not yet moved to the bank';

@@ -54,7 +54,12 @@ export default function CashEntryList({ selection, totals, onFiltersChange }) {
         empty={emptyState}
       />
       {filterSheet.isOpen && (
-        <EntryFilterSheet filters={filters} onChange={onFiltersChange} onClose={filterSheet.close} />
+        <EntryFilterSheet
+          filters={filters}
+          dayTotals={totals?.dayTotals}
+          onChange={onFiltersChange}
+          onClose={filterSheet.close}
+        />
       )}
     </Stack>
   );

@@ -13,10 +13,14 @@ const ANY_OPTION = { value: null, label: 'Any' };
 const TYPE_OPTIONS = [ANY_OPTION, ...toOptions(ENTRY_TYPE_DISPLAY)];
 const COUNTS_AS_OPTIONS = [ANY_OPTION, ...toOptions(COUNTS_AS_LABELS, ['expense', 'income'])];
 
-export default function EntryFilterSheet({ filters, onChange, onClose }) {
+export default function EntryFilterSheet({ filters, dayTotals = [], onChange, onClose }) {
   const { data: categories = [] } = useCashCategories();
   const { data: staff = [] } = useStaff();
-  const categoryNames = unique([...categories.map(({ name }) => name), filters.category].filter(Boolean));
+  // Entries keep the name that they were recorded with, which a rename removes from the categories.
+  const recordedNames = dayTotals.flatMap(({ expenses, income }) => Object.keys({ ...expenses, ...income }));
+  const categoryNames = unique(
+    [...categories.map(({ name }) => name), ...recordedNames, filters.category].filter(Boolean),
+  );
   const categoryOptions = [ANY_OPTION, ...categoryNames.map((name) => ({ value: name, label: name }))];
 
   function renderFilter({ field, label, Input, options }) {

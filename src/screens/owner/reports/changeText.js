@@ -1,9 +1,11 @@
 const PREVIOUS_PERIOD_NAMES = {
   today: 'yesterday',
+  yesterday: 'the day before',
   week: 'the 7 days before',
   month: 'the same days last month',
   lastMonth: 'the month before',
   year: 'the same days last year',
+  lastYear: 'the year before',
   custom: 'the period before',
 };
 

@@ -2,6 +2,7 @@ import { buildReport } from '@bluebell/functions/domain/reports/report';
 import { useMemo } from 'react';
 import { useNamedRecords, useProducts, useServices, useStaff } from '../../../hooks/useCatalog';
 import useLiveQuery from '../../../hooks/useLiveQuery';
+import { CARD_TEMPLATES_QUERY } from '../../../services/queries/catalog';
 import { buildDayTotalsQuery } from '../../../services/queries/ledgers';
 import { combineQueries } from '../../../utils/combineQueries';
 import { buildBreakdownSections } from './breakdownSections';
@@ -12,7 +13,7 @@ export default function useReport({ range, previousRange }) {
   const catalogs = {
     services: useServices(),
     products: useProducts(),
-    cards: useNamedRecords({ collection: 'cardTemplates' }),
+    cards: useNamedRecords(CARD_TEMPLATES_QUERY),
     staff: useStaff(),
   };
   const currentQuery = useLiveQuery(buildDayTotalsQuery(range));
