@@ -53,6 +53,7 @@ export function planCodeAttempt({ storedState, isHashEqual, now }) {
   if (isHashEqual && now < state.code.expiresAt) return { state: { ...state, code: null, consecutiveFailureCount: 0 } };
 
   const failedState = recordFailure(state, now);
-  const refusal = now < failedState.lockedUntil ? createLockRefusal(failedState, now) : new Refusal('code_invalid');
+  const isLocked = now < failedState.lockedUntil;
+  const refusal = isLocked ? createLockRefusal(failedState, now) : new Refusal('code_invalid', { field: 'code' });
   return { state: failedState, refusal };
 }

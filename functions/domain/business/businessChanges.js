@@ -20,6 +20,7 @@ const FIELD_LABELS = {
   commissionBase: 'commission base',
   onlineBooking: 'online booking',
   reminders: 'reminders',
+  isSetupHidden: 'set-up checklist',
 };
 
 /** Returns those of `fields` that differ from the stored `business`, in their stored form. */

@@ -5,7 +5,7 @@ export const TRIAL_DAYS = 15;
 /** Counts the businesses that one address created and that never subscribed, until they are erased. */
 export const MAX_TRIALS_PER_USER = 3;
 /** The version of the stored records' format. A release that changes the format raises it and migrates. */
-const DATA_VERSION = 1;
+const DATA_FORMAT_VERSION = 1;
 
 export const BUSINESS_DEFAULTS = {
   address: '',
@@ -19,6 +19,7 @@ export const BUSINESS_DEFAULTS = {
   commissionBase: 'price',
   onlineBooking: false,
   reminders: null,
+  isSetupHidden: false,
 };
 
 /** Returns the business record, with its trial started, its owner's staff record and its first history entry. */
@@ -32,7 +33,7 @@ export function planNewBusiness({ input, user, now }) {
       email: user.email,
       createdAt: now,
       deletedAt: null,
-      dataVersion: DATA_VERSION,
+      dataFormatVersion: DATA_FORMAT_VERSION,
       trialEndsAt,
       subscriptionStatus: 'trial',
       subscriptionEndsAt: null,

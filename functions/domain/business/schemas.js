@@ -23,6 +23,11 @@ const MAX_RECEIPT_FOOTER_LENGTH = 500;
 const MAX_CLOSED_DAYS = 1000;
 const MAX_REMINDER_HOURS = 7 * 24;
 
+/** A business's country decides how its phone numbers are parsed, so it must have a numbering plan. */
+export function isCountryCode(code) {
+  return isSupportedCountry(code);
+}
+
 function createChoiceSchema(isValid, message) {
   return z.string(message).refine(isValid, message);
 }
@@ -31,7 +36,7 @@ const requiredProfileSchema = z.strictObject({
   name: nameSchema,
   type: z.enum(['spa', 'salon', 'clinic', 'other'], 'Choose a type'),
   currency: createChoiceSchema(isCurrencyCode, 'Choose a currency'),
-  country: createChoiceSchema(isSupportedCountry, 'Choose a country'),
+  country: createChoiceSchema(isCountryCode, 'Choose a country'),
   timezone: createChoiceSchema(isTimezone, 'Choose a time zone'),
 });
 
@@ -67,4 +72,5 @@ export const saveBusinessSchema = requiredProfileSchema.partial().extend({
   commissionBase: allowBlank(z.enum(['price', 'paid'], 'Choose one')),
   onlineBooking: flagSchema,
   reminders: allowBlank(remindersSchema),
+  isSetupHidden: flagSchema,
 });

@@ -31,6 +31,7 @@ export function getNoticeThreshold(business, now) {
 export function formatTimeLeft(business, now) {
   const daysLeft = countDaysLeft(business, now);
   if (daysLeft === 0) return 'Ended';
+  if (daysLeft === Infinity) return 'No end date';
   return daysLeft === 1 ? `Ends ${formatEndTime(business, now)}` : `${formatCount(daysLeft, 'day')} left`;
 }
 

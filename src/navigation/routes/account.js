@@ -1,1 +1,51 @@
-export default [];
+export default [
+  {
+    name: 'Settings',
+    path: 'settings',
+    title: 'Settings',
+    permission: 'member',
+    load: () => import('../../screens/common/settings/SettingsScreen'),
+  },
+  {
+    name: 'BusinessProfile',
+    path: 'settings/profile',
+    title: 'Business profile',
+    permission: 'manageBusiness',
+    load: () => import('../../screens/common/settings/BusinessProfileScreen'),
+  },
+  {
+    name: 'OpeningHours',
+    path: 'settings/opening-hours',
+    title: 'Opening hours',
+    permission: 'manageBusiness',
+    load: () => import('../../screens/common/settings/OpeningHoursScreen'),
+  },
+  {
+    name: 'TaxAndTips',
+    path: 'settings/tax',
+    title: 'Tax and tips',
+    permission: 'manageBusiness',
+    load: () => import('../../screens/common/settings/TaxAndTipsScreen'),
+  },
+  {
+    name: 'Subscription',
+    path: 'settings/subscription',
+    title: 'Subscription',
+    permission: 'manageBusiness',
+    load: () => import('../../screens/owner/subscription/SubscriptionScreen'),
+  },
+  {
+    name: 'ActivityLog',
+    path: 'settings/activity',
+    title: 'Activity log',
+    permission: 'manageBusiness',
+    load: () => import('../../screens/owner/activity/ActivityLogScreen'),
+  },
+  {
+    name: 'SwitchBusiness',
+    path: 'settings/businesses',
+    title: 'Switch business',
+    permission: 'member',
+    load: () => import('../../screens/common/settings/SwitchBusinessScreen'),
+  },
+];

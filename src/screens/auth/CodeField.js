@@ -1,0 +1,24 @@
+import { CODE_LIFETIME_MINUTES } from '@bluebell/functions/domain/auth/codeState';
+import { CODE_LENGTH } from '@bluebell/functions/domain/auth/schemas';
+import { useFormikContext } from 'formik';
+import Field from '../../components/form/Field';
+
+export default function CodeField(inputProps) {
+  const { setFieldValue } = useFormikContext();
+  // `maxLength` would cut a pasted code short before its spaces are removed.
+  const changeCode = (text) => setFieldValue('code', text.replace(/\D/g, '').slice(0, CODE_LENGTH));
+
+  return (
+    <Field
+      name="code"
+      label="Six-digit code"
+      hint={`It works for ${CODE_LIFETIME_MINUTES} minutes. If it has not come, look in your spam folder.`}
+      icon="keypad"
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      autoFocus
+      onChange={changeCode}
+      {...inputProps}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { requestCodeSchema } from '@bluebell/functions/domain/auth/schemas';
+import { FormikProvider } from 'formik';
+import Card from '../../components/Card';
+import EmailInput from '../../components/form/EmailInput';
+import Field from '../../components/form/Field';
+import SubmitButton from '../../components/form/SubmitButton';
+import useForm from '../../hooks/useForm';
+import { requestSignInCode } from '../../services/account';
+
+export default function SignInEmailForm({ initialEmail, onCodeSent }) {
+  const form = useForm({
+    schema: requestCodeSchema,
+    initialValues: { email: initialEmail },
+    async onSubmit({ email }) {
+      await requestSignInCode(email);
+      onCodeSent(email.trim());
+    },
+  });
+
+  return (
+    <FormikProvider value={form}>
+      <Card>
+        <Field
+          name="email"
+          label="E-mail"
+          as={EmailInput}
+          placeholder="name@example.com"
+          autoComplete="email"
+          enterKeyHint="send"
+          onSubmitEditing={() => !form.isSubmitting && form.submitForm()}
+        />
+        <SubmitButton label="Send me a code" isWrite={false} />
+      </Card>
+    </FormikProvider>
+  );
+}

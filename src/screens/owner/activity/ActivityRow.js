@@ -1,0 +1,31 @@
+import { joinCaption } from '@bluebell/functions/domain/text';
+import { formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/timeText';
+import ListRow from '../../../components/ListRow';
+import useAppNavigation from '../../../hooks/useAppNavigation';
+import { useStaff } from '../../../hooks/useCatalog';
+import useSalon from '../../../hooks/useSalon';
+import { getSourceRoute } from '../../../utils/sourceRoutes';
+import ACTIVITY_ACTIONS from './activityActions';
+
+export default function ActivityRow({ entry }) {
+  const { business, today } = useSalon();
+  const { openScreen } = useAppNavigation();
+  const author = useStaff().byId[entry.byStaffId];
+
+  const { icon, hue } = ACTIVITY_ACTIONS[entry.action];
+  const route = getSourceRoute(entry);
+  const byline = joinCaption(
+    author?.name,
+    `${formatRelativeDay(entry.day, today)} ${formatTime(entry.at, business.timezone)}`,
+  );
+
+  return (
+    <ListRow
+      icon={icon}
+      hue={hue}
+      title={entry.summary}
+      caption={entry.reason ? `${byline}\n“${entry.reason}”` : byline}
+      onPress={route && (() => openScreen(route.name, route.params))}
+    />
+  );
+}
