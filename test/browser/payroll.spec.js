@@ -91,7 +91,7 @@ test('a wrong bonus is taken back with an opposite line', async ({ page, openApp
   await addPayAdjustment(salon, { month: getMonth(salon.today), kind: 'bonus', amount: 100_000 });
   await openApp(getPayslipPath(salon));
 
-  await page.getByRole('button', { name: 'Take back bonus' }).click();
+  await page.getByRole('button', { name: /Bonus.*Take back/ }).click();
   await page.getByLabel('Reason').fill('Wrong person');
   await page.getByRole('button', { name: 'Take back', exact: true }).click();
 

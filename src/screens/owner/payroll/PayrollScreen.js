@@ -54,7 +54,7 @@ export default function PayrollScreen() {
   return (
     <Screen
       title="Payroll"
-      subtitle="Tap a figure to see what is behind it"
+      subtitle="Tap a figure for its details"
       actions={
         payslips.length > 0 && (
           <IconButton icon="download" label="Export as CSV" isBusy={csvExport.isBusy} onPress={csvExport.run} />

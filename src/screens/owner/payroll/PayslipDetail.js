@@ -2,9 +2,9 @@ import { formatMonth } from '@bluebell/functions/domain/time/timeText';
 import { useState } from 'react';
 import Button from '../../../components/Button';
 import Screen from '../../../components/frame/Screen';
-import IconButton from '../../../components/IconButton';
 import { useStaff } from '../../../hooks/useCatalog';
 import useDisclosure from '../../../hooks/useDisclosure';
+import useWriteBlockReason from '../../../hooks/useWriteBlockReason';
 import PayslipPrintButtons from '../../practitioner/earnings/PayslipPrintButtons';
 import PayslipView from '../../practitioner/earnings/PayslipView';
 import AdjustmentSheet from './AdjustmentSheet';
@@ -17,6 +17,7 @@ function isReversible(line, lines) {
 
 export default function PayslipDetail({ payslip, onChanged }) {
   const staff = useStaff();
+  const isWriteBlocked = useWriteBlockReason() !== null;
   const adjustmentSheet = useDisclosure();
   const [lineToReverse, setLineToReverse] = useState(null);
   const isUnpaid = payslip.paidAt === null;
@@ -27,12 +28,9 @@ export default function PayslipDetail({ payslip, onChanged }) {
     onChanged();
   }
 
-  function renderReverseButton(line) {
-    if (!isUnpaid || !isReversible(line, payslip.lines)) return null;
-    const label = `Take back ${line.kind}: ${line.reason}`;
-    return (
-      <IconButton icon="arrow-undo" label={label} variant="plain" isWrite onPress={() => setLineToReverse(line)} />
-    );
+  function getLineAction(line) {
+    if (!isUnpaid || isWriteBlocked || !isReversible(line, payslip.lines)) return null;
+    return { label: 'Take back', onPress: () => setLineToReverse(line) };
   }
 
   return (
@@ -45,7 +43,7 @@ export default function PayslipDetail({ payslip, onChanged }) {
         isUnpaid && <MarkPaidButton payslip={payslip} disabled={payslip.flaggedShiftCount > 0} onChanged={onChanged} />
       }
     >
-      <PayslipView payslip={payslip} renderLineAction={renderReverseButton} />
+      <PayslipView payslip={payslip} getLineAction={getLineAction} />
       {isUnpaid && (
         <Button
           label="Bonus, deduction or advance"

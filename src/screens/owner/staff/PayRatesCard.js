@@ -17,7 +17,7 @@ export default function PayRatesCard({ payRates }) {
   return (
     <>
       <MoneyCard
-        label="Base pay"
+        label="Current rate"
         value={formatPayRate(getRateInMonth(payRates, currentMonth), business)}
         valueVariant="title"
       />

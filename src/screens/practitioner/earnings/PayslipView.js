@@ -23,8 +23,8 @@ function getHeadline({ paidAt, payable, account }, timezone) {
   return { label: 'Paid', caption: joinCaption(paidText, ACCOUNT_LABELS[account]) };
 }
 
-/** `renderLineAction(line)` may return a button for the end of a line's row. */
-export default function PayslipView({ payslip, renderLineAction }) {
+/** `getLineAction(line)` may return `{ label, onPress }` for a tap on that line. */
+export default function PayslipView({ payslip, getLineAction }) {
   const { business, formatMoney } = useSalon();
   const [breakdown, setBreakdown] = useState(null);
   const { base, workedMs, commission, total, tips, lines, payable, flaggedShiftCount } = payslip;
@@ -32,6 +32,9 @@ export default function PayslipView({ payslip, renderLineAction }) {
 
   function renderLine(line) {
     const lineBreakdown = getLineBreakdown(payslip, line);
+    const action = lineBreakdown
+      ? { label: 'Details', onPress: () => setBreakdown(lineBreakdown) }
+      : getLineAction?.(line);
     return (
       <ListRow
         key={line.id}
@@ -41,8 +44,8 @@ export default function PayslipView({ payslip, renderLineAction }) {
         caption={line.reason}
         value={formatSignedMoney(line.amount, business)}
         valueColor={line.amount < 0 ? 'danger' : 'success'}
-        trailing={renderLineAction?.(line)}
-        onPress={lineBreakdown && (() => setBreakdown(lineBreakdown))}
+        valueCaption={action?.label}
+        onPress={action?.onPress}
       />
     );
   }
