@@ -87,7 +87,7 @@ export default [
   {
     route: 'EndingCards',
     path: '/offers/sold-cards',
-    readyText: 'Valid through',
+    readyText: 'Last day',
     states: { active: (page) => page.getByRole('radio', { name: 'Active' }).click() },
   },
   {

@@ -14,7 +14,7 @@ import { createTestSalon } from '../../support/testSalon.js';
 
 const RUN_COUNT = 15;
 const LINE_COUNT = 5;
-const COMMAND_COUNT = 6;
+const COMMAND_COUNT = 7;
 const reason = 'Generated';
 
 const methodArbitrary = fc.constantFrom('cash', 'card', 'transfer');
