@@ -5,11 +5,14 @@ import { countFilledCells, isEmptyCell } from './headers.js';
 
 const TOTAL_LABEL = /^((grand |sub ?)?totals?|sum|summe|gesamt|tong cong|tong)[\s:]*(\(?\d.*)?$/;
 
+/** When several columns hold one field, the first filled one is used, except that notes are joined. */
 function pickFieldCells(cells, columns) {
   const cellsByField = {};
   columns.forEach((fieldName, index) => {
     const cell = fieldName && cleanCell(cells[index]);
-    if (cell !== null) cellsByField[fieldName] ??= cell;
+    if (cell === null) return;
+    if (fieldName === 'notes' && cellsByField.notes) cellsByField.notes += `\n${cell}`;
+    else cellsByField[fieldName] ??= cell;
   });
   return cellsByField;
 }

@@ -19,15 +19,16 @@ const MATCHERS = mapValues(IMPORT_FIELDS, (fields) =>
   mapValues(fields, ({ label, aliases }) => [label, ...aliases].map(createMatcher)),
 );
 
+/** A cell that only draws a line, such as "-----", counts as empty. */
 export function isEmptyCell(cell) {
-  return String(cell ?? '').trim() === '';
+  return /^[\s\-=_*~`]*$/.test(cell ?? '');
 }
 
 export function countFilledCells(cells) {
   return cells.filter((cell) => !isEmptyCell(cell)).length;
 }
 
-/** Returns the field name for each header, or null. Several columns may share a field; the first filled one wins. */
+/** Returns the field name for each header, or null. Several columns may share a field. */
 export function matchColumns(kind, headerCells) {
   const matchersByField = Object.entries(MATCHERS[kind]);
   return headerCells.map(normalizeHeader).map((header) => {

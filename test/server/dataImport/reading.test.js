@@ -172,6 +172,16 @@ describe('layout', () => {
     });
   });
 
+  test('a ruled line is not a customer', async () => {
+    expect((await readContent('Name,Phone\n=====,=====\nIris,2025550144')).fields).toMatchObject([{ name: 'Iris' }]);
+  });
+
+  test('two columns of notes are joined', async () => {
+    expect((await readContent('Name,Memo,Comments\nIris,Tea,Quiet room')).fields).toMatchObject([
+      { notes: 'Tea\nQuiet room' },
+    ]);
+  });
+
   test('a note under the table is not a customer', async () => {
     expect((await readContent('Name,Phone\nIris,2025550144\n\nPrinted by reception')).fields).toMatchObject([
       { name: 'Iris' },
