@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,11 +6,9 @@ import CrashFallback from './src/components/frame/CrashFallback';
 import FeedbackHost from './src/components/overlay/FeedbackHost';
 import { InjectedContext } from './src/hooks/useInjected';
 import RootNavigator from './src/navigation/RootNavigator';
-import { createStore } from './src/store/createStore';
 
-/** The entry point initializes the backend first, and hands in what `useInjected` returns. */
-export default function App(injected) {
-  const [store] = useState(createStore);
+/** The entry point initializes the backend first, and hands in the store and what `useInjected` returns. */
+export default function App({ store, ...injected }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

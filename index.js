@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import App from './App';
 import { initializeBackend } from './src/services/backend';
 import billing from './src/services/billing';
+import { createStore } from './src/store/createStore';
 
 initializeBackend({
   apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
@@ -10,4 +11,6 @@ initializeBackend({
   appId: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
 });
 
-registerRootComponent(() => <App billing={billing} />);
+const store = createStore();
+
+registerRootComponent(() => <App store={store} billing={billing} />);

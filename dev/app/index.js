@@ -2,7 +2,8 @@
 import '../../src/services/intlPolyfills';
 import { registerRootComponent } from 'expo';
 import App from '../../App';
-import { signInWithToken } from '../../src/services/authSession';
+import { createStore } from '../../src/store/createStore';
+import { installAutomationHooks } from './automationHooks';
 import BillingControls from './BillingControls';
 import billingStandIn from './billingStandIn';
 import { connectToEmulators } from './connectToEmulators';
@@ -11,9 +12,9 @@ import { DEV_HOST } from './devHost';
 
 connectToEmulators(DEV_HOST);
 
-// Browser tests and the benchmark sign in through this.
-globalThis.signInWithToken = signInWithToken;
+const store = createStore();
+installAutomationHooks(store);
 
 registerRootComponent(() => (
-  <App billing={billingStandIn} SignInFooter={DemoSignIn} SubscriptionFooter={BillingControls} />
+  <App store={store} billing={billingStandIn} SignInFooter={DemoSignIn} SubscriptionFooter={BillingControls} />
 ));

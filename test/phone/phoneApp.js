@@ -7,6 +7,7 @@ import { connectToEmulators } from '../../dev/app/connectToEmulators';
 import { HOST } from '../../dev/environment';
 import { signInWithToken, signOutUser } from '../../src/services/authSession';
 import billing from '../../src/services/billing';
+import { createStore } from '../../src/store/createStore';
 
 configure({ asyncUtilTimeout: 60_000 });
 
@@ -21,5 +22,5 @@ export function loadFixture(name) {
 export async function launchApp({ path = '/', token }) {
   await (token ? signInWithToken(token) : signOutUser());
   Linking.getInitialURL.mockResolvedValue(`bluebell://${path.slice(1)}`);
-  render(<App billing={billing} />);
+  render(<App store={createStore()} billing={billing} />);
 }
