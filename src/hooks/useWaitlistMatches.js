@@ -1,7 +1,8 @@
 import { isBookable } from '@bluebell/functions/domain/availability/performers';
 import { findWaitlistMatches } from '@bluebell/functions/domain/waitlist/matches';
 import { useMemo } from 'react';
-import { buildDayWaitlistQuery, PERFORMER_PROFILES_QUERY } from '../services/queries/calendar';
+import { buildDayWaitlistQuery } from '../services/queries/calendar';
+import { PRACTITIONER_PROFILES_QUERY } from '../services/queries/clinical';
 import useCalendar from './useCalendar';
 import { useServices, useStaff } from './useCatalog';
 import useLiveQuery from './useLiveQuery';
@@ -17,7 +18,7 @@ export default function useWaitlistMatches(day, freedInterval) {
   const isEnabled = Boolean(day) && day >= today && hasPermission('manageAllAppointments');
   const { data: entries } = useLiveQuery(isEnabled && buildDayWaitlistQuery(day));
   const hasEntries = entries?.length > 0;
-  const { data: profiles } = useLiveQuery(hasEntries && PERFORMER_PROFILES_QUERY);
+  const { data: profiles } = useLiveQuery(hasEntries && PRACTITIONER_PROFILES_QUERY);
   const { calendar, appointmentsQuery } = useCalendar(hasEntries && [day]);
   const isLoaded = Boolean(profiles && services.data && appointmentsQuery.data);
 

@@ -5,7 +5,6 @@ import { MAX_STAFF_COUNT } from '@bluebell/functions/domain/staff/schemas';
 const MAX_WAITLIST_ENTRIES_PER_DAY = 20;
 
 export const SCHEDULES_QUERY = { collection: 'staffSchedules', limit: MAX_STAFF_COUNT, persist: 'recent' };
-export const PERFORMER_PROFILES_QUERY = { collection: 'practitionerProfiles', limit: MAX_STAFF_COUNT };
 export const ROOMS_QUERY = { collection: 'rooms', limit: MAX_ROOM_COUNT, persist: 'recent' };
 
 export function buildAppointmentQuery(id) {

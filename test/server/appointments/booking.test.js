@@ -100,15 +100,15 @@ test('a visit that runs past midnight conflicts with one on the next day', async
   });
 });
 
-test('exactly one of several desks that save the same slot gets it', async () => {
+test('exactly one of twenty desks that save the same slot gets it', async () => {
   const service = await addService(salon);
   const customer = await salon.runCommand('saveCustomer', { name: 'Linh Tran' });
 
   const outcomes = await Promise.allSettled(
-    times(5, () => addAppointment(salon, { customerId: customer.id, serviceIds: [service.id] })),
+    times(20, () => addAppointment(salon, { customerId: customer.id, serviceIds: [service.id] })),
   );
 
-  expect(outcomes.filter((outcome) => outcome.reason?.reason === 'appointment_conflict')).toHaveLength(4);
+  expect(outcomes.filter((outcome) => outcome.reason?.reason === 'appointment_conflict')).toHaveLength(19);
   expect(await salon.listRecords('appointments')).toHaveLength(1);
 });
 

@@ -14,7 +14,7 @@ import { formatAppointmentCounts, formatCalendarTitle } from './header/headerTex
 import PeriodStepper from './header/PeriodStepper';
 import ViewSwitch from './header/ViewSwitch';
 import WeekStrip from './header/WeekStrip';
-import { parseDayParam, parseInstantParam } from './routeParams';
+import { parseDayParam, parseInstantParam, toDayParam } from './routeParams';
 import useStaffFilter from './useStaffFilter';
 
 /** `start` and `staffId` scroll the grid to an appointment that was just saved. */
@@ -35,8 +35,7 @@ export default function CalendarScreen({ day: dayParam, view: viewParam, start, 
     navigation.setParams({ view: newView });
   }
 
-  // Today has no param, so that a calendar left open follows midnight.
-  const showDay = (newDay) => navigation.setParams({ day: newDay === today ? undefined : newDay });
+  const showDay = (newDay) => navigation.setParams({ day: toDayParam(newDay, today) });
   const stepPeriod = (direction) => showDay(addDays(day, direction * days.length));
   const stepper = <PeriodStepper view={view} onStep={stepPeriod} onToday={() => showDay(today)} />;
   const phoneNavigation = view === 'day' ? <WeekStrip day={day} onChange={showDay} /> : stepper;

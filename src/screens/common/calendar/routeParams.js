@@ -8,3 +8,8 @@ export function parseDayParam(text) {
 export function parseInstantParam(text) {
   return instantSchema.safeParse(Number(text)).data;
 }
+
+/** Today has no param, so that a calendar left open moves on at midnight. */
+export function toDayParam(day, today) {
+  return day === today ? undefined : day;
+}

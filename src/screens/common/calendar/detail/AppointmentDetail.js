@@ -38,9 +38,9 @@ export default function AppointmentDetail({ storedAppointment }) {
           <AppointmentSummary appointment={appointment} />
           {storedAppointment.status === 'cancelled' && <FreedSlotMatches appointment={storedAppointment} />}
           <SecondaryActions {...statusActions} onReschedule={openForm} />
-          <BookedServices items={appointment.items} />
         </Stack>
         <Stack>
+          <BookedServices items={appointment.items} />
           <AppointmentClinicalCard appointment={storedAppointment} />
           {canRecordConsumables(appointment) && <ConsumablesCard appointment={storedAppointment} />}
           <StatusHistory

@@ -76,7 +76,6 @@ export default function AppointmentForm({ appointment, params }) {
             bookedItems={appointment?.items}
           />
           <StaffField staff={staff} availability={availability} />
-          <Field name="note" label="Note" placeholder="Optional" />
         </Card>
         <Stack>
           <StartCard availability={availability} />
@@ -92,6 +91,9 @@ export default function AppointmentForm({ appointment, params }) {
           ) : null}
         </Stack>
       </Grid>
+      <Card>
+        <Field name="note" label="Note" placeholder="Anything the team should know about this visit" />
+      </Card>
       {customerSheet.isOpen && <CustomerPickerSheet onSelect={selectCustomer} onClose={customerSheet.close} />}
     </FormScreen>
   );

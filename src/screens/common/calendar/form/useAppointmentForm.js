@@ -11,7 +11,7 @@ import useSalon from '../../../../hooks/useSalon';
 import { getServerNow } from '../../../../services/serverClock';
 import { showToast } from '../../../../store/feedback';
 import { addRequesterNotice } from '../appointmentText';
-import { parseDayParam, parseInstantParam } from '../routeParams';
+import { parseDayParam, parseInstantParam, toDayParam } from '../routeParams';
 
 export function getCurrentMinuteStart() {
   return Math.floor(getServerNow() / MINUTE_MS) * MINUTE_MS;
@@ -55,7 +55,7 @@ export default function useAppointmentForm({ appointment, params }) {
     const subject = result.visitCount > 1 ? `${result.visitCount} visits` : 'Appointment';
     const message = isWalkIn ? 'Booked and checked in' : `${subject} ${appointment ? 'saved' : 'booked'}`;
     showToast(addRequesterNotice(message, result));
-    openScreen('Calendar', { day: getDay(start, timezone), start: String(start), staffId });
+    openScreen('Calendar', { day: toDayParam(getDay(start, timezone), today), start: String(start), staffId });
   }
 
   const [initialValues] = useState(() =>

@@ -8,7 +8,7 @@ import useCalendar from '../../../../hooks/useCalendar';
 import { useServices } from '../../../../hooks/useCatalog';
 import useCustomerDirectory from '../../../../hooks/useCustomerDirectory';
 import useLiveQuery from '../../../../hooks/useLiveQuery';
-import { PERFORMER_PROFILES_QUERY } from '../../../../services/queries/calendar';
+import { PRACTITIONER_PROFILES_QUERY } from '../../../../services/queries/clinical';
 
 /** Until a service is chosen, free times are those with room for one slot. */
 const ONE_SLOT_SERVICES = [{ durationMin: SLOT_MINUTES, cleanupMin: 0, roomIds: [] }];
@@ -18,7 +18,7 @@ export default function useBookingAvailability({ values, staff, bookedItems }) {
   const { id, serviceIds, staffId, day, start } = values;
   const { getName } = useCustomerDirectory();
   const { byId: servicesById } = useServices();
-  const { data: profiles } = useLiveQuery(PERFORMER_PROFILES_QUERY);
+  const { data: profiles } = useLiveQuery(PRACTITIONER_PROFILES_QUERY);
   const dayCalendar = excludeAppointments(useCalendar([day]).calendar, [id]);
 
   const chosenServices = listBookedServices({ serviceIds, servicesById, bookedItems });

@@ -13,7 +13,7 @@ function GridColumn({
   left,
   scale,
   isWeek,
-  isFirstOfDay,
+  hasDayRule,
   isWritable,
   nowMinute,
   onSlotPress,
@@ -39,7 +39,7 @@ function GridColumn({
         isWritable={isWritable}
         onPress={handleSlotPress}
       />
-      <View style={[styles.rule, isFirstOfDay && styles.dayRule]} />
+      <View style={[styles.rule, hasDayRule && styles.dayRule]} />
       {isNowVisible && <View testID="now-line" style={[styles.nowLine, { top: getOffsetY(scale, nowMinute) }]} />}
       {blocks.map((block) => (
         <AppointmentBlock

@@ -13,7 +13,12 @@ function TimeAxis({ scale, scrollY }) {
   const minutes = range(scale.startMinute / 60, scale.endMinute / 60 + 1).map((hour) => hour * 60);
   return (
     <View style={styles.axis} aria-hidden>
-      <Animated.View style={{ transform: [{ translateY: Animated.multiply(scrollY, -1) }] }}>
+      <Animated.View
+        style={{
+          height: getOffsetY(scale, scale.endMinute) + LABEL_HEIGHT,
+          transform: [{ translateY: Animated.multiply(scrollY, -1) }],
+        }}
+      >
         {minutes.map((minute) => (
           <AppText
             key={minute}

@@ -43,6 +43,7 @@ export default function TimeGrid({
   const { horizontalRef, verticalRef, scrollY, handleLayout, handleHorizontalScroll, handleVerticalScroll } = viewport;
 
   const isWeek = columns[0].day !== columns.at(-1).day;
+  const isGroupedByDay = isWeek && columns[0].member !== columns[1].member;
   const columnWidth = getColumnWidth({ columnCount: columns.length, isWeek, viewportWidth: viewport.width });
   const { startMinute, endMinute } = minuteRange;
   const scale = useMemo(() => ({ startMinute, endMinute, columnWidth }), [columnWidth, endMinute, startMinute]);
@@ -88,7 +89,7 @@ export default function TimeGrid({
                   left={left}
                   scale={scale}
                   isWeek={isWeek}
-                  isFirstOfDay={isWeek && column.member === columns[0].member}
+                  hasDayRule={isGroupedByDay && column.member === columns[0].member}
                   isWritable={isWritable}
                   nowMinute={column.day === today ? nowMinute : null}
                   {...pressHandlers}

@@ -1,5 +1,6 @@
 import { joinCaption } from '@bluebell/functions/domain/text';
 import { StyleSheet, View } from 'react-native';
+import { times } from 'remeda';
 import AppText from '../../../../components/AppText';
 import { SPACE } from '../../../../constants/layout';
 import palette from '../../../../constants/palette';
@@ -7,20 +8,23 @@ import { getSpanFrame } from './geometry';
 
 const LABEL_BY_KIND = { closed: 'Closed', time_off: 'Time off', off_duty: 'Not working', break: 'Break' };
 const MIN_LABELED_WIDTH = 60;
-const MIN_LABELED_HEIGHT = 24;
+const MIN_LABELED_HEIGHT = 23;
+// A long period repeats its label, so that one is in view at any scroll position.
+const LABEL_SPACING = 384;
 
 /** Shades the times at which the column takes no bookings. Where `periods` overlap, the earlier one is on top. */
 export default function UnavailablePeriods({ periods, scale }) {
-  return [...periods].reverse().map((period, index) => {
+  return [...periods].reverse().map((period, periodIndex) => {
     const frame = getSpanFrame(scale, period);
-    const hasLabel = scale.columnWidth >= MIN_LABELED_WIDTH && frame.height >= MIN_LABELED_HEIGHT;
+    const labelCount = Math.ceil((frame.height - MIN_LABELED_HEIGHT) / LABEL_SPACING);
+    const renderLabel = (labelIndex) => (
+      <AppText key={labelIndex} variant="caption" color="secondary" style={styles.label}>
+        {joinCaption(LABEL_BY_KIND[period.kind], period.note)}
+      </AppText>
+    );
     return (
-      <View key={index} style={[styles.period, frame]}>
-        {hasLabel && (
-          <AppText variant="caption" color="secondary" style={styles.label}>
-            {joinCaption(LABEL_BY_KIND[period.kind], period.note)}
-          </AppText>
-        )}
+      <View key={periodIndex} style={[styles.period, frame]}>
+        {scale.columnWidth >= MIN_LABELED_WIDTH && times(labelCount, renderLabel)}
       </View>
     );
   });
@@ -28,5 +32,5 @@ export default function UnavailablePeriods({ periods, scale }) {
 
 const styles = StyleSheet.create({
   period: { position: 'absolute', left: 0, right: 0, backgroundColor: palette.page, overflow: 'hidden' },
-  label: { paddingHorizontal: 6, paddingTop: SPACE.xs },
+  label: { minHeight: LABEL_SPACING, paddingHorizontal: 6, paddingTop: SPACE.xs },
 });
