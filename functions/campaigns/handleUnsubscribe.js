@@ -14,12 +14,14 @@ const RESPONSE_HEADERS = {
 /** Covers every customer with the same address; otherwise the next campaign would reach it through another record. */
 function withdrawConsent(db, { businessId, customerId, channel }) {
   return runBusinessTransaction(db, businessId, async (store) => {
-    const address = getAddress(await store.get('customers', customerId), channel);
+    const { mergedIntoId } = await store.get('customers', customerId);
+    const recipient = await store.get('customers', mergedIntoId ?? customerId);
+    const address = getAddress(recipient, channel);
     const where = [[ADDRESS_FIELD_BY_CHANNEL[channel], '==', address]];
     const sharers = address
       ? await store.query({ collection: 'customers', where, limit: MAX_CUSTOMERS_PER_ADDRESS })
       : [];
-    for (const id of new Set([customerId, ...sharers.map((customer) => customer.id)])) {
+    for (const id of new Set([recipient.id, ...sharers.map((customer) => customer.id)])) {
       store.update('customers', id, { marketingOptIn: false });
     }
   });

@@ -102,6 +102,29 @@ test('SMS cannot be chosen when the deployment has no gateway', async ({ page, o
   await expect(getVisibleText(page, 'SMS is not available')).toBeVisible();
 });
 
+test('editing a draft’s audience updates its review', async ({ page, openApp, salon }) => {
+  await addSubscriber(salon);
+  await addSubscriber(salon, { birthday: `--${salon.today.slice(5)}` });
+  await openApp(`/campaigns/${await addDraft(salon)}`);
+
+  await page.getByRole('button', { name: 'Edit campaign' }).click();
+  await page.getByRole('checkbox', { name: 'Birthday this month' }).click();
+  await page.getByRole('button', { name: 'Save and review' }).click();
+
+  await expect(page.getByRole('button', { name: 'Send to 1 customer' })).toBeVisible();
+});
+
+test('a deleted draft leaves the list', async ({ page, openApp, salon }) => {
+  await addDraft(salon, { name: 'Spring' });
+  await openApp('/campaigns');
+
+  await page.getByRole('button', { name: 'Spring' }).click();
+  await page.getByRole('button', { name: 'Delete draft' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(getVisibleText(page, 'No campaigns yet')).toBeVisible();
+});
+
 test('a test message goes to the signed-in member', async ({ page, openApp, salon }) => {
   await openApp(`/campaigns/${await addDraft(salon)}`);
 

@@ -1,9 +1,9 @@
 import { listOutboxMessages, signInAsCustomer } from '../../dev/customerClient.js';
 import { addDays } from '../../functions/domain/time/days.js';
-import { getInstant } from '../../functions/domain/time/zonedTime.js';
 import { createCustomerCaller } from '../support/bookingBuilders.js';
 import { addService } from '../support/catalogueBuilders.js';
 import { getVisibleText } from './appDriver.js';
+import { getAppointmentBlock, getLocalInstant } from './calendarDriver.js';
 import { expect, test } from './fixtures.js';
 
 test.use({ businessFields: { onlineBooking: true } });
@@ -17,7 +17,7 @@ async function addRequest(salon, overrides = {}, callFunction = createCustomerCa
     businessId: salon.id,
     serviceIds: [service.id],
     staffId: salon.staff.practitioner.id,
-    start: getInstant(addDays(salon.today, 1), 10 * 60, salon.timezone),
+    start: getLocalInstant(salon, '10:00', 1),
     name: 'Noor Aziz',
     ...overrides,
   });
@@ -35,7 +35,8 @@ test('a request from a signed-in customer appears at once in the list and the co
   await addRequest(salon, {}, await signInAsCustomer(getCustomerEmail(salon)));
 
   await expect(page.getByRole('group', { name: 'Request from Noor Aziz' })).toBeVisible();
-  await expect(page.getByRole('img', { name: '1 request' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('tab', { name: 'Calendar 1 request' })).toBeVisible();
 });
 
 test('confirming a request e-mails the customer', async ({ page, openApp, salon }) => {
@@ -48,6 +49,27 @@ test('confirming a request e-mails the customer', async ({ page, openApp, salon 
   expect(await listOutboxMessages(getCustomerEmail(salon))).toMatchObject([
     { subject: 'Your booking is confirmed: Lotus Spa' },
   ]);
+});
+
+test('a request shows with its badge on the assigned calendar', async ({ page, openApp, salon }) => {
+  const { booking } = await addRequest(salon);
+
+  await openApp(`/calendar?day=${addDays(salon.today, 1)}&start=${booking.start}`, { as: 'practitioner' });
+
+  await expect(getAppointmentBlock(page, '10:00 Noor Aziz')).toContainText('Request');
+});
+
+test('moving a request e-mails the new time', async ({ page, openApp, salon }) => {
+  await addRequest(salon);
+  await openApp('/calendar/requests', { as: 'manager' });
+
+  await page.getByRole('button', { name: 'Move' }).click();
+  await page.getByRole('radio', { name: '11:30' }).click();
+  await page.getByRole('button', { name: 'Save appointment' }).click();
+
+  await expect
+    .poll(() => listOutboxMessages(getCustomerEmail(salon)))
+    .toMatchObject([{ text: expect.stringContaining('at 11:30') }]);
 });
 
 test('a declined request leaves the list', async ({ page, openApp, salon }) => {

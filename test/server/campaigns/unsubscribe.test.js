@@ -58,6 +58,16 @@ test('opting out covers every customer who shares the phone', async () => {
   expect(await countRecipients('sms')).toBe(0);
 });
 
+test('the link of a merged customer opts out the record that was kept', async () => {
+  const url = await receiveUnsubscribeUrl('email');
+  const keptCustomer = await addSubscriber(salon);
+  await salon.runCommand('mergeCustomers', { keptId: keptCustomer.id, duplicateId: customer.id });
+
+  await fetch(url, { method: 'POST' });
+
+  expect(await salon.getRecord('customers', keptCustomer.id)).toMatchObject({ marketingOptIn: false });
+});
+
 test('opting out works while the business is read-only', async () => {
   const url = await receiveUnsubscribeUrl('email');
   await salon.ref.update({ trialEndsAt: 0 });
