@@ -1,4 +1,5 @@
 import { addDays } from '../../functions/domain/time/days.js';
+import { DAY_MS } from '../../functions/domain/time/durations.js';
 import { addClinicalVisit, addLicence, addSignedNote } from '../support/clinicalBuilders.js';
 import { getPrintedPage, getVisibleText } from './appDriver.js';
 import { expect, test } from './fixtures.js';
@@ -22,6 +23,15 @@ test('the owner’s Dashboard warns 60 days before a licence ends', async ({ pag
   await openApp('/');
 
   await expect(getVisibleText(page, 'The licence of Dana Diaz ends in 60 days.')).toBeVisible();
+});
+
+test('a doctor’s own profile lists their past visits', async ({ page, openApp, salon }) => {
+  await addClinicalVisit(salon, { start: salon.clock.now - DAY_MS });
+  await openApp(`/practitioners/${salon.staff.doctor.id}`, { as: 'doctor' });
+
+  await page.getByRole('radio', { name: 'Past visits' }).click();
+
+  await expect(page.getByRole('button', { name: 'Linh Tran Yesterday' })).toBeVisible();
 });
 
 test('a doctor prints their treatment register', async ({ page, openApp, salon }) => {

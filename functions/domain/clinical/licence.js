@@ -1,7 +1,7 @@
 import { Refusal } from '../refusal.js';
 
 /** `profile` is null until one is saved. The expiry date includes its whole day. */
-export function hasValidLicence(profile, day) {
+function hasValidLicence(profile, day) {
   return Boolean(profile?.licence) && day <= profile.licence.expiresAt;
 }
 

@@ -16,7 +16,7 @@ import {
 } from '../fieldSchemas.js';
 import { ACCOUNTS } from '../posting/accounts.js';
 
-export const PRODUCT_KINDS = ['retail', 'consumable'];
+const PRODUCT_KINDS = ['retail', 'consumable'];
 const MAX_DELIVERY_LINES = 200;
 const MAX_COUNT_LINES = 500;
 const MAX_SKU_LENGTH = 64;

@@ -57,6 +57,19 @@ describe('a draft', () => {
     });
   });
 
+  test('no longer marks a visit that was moved to another customer', async () => {
+    const { customerId, staffId, serviceIds } = visit;
+    const booking = { staffId, serviceIds, start: toSalonInstant('15:00') };
+    visit = await addAppointment(salon, { ...booking, customerId, isWalkIn: true });
+    await saveDraft();
+    const otherCustomer = await salon.runCommand('saveCustomer', { name: 'Eva Novak' });
+    await salon.runCommand('saveAppointment', { ...booking, id: visit.id, customerId: otherCustomer.id });
+
+    await signNote();
+
+    expect(await getNoteStatusOfVisit()).toBe('none');
+  });
+
   test('cannot be amended', async () => {
     const { id } = await saveDraft();
 
