@@ -1,6 +1,4 @@
-import { getDay } from '../../functions/domain/time/zonedTime.js';
-import { runBusinessTransaction } from '../../functions/pipeline/BusinessStore.js';
-import { commitPosting } from '../../functions/pipeline/commitPosting.js';
+import { randomUUID } from 'node:crypto';
 import { addService } from './catalogueBuilders.js';
 import { checkOut, createServiceLine } from './saleBuilders.js';
 
@@ -22,56 +20,23 @@ export async function refundInvoice(salon, invoiceId, overrides = {}) {
   return salon.getRecord('creditNotes', id);
 }
 
-function writeImportedRecord(salon, { collection, record, createPosting }) {
-  const { now } = salon.clock;
-  return runBusinessTransaction(salon.dependencies.db, salon.id, async (store) => {
-    const today = getDay(now, (await store.getBusiness()).timezone);
-    const id = store.create(collection, { ...record, createdAt: now, day: today });
-    await commitPosting({ store, caller: salon.staff.owner, now, today }, { event: 'import', ...createPosting(id) });
-    return id;
-  });
+/** Imports one row, and resolves to its record's id. */
+async function importRow(salon, kind, fields) {
+  const fingerprint = randomUUID();
+  const { id: importId } = await salon.runCommand('startImport', { kind, fileName: `${kind}.csv`, rowCount: 1 });
+  await salon.runCommand('importRows', { kind, importId, rows: [{ fingerprint, fields }] });
+  return (await salon.getRecord('importedRows', fingerprint)).recordId;
 }
 
-/** Stores a debt in the shape that an import gives it. Resolves to the invoice's id. */
-export function addOpeningDebt(salon, { customerId, amount }) {
-  return writeImportedRecord(salon, {
-    collection: 'invoices',
-    record: {
-      number: null,
-      customerId,
-      staffId: salon.staff.owner.id,
-      status: 'partial',
-      subtotal: amount,
-      total: amount,
-      debt: amount,
-      paid: 0,
-      refunded: 0,
-      writtenOff: 0,
-      lines: [],
-      payments: [],
-      tipPayments: [],
-      cardsAfter: [],
-      appointmentIds: [],
-    },
-    createPosting: (invoiceId) => ({ debtMoves: [{ customerId, invoiceId, amount, purpose: 'opening' }] }),
-  });
+/** An import gives debt only to a new customer, so this merges one into `customerId`. Resolves to the invoice's id. */
+export async function addOpeningDebt(salon, { customerId, amount }) {
+  const importedId = await importRow(salon, 'customers', { name: 'Imported customer', debt: amount });
+  const [invoice] = await salon.listRecords('invoices', { where: [['customerId', '==', importedId]] });
+  await salon.runCommand('mergeCustomers', { keptId: customerId, duplicateId: importedId });
+  return invoice.id;
 }
 
-/** Stores a prepaid card with no sale, price or expiry, as an import may. Resolves to the card's id. */
+/** Imports a prepaid card with no price or expiry. Resolves to the card's id. */
 export function addImportedCard(salon, { customerId, balance }) {
-  return writeImportedRecord(salon, {
-    collection: 'cards',
-    record: {
-      customerId,
-      kind: 'prepaid',
-      name: 'Old card',
-      status: 'active',
-      creditValue: balance,
-      balance: 0,
-      pricePaid: 0,
-      expiresAt: null,
-      invoiceId: null,
-    },
-    createPosting: (cardId) => ({ cardMoves: [{ cardId, cardKind: 'prepaid', delta: balance, purpose: 'issue' }] }),
-  });
+  return importRow(salon, 'cards', { kind: 'prepaid', name: 'Old card', customerId, creditValue: balance, balance });
 }

@@ -18,6 +18,7 @@ export default function InvoiceSearchBar({ numberText, status, onNumberChange, o
       <View style={styles.search}>
         <SearchInput
           label="Invoice number"
+          placeholder="Number"
           inputMode="numeric"
           maxLength={MAX_NUMBER_LENGTH}
           value={numberText}
