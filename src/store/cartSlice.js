@@ -47,11 +47,12 @@ const cartSlice = createSlice({
       }),
       reducer: (_cart, { payload }) => ({ ...EMPTY_CART, ...payload }),
     },
-    /** Visits and card payments belong to one customer, so they do not carry over to another. */
+    /** Visits, payments and a tip belong to one customer, so they do not carry over to another. */
     setCustomer(cart, { payload: customerId }) {
       if (cart.customerId && cart.customerId !== customerId) {
         cart.lines = cart.lines.filter((line) => !line.appointmentId);
         cart.payment = DEFAULT_PAYMENT;
+        cart.tip = null;
       }
       cart.customerId = customerId;
     },

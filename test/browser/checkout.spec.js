@@ -1,4 +1,4 @@
-import { addCompletedAppointment } from '../support/appointmentBuilders.js';
+import { addAppointment, addCompletedAppointment } from '../support/appointmentBuilders.js';
 import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../support/catalogueBuilders.js';
 import { addProduct } from '../support/inventoryBuilders.js';
 import { checkOut, createServiceLine, sellCard } from '../support/saleBuilders.js';
@@ -35,6 +35,27 @@ test('a completed appointment reaches its receipt in three taps', async ({ page,
   const invoice = await chargeCart(page, salon);
 
   expect(invoice).toMatchObject({ appointmentIds: [visit.id], payments: [{ method: 'card', amount: 500_000 }] });
+});
+
+test('a checked-in visit is completed and checked out, and the till is then empty', async ({
+  page,
+  openApp,
+  salon,
+}) => {
+  const visit = await addAppointment(salon, {
+    customerId,
+    serviceIds: [service.id],
+    start: salon.clock.now,
+    isWalkIn: true,
+  });
+  await openApp(`/calendar/appointments/${visit.id}`, { as: 'manager' });
+
+  await page.getByRole('button', { name: 'Complete and check out' }).click();
+  await chargeCart(page, salon);
+  await page.goBack();
+  await page.reload();
+
+  await expect(getCart(page)).toContainText('The cart is empty');
 });
 
 test('a voucher with no uses left is rejected as "limit reached"', async ({ page, openApp, salon }) => {
@@ -83,6 +104,7 @@ test('a gift voucher found by its code pays part, and cash the rest', async ({ p
 
   await addToCart(page, service.name);
   await enterVoucherCode(page, giftCard.code.toLowerCase());
+  await expect(getCart(page)).toContainText(giftCard.code);
 
   expect((await chargeCart(page, salon)).payments).toMatchObject([
     { method: 'prepaid', amount: 200_000 },

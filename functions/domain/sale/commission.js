@@ -4,8 +4,9 @@ import { multiplyByQuantity } from '../quantity.js';
 /** The amount that a percentage applies to. `courseCard` is the card that covers the line, if any. */
 export function getCommissionBase(line, { business, courseCard }) {
   if (business.commissionBase !== 'paid') return line.subtotal;
-  if (courseCard) return prorateAmount(courseCard.pricePaid, line.qty, courseCard.sessions);
-  return line.subtotal - line.discount;
+  if (!courseCard) return line.subtotal - line.discount;
+  // An imported card has no netPrice.
+  return prorateAmount(courseCard.netPrice ?? courseCard.pricePaid, line.qty, courseCard.sessions);
 }
 
 /**

@@ -15,13 +15,13 @@ function priceLeniently(lines, { voucher, business, today }) {
 }
 
 /** The checks on what only the till knows. It loads no appointments but the customer's unbilled ones. */
-function assertChargeable(cart, input, facts) {
+function assertChargeable({ cart, input, totals }, facts) {
   const staleLine = input.lines.find((line) => line.appointmentId && !facts.appointments[line.appointmentId]);
   if (staleLine) throw new Refusal('visit_not_billable', { name: getCatalogItem(staleLine, facts).name });
   if (input.payments.some((payment) => payment.amount < 0)) throw new Refusal('tip_not_covered');
-  if (cart.payment.mode === 'prepaid' && !input.payments.some((payment) => payment.method === 'prepaid')) {
-    throw new Refusal('no_prepaid_balance');
-  }
+
+  const spendsBalance = input.payments.some((payment) => payment.method === 'prepaid');
+  if (cart.payment.mode === 'prepaid' && totals.due > 0 && !spendsBalance) throw new Refusal('no_prepaid_balance');
 }
 
 /**
@@ -52,7 +52,7 @@ export function previewCart(cart, facts) {
     parkedCartId: cart.parkedCartId,
   };
   const { result: sale, refusal } = catchRefusal(() => {
-    assertChargeable(cart, input, facts);
+    assertChargeable({ cart, input, totals }, facts);
     return planSale(parseInput(checkoutSchema, input), facts);
   });
   return { lines, totals, amountToPay: totals.due + (input.tip?.amount ?? 0), input, sale, refusal };

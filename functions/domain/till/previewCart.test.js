@@ -69,6 +69,21 @@ describe('payments', () => {
     ]);
   });
 
+  test.each(['prepaid', 'split'])('an earlier choice of %s is ignored once a course covers everything', (mode) => {
+    const payment = { mode, splitRows: [{ source: 'card', amount: 500_000 }] };
+
+    expect(createPreview({ cards: [createCourse('course')], payment }).sale.payments).toMatchObject([
+      { method: 'course' },
+    ]);
+  });
+
+  test('a split ignores a card that has since been used up', () => {
+    const cards = [createCard('gift', { kind: 'prepaid', balance: 0, customerId: null })];
+    const payment = { mode: 'split', splitRows: [{ source: 'gift', amount: 100_000 }] };
+
+    expect(createPreview({ cards, payment }).sale).toMatchObject({ payments: [], debt: 500_000 });
+  });
+
   test('the tip comes out of the cash received before the change', () => {
     const preview = createPreview({ tip: { amount: 60_000 }, payment: { cashReceived: 600_000 } });
 

@@ -21,16 +21,18 @@ function listPrepaidModePayments({ remainderMethod }, { lines, due }, facts) {
 
 /** A row's `source` is a money method or the id of a prepaid card. A card that is no longer usable pays nothing. */
 function listSplitPayments({ splitRows }, facts) {
+  const usableCardIds = listPrepaidCards(facts).map((card) => card.id);
   return splitRows.flatMap(({ source, amount }) => {
     if (amount === null) return [];
     if (isMoneyMethod(source)) return [{ method: source, amount }];
-    return facts.cards[source] ? [{ method: 'prepaid', amount, customerCardId: source }] : [];
+    return usableCardIds.includes(source) ? [{ method: 'prepaid', amount, customerCardId: source }] : [];
   });
 }
 
 /** Converts the cart's payment choice to the `payments` of `checkout`. The cash received includes the tip. */
 export function listTenderedPayments({ payment, tip }, totals, facts) {
   const { mode, cashReceived } = payment;
+  if (totals.due === 0 && !tip) return [];
   if (mode === 'split') return listSplitPayments(payment, facts);
   if (mode === 'prepaid') return listPrepaidModePayments(payment, totals, facts);
   if (mode === 'cash' && cashReceived !== null) return [{ method: 'cash', amount: cashReceived - (tip?.amount ?? 0) }];

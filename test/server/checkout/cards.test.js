@@ -42,6 +42,16 @@ describe('a course card', () => {
     });
   });
 
+  test('earns commission on what was paid for a session, without the tax added to it', async () => {
+    const tax = { serviceRate: 8, productRate: 8, isIncluded: false };
+    await salon.runCommand('saveBusiness', { commissionBase: 'paid', tax });
+    await addService(salon, { id: service.id, price: 500_000, commissionValue: 10 });
+    const card = await sellCourse({ sessions: 10, price: 4_000_000 });
+    const line = createServiceLine(service, { courseCardId: card.id, performerId: salon.staff.practitioner.id });
+
+    expect(await checkOut(salon, { customerId, lines: [line] })).toMatchObject({ lines: [{ commission: 40_000 }] });
+  });
+
   test('sold on 1 March for 30 days works until the end of 31 March', async () => {
     const card = await sellCourse({ validDays: 30 });
     salon.clock.now = Date.parse('2027-03-31T16:59:59Z');

@@ -1,39 +1,62 @@
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 import EmptyState from '../../../components/EmptyState';
 import Stack from '../../../components/Stack';
+import { SPACE } from '../../../constants/layout';
+import { cartActions } from '../../../store/cartSlice';
 import CartCustomer from './CartCustomer';
 import CartLines from './CartLines';
 import CartSuggestions from './CartSuggestions';
 import CartTotals from './CartTotals';
-import PaymentSection from './PaymentSection';
+import ChargeButton from './ChargeButton';
+import PaymentDetails from './PaymentDetails';
+import PaymentModes from './PaymentModes';
 import useTill from './useTill';
 
-/** `onAddItem` opens the catalog where it is not already beside the cart. */
+/**
+ * The payment methods stay beside the main button, so that a long cart cannot hide which one is selected.
+ * `onAddItem` opens the catalog where it is not already beside the cart.
+ */
 export default function Cart({ onAddItem }) {
-  const { preview, isCharging } = useTill();
+  const dispatch = useDispatch();
+  const scrollViewRef = useRef(null);
+  const { cart, preview, isCharging } = useTill();
   const hasLines = preview.lines.length > 0;
+  const needsPayment = preview.amountToPay > 0;
+  const updatePayment = (changes) => dispatch(cartActions.updatePayment(changes));
+
+  function chooseMode(mode) {
+    updatePayment({ mode });
+    requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+  }
+
   return (
-    <Stack role="region" aria-label="Cart" style={isCharging && styles.locked}>
-      <CartCustomer />
-      {hasLines && <CartLines onAddItem={onAddItem} />}
-      <CartSuggestions />
-      {hasLines ? (
-        <>
+    <Stack fill gap={SPACE.sm} role="region" aria-label="Cart" style={[styles.cart, isCharging && styles.locked]}>
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <CartCustomer />
+        {hasLines && <CartLines onAddItem={onAddItem} />}
+        <CartSuggestions />
+        {hasLines ? (
           <CartTotals />
-          {preview.amountToPay > 0 && <PaymentSection />}
-        </>
-      ) : (
-        <EmptyState
-          icon="cart"
-          title="The cart is empty"
-          message="Add a service, product or card, scan a barcode, or check out a visit from the calendar."
-          action={onAddItem && { label: 'Add item', icon: 'add-circle', variant: 'primary', onPress: onAddItem }}
-        />
-      )}
+        ) : (
+          <EmptyState
+            icon="cart"
+            title="The cart is empty"
+            message="Add a service, product or card, scan a barcode, or check out a visit from the calendar."
+            action={onAddItem && { label: 'Add item', icon: 'add-circle', variant: 'primary', onPress: onAddItem }}
+          />
+        )}
+        {needsPayment && <PaymentDetails onChange={updatePayment} />}
+      </ScrollView>
+      {needsPayment && <PaymentModes value={cart.payment.mode} onChange={chooseMode} />}
+      {hasLines && <ChargeButton />}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  cart: { paddingBottom: SPACE.md },
   locked: { pointerEvents: 'none' },
+  content: { gap: SPACE.md, paddingBottom: SPACE.xs },
 });

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import Notice from '../../../components/Notice';
 import useSalon from '../../../hooks/useSalon';
 import { cartActions } from '../../../store/cartSlice';
+import { formatServiceNames } from '../../common/calendar/appointmentText';
 import useTill from './useTill';
 import { isVisitInCart, listVisitLines } from './visitLines';
 
@@ -18,14 +19,13 @@ export default function CartSuggestions() {
   const promotion = cart.voucherCode ? undefined : findBestPromotion(facts.promotions, preview.lines, today);
 
   function renderVisit(visit) {
-    const serviceNames = visit.items.map((item) => item.name).join(', ');
     const startText = `${formatRelativeDay(visit.day, today)} ${formatTime(visit.start, business.timezone)}`;
     return (
       <Notice
         key={visit.id}
         hue="purple"
         icon="calendar"
-        message={`Not billed yet: ${serviceNames} · ${startText}`}
+        message={`Not billed yet: ${formatServiceNames(visit.items)} · ${startText}`}
         action={{ label: 'Add visit', onPress: () => dispatch(cartActions.addLines(listVisitLines(visit))) }}
       />
     );

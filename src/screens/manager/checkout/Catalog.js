@@ -5,6 +5,7 @@ import SearchInput from '../../../components/SearchInput';
 import Stack from '../../../components/Stack';
 import { SPACE } from '../../../constants/layout';
 import { useNamedRecords, useProducts, useServices } from '../../../hooks/useCatalog';
+import useIsWide from '../../../hooks/useIsWide';
 import { CARD_TEMPLATES_QUERY } from '../../../services/queries/catalog';
 import { TEMPLATE_GROUPS } from '../../../utils/catalogDisplay';
 import { toOptions } from '../../../utils/options';
@@ -15,6 +16,7 @@ import CatalogTile from './CatalogTile';
 const GROUP_OPTIONS = toOptions({ service: 'Services', product: 'Products', ...TEMPLATE_GROUPS });
 
 export default function Catalog({ columnCount, onAdd, onScan }) {
+  const isWide = useIsWide();
   const services = useServices().active;
   const products = useProducts().active;
   const cardTemplates = useNamedRecords(CARD_TEMPLATES_QUERY).active;
@@ -56,7 +58,13 @@ export default function Catalog({ columnCount, onAdd, onScan }) {
         onSubmitEditing={handleSubmit}
         blurOnSubmit={false}
       />
-      <ChipGroup label="Kind of item" options={GROUP_OPTIONS} value={group} onChange={chooseGroup} isScrollable />
+      <ChipGroup
+        label="Kind of item"
+        options={GROUP_OPTIONS}
+        value={group}
+        onChange={chooseGroup}
+        isScrollable={!isWide}
+      />
       {entries.length === 0 ? (
         <CatalogEmptyState group={group} />
       ) : (

@@ -3,7 +3,6 @@ import Sheet from '../../../components/overlay/Sheet';
 import useDisclosure from '../../../hooks/useDisclosure';
 import Cart from './Cart';
 import Catalog from './Catalog';
-import ChargeButton from './ChargeButton';
 import useAddItem from './useAddItem';
 
 export default function PhoneTill(screenProps) {
@@ -16,7 +15,7 @@ export default function PhoneTill(screenProps) {
   }
 
   return (
-    <Screen footer={<ChargeButton />} {...screenProps}>
+    <Screen isScrollable={false} {...screenProps}>
       <Cart onAddItem={catalogSheet.open} />
       {catalogSheet.isOpen && (
         <Sheet title="Add item" isScrollable={false} onClose={catalogSheet.close}>

@@ -2,7 +2,6 @@ import { indexBy } from 'remeda';
 import { useNamedRecords, useProducts, useServices, useStaff } from '../../../hooks/useCatalog';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import useSalon from '../../../hooks/useSalon';
-import { PERFORMER_PROFILES_QUERY } from '../../../services/queries/calendar';
 import { buildActiveCustomerCardsQuery } from '../../../services/queries/cards';
 import { CARD_TEMPLATES_QUERY } from '../../../services/queries/catalog';
 import {
@@ -11,6 +10,7 @@ import {
   buildVoucherCodeQuery,
   PROMOTIONS_QUERY,
 } from '../../../services/queries/checkout';
+import { PRACTITIONER_PROFILES_QUERY } from '../../../services/queries/clinical';
 import { combineQueries } from '../../../utils/combineQueries';
 
 const indexResults = (...queries) =>
@@ -29,7 +29,7 @@ export default function useSaleFacts({ customerId, voucherCode, giftCodes }) {
   const services = useServices();
   const products = useProducts();
   const cardTemplates = useNamedRecords(CARD_TEMPLATES_QUERY);
-  const profiles = useLiveQuery(PERFORMER_PROFILES_QUERY);
+  const profiles = useLiveQuery(PRACTITIONER_PROFILES_QUERY);
   const promotions = useLiveQuery(PROMOTIONS_QUERY).data ?? [];
 
   const heldCards = useLiveQuery(customerId && buildActiveCustomerCardsQuery(customerId));

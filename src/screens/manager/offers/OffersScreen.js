@@ -15,7 +15,7 @@ export default function OffersScreen({ section }) {
   return (
     <Screen
       title="Cards and vouchers"
-      subtitle="What the till can sell, and take off"
+      subtitle="Courses, balances, gifts and discounts"
       isScrollable={!showsVouchers}
       addAction={showsVouchers && { label: 'New voucher', onPress: () => openScreen('VoucherForm') }}
     >

@@ -51,8 +51,8 @@ export default function VoucherForm({ voucher = NEW_VOUCHER }) {
       </Card>
       <Card title="Limits">
         <Grid>
-          <Field name="startsAt" label="First day" hint="Empty starts now." as={DateInput} isClearable />
-          <Field name="endsAt" label="Last day" hint="Empty never ends." as={DateInput} isClearable />
+          <Field name="startsAt" label="First day" hint="Leave this empty to start now." as={DateInput} isClearable />
+          <Field name="endsAt" label="Last day" hint="Leave this empty for no end date." as={DateInput} isClearable />
           <Field name="maxUses" label="Usage limit" placeholder="No limit" as={NumberInput} suffix="uses" />
           <Field name="minSpend" label="Minimum spend" placeholder="None" as={AmountInput} />
         </Grid>
