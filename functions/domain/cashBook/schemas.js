@@ -21,7 +21,7 @@ export const MAX_RECURRING_ENTRIES = 50;
 
 const accountSchema = z.enum(ACCOUNTS, 'Choose an account');
 
-export const entryFieldsSchema = z.strictObject({
+const entryFieldsSchema = z.strictObject({
   type: z.enum(['revenue', 'expense'], 'Choose money in or money out'),
   category: createTextSchema({ maxLength: MAX_NAME_LENGTH, requiredMessage: 'Choose a category' }).pipe(nameSchema),
   amount: positiveAmountSchema,

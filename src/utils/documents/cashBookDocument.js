@@ -6,6 +6,7 @@ import { sumBy } from 'remeda';
 import { ACCOUNT_LABELS } from '../../constants/moneyLabels';
 import { createDocument } from './documentPage';
 import { renderTable } from './documentTable';
+import { PAGE_NUMBER_STYLES } from './pageNumbers';
 
 const STATEMENT_FIELDS = ['opening', 'moneyIn', 'moneyOut', 'closing'];
 
@@ -51,6 +52,7 @@ function renderEntries(entries, business) {
 /** `entries` are oldest first, each with its `title`, `partyName` and `authorName`. */
 export function createCashBookDocument({ business, subtitle, statements, entries }) {
   const body = markup`
+    ${PAGE_NUMBER_STYLES}
     <h2>Balances</h2>
     ${renderStatements(statements, business)}
     <h2>Entries</h2>

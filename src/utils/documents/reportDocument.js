@@ -3,12 +3,12 @@ import { formatMoney } from '@bluebell/functions/domain/money/amountText';
 import { formatDay, formatDayRange } from '@bluebell/functions/domain/time/timeText';
 import { createDocument } from './documentPage';
 import { renderTable } from './documentTable';
+import { PAGE_NUMBER_STYLES } from './pageNumbers';
 import { renderRevenueChart } from './reportChart';
 import { buildReportTables } from './reportTables';
 
 const STYLES = markup`
   <style>
-    @page { @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt system-ui, sans-serif; } }
     .keep-together th.numeric { width: 19%; }
     .day-table { break-before: page; }
     .day-table table { font-size: 0.85em; white-space: nowrap; }
@@ -38,6 +38,7 @@ export function createReportDocument(content) {
   ];
   const body = markup`
     ${STYLES}
+    ${PAGE_NUMBER_STYLES}
     <p class="muted">${notes.join(' ')}</p>
     <h2>Revenue by ${report.unit}</h2>
     ${renderRevenueChart(report, business.currency)}

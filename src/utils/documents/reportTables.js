@@ -7,9 +7,9 @@ const DAY_COLUMNS = [
   { title: 'Revenue', key: 'revenue' },
   { title: 'Tax', key: 'tax', isOptional: true },
   { title: 'Courses, prepaid', key: 'cardPaid', isOptional: true },
+  { title: 'Tips', key: 'tips', isOptional: true },
   { title: 'Received', key: 'received' },
   { title: 'Expenses', key: 'expenses' },
-  { title: 'Profit', key: 'profit' },
 ];
 
 const BREAKDOWN_COLUMNS = [

@@ -22,15 +22,15 @@ export default function ReportCards({ report, preset, currentTotalsQuery, onOpen
           <RevenueSummary report={report} preset={preset} debt={currentTotalsQuery.data?.debt} onOpen={onOpen} />
           <RevenueChartCard key={formatDayRange(report.range)} report={report} onOpen={onOpen} />
           {['services', 'products', 'cards', 'staff', 'methods'].map(renderBreakdown)}
-          <FigureCard section={customers} onOpen={onOpen}>
-            <CustomerMixChart figures={report.figures} />
-          </FigureCard>
         </Stack>
         <Stack>
           <FigureCard section={profit} onOpen={onOpen} />
           <FigureCard section={received} onOpen={onOpen} />
           {['expenses', 'income'].map(renderBreakdown)}
           <FigureCard section={activity} onOpen={onOpen} />
+          <FigureCard section={customers} onOpen={onOpen}>
+            <CustomerMixChart figures={report.figures} />
+          </FigureCard>
           <QueryView query={currentTotalsQuery}>{(totals) => <CurrentTotalsCards totals={totals} />}</QueryView>
         </Stack>
       </Grid>

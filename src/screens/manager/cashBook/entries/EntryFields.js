@@ -23,7 +23,7 @@ export function pickEntryValues(entry) {
   return pick(entry, Object.keys(BLANK_ENTRY));
 }
 
-/** The fields of a manual entry, under `prefix` in the form's values. `dayField` joins them. */
+/** The fields of a manual entry, under `prefix` in the form's values. `dayField` is rendered in the same grid. */
 export default function EntryFields({ prefix = '', dayField, wideColumns }) {
   const { value: type } = useFormField(`${prefix}type`);
   return (

@@ -6,7 +6,7 @@ import useFormField from '../../../../hooks/useFormField';
 import useSalon from '../../../../hooks/useSalon';
 import { ACCOUNT_OPTIONS } from '../entryDisplay';
 
-/** The fields of a transfer, under `prefix` in the form's values. `dayField` joins them. */
+/** The fields of a transfer, under `prefix` in the form's values. `dayField` is rendered in the same grid. */
 export default function TransferFields({ prefix = '', dayField }) {
   const { formatMoney } = useSalon();
   const { value: amount } = useFormField(`${prefix}amount`);
