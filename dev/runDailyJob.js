@@ -1,14 +1,7 @@
-// Runs the daily job once on the running emulators, where schedules never fire. Its e-mails go to the outbox.
+// Runs the daily job once on the running emulators.
 import { runDailyJob } from '../functions/jobs/dailyJob.js';
 import { OUTBOX_URL } from './environment.js';
-import { createInProcessDependencies } from './inProcessDependencies.js';
-import { outboxSenders } from './outboxSenders.js';
+import { scheduleDependencies } from './scheduleDependencies.js';
 
-const dependencies = {
-  ...createInProcessDependencies(Date.now()).dependencies,
-  senders: outboxSenders,
-  enqueueTask: (_name, nextPage) => runDailyJob(dependencies, nextPage),
-};
-
-await runDailyJob(dependencies);
+await runDailyJob(scheduleDependencies);
 console.log(`The daily job has run. Any e-mails are at ${OUTBOX_URL}`);

@@ -1,8 +1,11 @@
 import { execa } from 'execa';
 import { rm } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
+import { pollOutreach } from '../functions/campaigns/pollOutreach.js';
+import { MINUTE_MS } from '../functions/domain/time/durations.js';
 import { createDemoSalon, findDemoSalon } from './demo/demoSalon.js';
 import { APP_URL, CLI_ENVIRONMENT, FUNCTIONS_URL, OUTBOX_URL, PORTS } from './environment.js';
+import { scheduleDependencies } from './scheduleDependencies.js';
 import { startBackend } from './stack/backend.js';
 import { EMULATOR_LOG_PATH } from './stack/emulators.js';
 import { assertPortsFree } from './stack/preflight.js';
@@ -11,8 +14,16 @@ import { runScript } from './stack/runScript.js';
 const DATA_DIRECTORY = '.dev-data';
 const FLAG = { type: 'boolean', default: false };
 
+/** Stands in for the schedule that sends reminders and resumes campaigns. */
+function startOutreachPolling(onExit) {
+  const logFailure = (error) => console.warn('pollOutreach failed:', error.message);
+  const timer = setInterval(() => pollOutreach(scheduleDependencies).catch(logFailure), MINUTE_MS);
+  onExit(() => clearInterval(timer));
+}
+
 async function runBackendOnly({ lan }, onExit) {
   await startBackend({ isLan: lan, onExit });
+  startOutreachPolling(onExit);
   console.log(
     `Ready.\n  Functions     ${FUNCTIONS_URL}\n  Mail and SMS  ${OUTBOX_URL}\n  Server log    ${EMULATOR_LOG_PATH}`,
   );
@@ -45,6 +56,7 @@ async function runWholeApp(flags, onExit) {
     console.log('Filling the demo salon…');
     await createDemoSalon();
   }
+  startOutreachPolling(onExit);
 
   console.log(`\n  Bluebell      ${APP_URL}\n  Mail and SMS  ${OUTBOX_URL}\n  Server log    ${EMULATOR_LOG_PATH}\n`);
   await runExpo(flags, onExit);
