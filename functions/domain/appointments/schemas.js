@@ -13,7 +13,7 @@ import {
 import { APPOINTMENT_STATUSES } from './statuses.js';
 
 export const MAX_SERIES_LENGTH = 30;
-export const MAX_SERIES_INTERVAL_WEEKS = 26;
+const MAX_SERIES_INTERVAL_WEEKS = 26;
 const MAX_SERVICE_COUNT = 20;
 const MAX_CONSUMABLE_COUNT = 100;
 

@@ -14,7 +14,7 @@ function listPeriodsOutside(hoursByWeekday, weekday, kind) {
   ].filter((period) => period.startMinute < period.endMinute);
 }
 
-export function listClosedPeriods(business, day) {
+function listClosedPeriods(business, day) {
   if (business.closedDays.includes(day)) return [{ kind: 'closed', ...WHOLE_DAY }];
   return listPeriodsOutside(business.openingHours, getWeekday(day), 'closed');
 }

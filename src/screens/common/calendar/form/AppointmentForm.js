@@ -92,7 +92,7 @@ export default function AppointmentForm({ appointment, params }) {
         </Stack>
       </Grid>
       <Card>
-        <Field name="note" label="Note" placeholder="Anything the team should know about this visit" />
+        <Field name="note" label="Note" placeholder="Optional" />
       </Card>
       {customerSheet.isOpen && <CustomerPickerSheet onSelect={selectCustomer} onClose={customerSheet.close} />}
     </FormScreen>

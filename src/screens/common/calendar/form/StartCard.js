@@ -7,7 +7,6 @@ import Field from '../../../../components/form/Field';
 import SwitchRow from '../../../../components/form/SwitchRow';
 import TimeInput from '../../../../components/form/TimeInput';
 import Row from '../../../../components/Row';
-import { SPACE } from '../../../../constants/layout';
 import useSalon from '../../../../hooks/useSalon';
 import FirstAvailableButton from './FirstAvailableButton';
 import FreeTimes from './FreeTimes';
@@ -42,7 +41,7 @@ export default function StartCard({ availability }) {
     <Card>
       {!isWalkIn && (
         <>
-          <Row gap={SPACE.md} align="flex-start">
+          <Row align="flex-start">
             <Field
               name="day"
               label="Date"
@@ -77,6 +76,6 @@ export default function StartCard({ availability }) {
 }
 
 const styles = StyleSheet.create({
-  date: { flex: 6 },
-  time: { flex: 5 },
+  date: { flex: 9 },
+  time: { flex: 8 },
 });

@@ -49,8 +49,9 @@ export default function WeekStrip({ day, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row' },
+  // White text on the band's pale disc falls short of a 4.5 contrast, so the strip has a darker track.
+  strip: { flexDirection: 'row', borderRadius: RADIUS.field, backgroundColor: palette.brandDeep },
   day: { flex: 1, minHeight: 48, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.field },
-  today: { backgroundColor: palette.brandDeep },
+  today: { borderWidth: 1, borderColor: palette.onBrand },
   selected: { backgroundColor: palette.onBrand },
 });
