@@ -1,8 +1,8 @@
 import { ErrorBoundary } from 'react-error-boundary';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import CrashFallback from './src/components/frame/CrashFallback';
+import GestureRoot from './src/components/frame/GestureRoot';
 import FeedbackHost from './src/components/overlay/FeedbackHost';
 import { InjectedContext } from './src/hooks/useInjected';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -10,7 +10,7 @@ import RootNavigator from './src/navigation/RootNavigator';
 /** The entry point initializes the backend first, and hands in the store and what `useInjected` returns. */
 export default function App({ store, ...injected }) {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
           <InjectedContext value={injected}>
@@ -21,6 +21,6 @@ export default function App({ store, ...injected }) {
           </InjectedContext>
         </Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -4,10 +4,13 @@ import assert from 'node:assert/strict';
 import { cp, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { sumBy } from 'remeda';
 import { CLI_ENVIRONMENT, PORTS, PROJECT_ID } from '../dev/environment.js';
 import { runScript } from '../dev/stack/runScript.js';
 import { createFunctions } from '../functions/createFunctions.js';
 
+const MAX_FIRST_DOWNLOAD_KB = 650;
 const RELEASE_PROJECT_ID = 'release-check';
 const RELEASE_SETTINGS = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
@@ -41,6 +44,20 @@ async function checkBundles(temporaryDirectory) {
   }
 }
 
+async function checkFirstDownload() {
+  const scriptPaths = [...(await readFile('dist/index.html', 'utf8')).matchAll(/<script src="(.+?)"/g)].map(
+    ([, url]) => `dist${url}`,
+  );
+  const scripts = await Promise.all(scriptPaths.map((scriptPath) => readFile(scriptPath)));
+  const sizeKb = Math.round(sumBy(scripts, (script) => gzipSync(script).length) / 1024);
+
+  assert.ok(
+    sizeKb <= MAX_FIRST_DOWNLOAD_KB,
+    `The first download is ${sizeKb} KB gzipped, above ${MAX_FIRST_DOWNLOAD_KB}`,
+  );
+  console.log(`The first web download is ${sizeKb} KB of gzipped script.`);
+}
+
 async function checkFunctions(directory) {
   await cp('functions', directory, { recursive: true, filter: (source) => !source.includes('node_modules') });
   const run = execa({ cwd: directory, env: { ...CLI_ENVIRONMENT, GCLOUD_PROJECT: PROJECT_ID } });
@@ -61,4 +78,5 @@ await runScript(async (onExit) => {
   onExit(() => rm(temporaryDirectory, { recursive: true, force: true }));
   await checkFunctions(path.join(temporaryDirectory, 'functions'));
   await checkBundles(temporaryDirectory);
+  await checkFirstDownload();
 });

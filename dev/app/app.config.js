@@ -1,6 +1,7 @@
+const path = require('node:path');
 const releaseConfig = require('../../app.json');
 
-// Expo resolves asset paths from this directory.
-const { expo } = JSON.parse(JSON.stringify(releaseConfig).replaceAll('./assets/', '../../assets/'));
+const toAbsoluteAssetPath = (_key, value) =>
+  value.startsWith?.('./assets/') ? path.resolve(__dirname, '../..', value) : value;
 
-module.exports = { ...expo, slug: 'bluebell-dev' };
+module.exports = { ...JSON.parse(JSON.stringify(releaseConfig.expo), toAbsoluteAssetPath), slug: 'bluebell-dev' };

@@ -1,7 +1,6 @@
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
-import { planCodeAttempt, planCodeRequest } from '../domain/auth/codeState.js';
+import { CODE_LENGTH, planCodeAttempt, planCodeRequest } from '../domain/auth/codeState.js';
 import { buildCodeEmail } from '../domain/auth/emails.js';
-import { CODE_LENGTH } from '../domain/auth/schemas.js';
 import { Refusal } from '../domain/refusal.js';
 import { DAY_MS } from '../domain/time/durations.js';
 import { hashEmail } from './users.js';

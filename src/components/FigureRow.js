@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/layout';
 import palette from '../constants/palette';
+import useIsWide from '../hooks/useIsWide';
 import AppText from './AppText';
 import { CARD_SURFACE } from './Card';
 import Touchable from './Touchable';
@@ -11,7 +12,8 @@ const MAX_LARGE_VALUE_LENGTH = 10;
 /** Two to four figures side by side: `[{ label, value, color, onPress }]`. Falsy entries are skipped. */
 export default function FigureRow({ figures }) {
   const visibleFigures = figures.filter(Boolean);
-  const hasLongValue = visibleFigures.some(({ value }) => String(value).length > MAX_LARGE_VALUE_LENGTH);
+  const isWide = useIsWide();
+  const hasLongValue = !isWide && visibleFigures.some(({ value }) => String(value).length > MAX_LARGE_VALUE_LENGTH);
   return (
     <View style={styles.card}>
       {visibleFigures.map(({ label, value, color, onPress }, index) => {

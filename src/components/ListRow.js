@@ -18,6 +18,7 @@ export default function ListRow({
   icon,
   hue,
   title,
+  maxTitleLines = 2,
   caption,
   value,
   valueColor,
@@ -33,7 +34,7 @@ export default function ListRow({
       {avatarName ? <Avatar name={avatarName} hue={hue} /> : null}
       {icon ? <IconBadge icon={icon} hue={hue} /> : null}
       <Stack gap={1} fill>
-        <AppText variant="rowTitle" numberOfLines={2}>
+        <AppText variant="rowTitle" numberOfLines={maxTitleLines}>
           {title}
         </AppText>
         {caption ? (

@@ -1,5 +1,4 @@
-import { DELETED_CUSTOMER_NAME } from '@bluebell/functions/domain/customers/customerRecord';
-import { unpackShard } from '@bluebell/functions/domain/customers/directory';
+import { DELETED_CUSTOMER_NAME, unpackShard } from '@bluebell/functions/domain/customers/directory';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';

@@ -21,12 +21,13 @@ function toFormikErrors(issues, values) {
 /**
  * Formik, validated by the zod `schema` that the server uses. Values are domain values (minor units, days, ids);
  * `toInput` maps them to the schema's input where they differ. `onSubmit(input)` may throw a Refusal to show it.
+ * The sign-in forms pass no `schema`, which keeps zod out of the first download; the server's refusal shows instead.
  */
 export default function useForm({ schema, initialValues, toInput = (values) => values, onSubmit }) {
   const { business } = useSalon();
 
   function validate(values) {
-    const issues = schema.safeParse(toInput(values)).error?.issues ?? [];
+    const issues = schema?.safeParse(toInput(values)).error?.issues ?? [];
     return toFormikErrors(
       issues.map(({ path, message }) => ({ field: path.join('.'), message })),
       values,

@@ -6,7 +6,8 @@ import CrashFallback from '../components/frame/CrashFallback';
 import useAppNavigation from '../hooks/useAppNavigation';
 import { ScreenVisibilityContext } from '../hooks/useIsScreenVisible';
 import useSalon from '../hooks/useSalon';
-import LazyScreen from './LazyScreen';
+import DashboardScreen from '../screens/common/dashboard/DashboardScreen';
+import DeferredScreen from './DeferredScreen';
 import { ROUTES_BY_NAME } from './routes';
 
 /** Renders any route's screen, with its params as props, if the member has its permission. */
@@ -14,7 +15,7 @@ export default function RouteScreen({ route }) {
   const isFocused = useIsFocused();
   const { hasPermission } = useSalon();
   const { openScreen } = useAppNavigation();
-  const { permission, load } = ROUTES_BY_NAME[route.name];
+  const { permission } = ROUTES_BY_NAME[route.name];
 
   if (!hasPermission(permission)) {
     const action = { label: 'Go to Home', onPress: () => openScreen('Home') };
@@ -33,7 +34,7 @@ export default function RouteScreen({ route }) {
   return (
     <ScreenVisibilityContext value={isFocused}>
       <ErrorBoundary FallbackComponent={CrashFallback}>
-        <LazyScreen load={load} params={route.params} />
+        {route.name === 'Home' ? <DashboardScreen /> : <DeferredScreen name={route.name} params={route.params} />}
       </ErrorBoundary>
     </ScreenVisibilityContext>
   );

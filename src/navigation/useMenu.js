@@ -8,7 +8,7 @@ export default function useMenu() {
 
   function listPermittedItems(items) {
     return items
-      .filter((item) => ROUTES_BY_NAME[item.name] && hasPermission(ROUTES_BY_NAME[item.name].permission))
+      .filter((item) => hasPermission(ROUTES_BY_NAME[item.name].permission))
       .map((item) => ({ ...item, title: ROUTES_BY_NAME[item.name].title }));
   }
 

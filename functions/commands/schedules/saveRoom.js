@@ -1,5 +1,6 @@
 import { Refusal } from '../../domain/refusal.js';
-import { MAX_ROOM_COUNT, saveRoomSchema } from '../../domain/schedules/schemas.js';
+import { MAX_ROOM_COUNT } from '../../domain/schedules/limits.js';
+import { saveRoomSchema } from '../../domain/schedules/schemas.js';
 import { setRoomServices } from './setRoomServices.js';
 
 async function assertBelowRoomLimit(store) {

@@ -1,4 +1,4 @@
-import { MAX_STAFF_COUNT } from '../../domain/staff/schemas.js';
+import { MAX_STAFF_COUNT } from '../../domain/staff/limits.js';
 
 export function listStaff(store) {
   return store.query({ collection: 'staff', limit: MAX_STAFF_COUNT });

@@ -2,6 +2,7 @@
 import { Refusal } from '../refusal.js';
 import { DAY_MS, MINUTE_MS } from '../time/durations.js';
 
+export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 const LOCK_DURATION_MS = 15 * MINUTE_MS;
 const MAX_CONSECUTIVE_FAILURES = 5;

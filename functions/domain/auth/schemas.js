@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { emailSchema, flagSchema, idSchema } from '../fieldSchemas.js';
-
-export const CODE_LENGTH = 6;
+import { CODE_LENGTH } from './codeState.js';
 
 const CODE_MESSAGE = `Enter the ${CODE_LENGTH} digits from the e-mail`;
 const codeSchema = z.string(CODE_MESSAGE).trim().length(CODE_LENGTH, CODE_MESSAGE).regex(/^\d+$/, CODE_MESSAGE);

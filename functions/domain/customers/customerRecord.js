@@ -4,8 +4,7 @@ import { normalizePhoneField } from '../phone.js';
 import { getCardStatus } from '../posting/cardBalance.js';
 import { Refusal } from '../refusal.js';
 import { getBirthMonth } from './birthday.js';
-
-export const DELETED_CUSTOMER_NAME = 'Deleted customer';
+import { DELETED_CUSTOMER_NAME } from './directory.js';
 
 export const CUSTOMER_DEFAULTS = {
   phone: null,

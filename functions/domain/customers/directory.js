@@ -2,6 +2,7 @@
 // loads it in few reads and searches it locally.
 import { normalizeSearchText, splitSearchTerms } from '../text.js';
 
+export const DELETED_CUSTOMER_NAME = 'Deleted customer';
 export const DIRECTORY_SHARD_COUNT = 32;
 
 const PHONE_SEARCH_TEXT = /^[\d\s()+.-]+$/;

@@ -7,7 +7,6 @@ import { MINUTES_PER_DAY } from '../time/durations.js';
 import { checkDayRange } from './dayRange.js';
 
 export const MAX_BREAKS_PER_DAY = 4;
-export const MAX_ROOM_COUNT = 50;
 const MAX_TIME_OFF_DAYS = 366;
 const MAX_SERVICES_PER_ROOM = 200;
 

@@ -13,9 +13,6 @@ import {
 } from '../fieldSchemas.js';
 import { ROLES } from '../permissions.js';
 
-/** Includes deactivated members. */
-export const MAX_STAFF_COUNT = 500;
-
 const commissionRatesSchema = z.strictObject({
   service: allowBlank(percentSchema),
   product: allowBlank(percentSchema),

@@ -4,7 +4,7 @@ import { normalizePhoneField } from '../phone.js';
 import { Refusal } from '../refusal.js';
 import { STAFF_DEFAULTS } from './defaults.js';
 import { planInactivePeriods } from './employment.js';
-import { MAX_STAFF_COUNT } from './schemas.js';
+import { MAX_STAFF_COUNT } from './limits.js';
 
 export const PROFILE_FIELDS = ['name', 'phone', 'email', 'role', 'isDoctor', 'takesBookings', 'startDay'];
 

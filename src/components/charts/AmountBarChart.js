@@ -1,10 +1,10 @@
-import { Suspense, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-chart-kit/v2';
 import { SPACE } from '../../constants/layout';
 import useSalon from '../../hooks/useSalon';
 import { formatAxisDay, formatCompactAmount } from '../../utils/chartText';
-import Skeleton from '../Skeleton';
-import { BarChart, CHART_THEME } from './chartKit';
+import { CHART_THEME } from './chartTheme';
 
 const HEIGHT = 200;
 const MAX_LABELED_BAR_COUNT = 7;
@@ -23,26 +23,24 @@ export default function AmountBarChart({ label, intervals, unit, series, ...char
 
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <Suspense fallback={<Skeleton blockHeights={[HEIGHT]} rowCount={0} />}>
-        {width > 0 && (
-          <BarChart
-            accessibilityLabel={label}
-            data={data}
-            xKey="index"
-            series={series}
-            width={width}
-            height={HEIGHT}
-            theme={CHART_THEME}
-            barRadius={8}
-            yTickCount={4}
-            yDomain={[Math.min(0, ...amounts) * HEADROOM_RATIO, Math.max(0, ...amounts) * HEADROOM_RATIO]}
-            showValuesOnTopOfBars={amounts.length <= MAX_LABELED_BAR_COUNT}
-            formatXLabel={(index) => formatAxisDay(intervals[index].fromDay, { unit, intervalCount: intervals.length })}
-            formatYLabel={(amount) => formatCompactAmount(amount, business.currency)}
-            {...chartProps}
-          />
-        )}
-      </Suspense>
+      {width > 0 && (
+        <BarChart
+          accessibilityLabel={label}
+          data={data}
+          xKey="index"
+          series={series}
+          width={width}
+          height={HEIGHT}
+          theme={CHART_THEME}
+          barRadius={8}
+          yTickCount={4}
+          yDomain={[Math.min(0, ...amounts) * HEADROOM_RATIO, Math.max(0, ...amounts) * HEADROOM_RATIO]}
+          showValuesOnTopOfBars={amounts.length <= MAX_LABELED_BAR_COUNT}
+          formatXLabel={(index) => formatAxisDay(intervals[index].fromDay, { unit, intervalCount: intervals.length })}
+          formatYLabel={(amount) => formatCompactAmount(amount, business.currency)}
+          {...chartProps}
+        />
+      )}
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../../constants/layout';
 import palette from '../../constants/palette';
 import useIsScreenVisible from '../../hooks/useIsScreenVisible';
 import useIsWide from '../../hooks/useIsWide';
 import AppText from '../AppText';
+import GestureRoot from '../frame/GestureRoot';
 import IconButton from '../IconButton';
 import Row from '../Row';
 import Stack from '../Stack';
@@ -36,7 +36,7 @@ export default function Sheet({ title, subtitle, onClose, footer, isScrollable =
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
+      <GestureRoot style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
         <KeyboardAvoidingView behavior="padding" style={[styles.anchor, isWide && styles.wideAnchor]}>
           <SlideIn style={panelStyle}>
             <Row style={styles.header}>
@@ -68,7 +68,7 @@ export default function Sheet({ title, subtitle, onClose, footer, isScrollable =
           <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
         </KeyboardAvoidingView>
         <FeedbackHost />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

@@ -1,24 +1,38 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { Fragment, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import AppText from '../AppText';
 import Divider from '../Divider';
 
-/** A virtualized list for a Sheet with `isScrollable={false}`. */
+const INITIAL_ROW_COUNT = 12;
+const ROWS_PER_STEP = 30;
+
+/**
+ * A list for a Sheet with `isScrollable={false}`, which renders more rows as it is scrolled. It is not a FlatList,
+ * because on the web one that is opened from inside another FlatList does not scroll.
+ */
 export default function SheetList({ items, getKey = (item) => item.id, renderRow, emptyMessage }) {
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+
+  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+    if (isNearEnd && rowCount < items.length) setRowCount(rowCount + ROWS_PER_STEP);
+  }
+
   return (
-    <FlatList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={({ item }) => renderRow(item)}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      ItemSeparatorComponent={Divider}
-      ListEmptyComponent={
+    <ScrollView keyboardShouldPersistTaps="handled" onScroll={handleScroll} scrollEventThrottle={100}>
+      {items.slice(0, rowCount).map((item, index) => (
+        <Fragment key={getKey(item)}>
+          {index > 0 && <Divider />}
+          {renderRow(item)}
+        </Fragment>
+      ))}
+      {items.length === 0 && (
         <AppText color="secondary" align="center" style={styles.empty}>
           {emptyMessage}
         </AppText>
-      }
-    />
+      )}
+    </ScrollView>
   );
 }
 

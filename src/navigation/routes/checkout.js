@@ -1,9 +1,1 @@
-export default [
-  {
-    name: 'Checkout',
-    path: 'checkout',
-    title: 'Checkout',
-    permission: 'manageSales',
-    load: () => import('../../screens/manager/checkout/CheckoutScreen'),
-  },
-];
+export default [{ name: 'Checkout', path: 'checkout', title: 'Checkout', permission: 'manageSales' }];

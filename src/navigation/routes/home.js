@@ -1,16 +1,4 @@
 export default [
-  {
-    name: 'Home',
-    path: '',
-    title: 'Home',
-    permission: 'member',
-    load: () => import('../../screens/common/dashboard/DashboardScreen'),
-  },
-  {
-    name: 'More',
-    path: 'more',
-    title: 'More',
-    permission: 'member',
-    load: () => import('../../screens/common/more/MoreScreen'),
-  },
+  { name: 'Home', path: '', title: 'Home', permission: 'member' },
+  { name: 'More', path: 'more', title: 'More', permission: 'member' },
 ];

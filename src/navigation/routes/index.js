@@ -14,7 +14,7 @@ import invoices from './invoices';
 import reports from './reports';
 import team from './team';
 
-/** Every screen, as `{ name, path, title, permission, load }`, in the order in which they are preloaded. */
+/** Every route, as `{ name, path, title, permission }`. screens/deferredScreens.js maps its name to a screen. */
 export const ROUTES = [
   home,
   calendar,

@@ -1,5 +1,4 @@
-import { CODE_LIFETIME_MINUTES } from '@bluebell/functions/domain/auth/codeState';
-import { CODE_LENGTH } from '@bluebell/functions/domain/auth/schemas';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@bluebell/functions/domain/auth/codeState';
 import { useFormikContext } from 'formik';
 import Field from '../../components/form/Field';
 

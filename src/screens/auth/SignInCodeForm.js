@@ -1,4 +1,3 @@
-import { codeInputSchema } from '@bluebell/functions/domain/auth/schemas';
 import { FormikProvider } from 'formik';
 import { useEffect, useRef } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -16,7 +15,6 @@ export default function SignInCodeForm({ email, onBack }) {
   // A code works once, so its result is kept for a retry in case the connection fails between the two calls.
   const verificationRef = useRef(null);
   const form = useForm({
-    schema: codeInputSchema,
     initialValues: { code: '' },
     async onSubmit({ code }) {
       verificationRef.current ??= await verifySignInCode({ email, code });

@@ -1,4 +1,3 @@
-import { requestCodeSchema } from '@bluebell/functions/domain/auth/schemas';
 import { FormikProvider } from 'formik';
 import Card from '../../components/Card';
 import EmailInput from '../../components/form/EmailInput';
@@ -9,7 +8,6 @@ import { requestSignInCode } from '../../services/account';
 
 export default function SignInEmailForm({ initialEmail, onCodeSent }) {
   const form = useForm({
-    schema: requestCodeSchema,
     initialValues: { email: initialEmail },
     async onSubmit({ email }) {
       await requestSignInCode(email);

@@ -1,6 +1,6 @@
 import { buildAppointmentsQuery, buildTimeOffQuery } from '@bluebell/functions/domain/appointments/queries';
-import { MAX_ROOM_COUNT } from '@bluebell/functions/domain/schedules/schemas';
-import { MAX_STAFF_COUNT } from '@bluebell/functions/domain/staff/schemas';
+import { MAX_ROOM_COUNT } from '@bluebell/functions/domain/schedules/limits';
+import { MAX_STAFF_COUNT } from '@bluebell/functions/domain/staff/limits';
 
 const MAX_WAITLIST_ENTRIES_PER_DAY = 20;
 

@@ -1,7 +1,7 @@
-import { Suspense } from 'react';
+import { DonutChart } from 'react-native-chart-kit/v2';
 import { StyleSheet, View } from 'react-native';
 import { sumBy } from 'remeda';
-import { CHART_THEME, DonutChart } from '../../../components/charts/chartKit';
+import { CHART_THEME } from '../../../components/charts/chartTheme';
 import palette from '../../../constants/palette';
 
 const SIZE = 170;
@@ -18,20 +18,18 @@ export default function CustomerMixChart({ figures: { newCustomerCount, returnin
   const summary = `${Math.round((100 * slices[0].count) / totalCount)}% new`;
   return (
     <View style={styles.frame}>
-      <Suspense>
-        <DonutChart
-          accessibilityLabel={`Chart of customers: ${summary}`}
-          data={slices}
-          valueKey="count"
-          labelKey="label"
-          colorKey="color"
-          width={SIZE}
-          height={SIZE}
-          theme={CHART_THEME}
-          legend={false}
-          centerLabel={summary}
-        />
-      </Suspense>
+      <DonutChart
+        accessibilityLabel={`Chart of customers: ${summary}`}
+        data={slices}
+        valueKey="count"
+        labelKey="label"
+        colorKey="color"
+        width={SIZE}
+        height={SIZE}
+        theme={CHART_THEME}
+        legend={false}
+        centerLabel={summary}
+      />
     </View>
   );
 }

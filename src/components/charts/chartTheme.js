@@ -1,12 +1,5 @@
-import { lazy } from 'react';
 import { Platform } from 'react-native';
 import palette from '../../constants/palette';
-
-// Several routes draw charts, so a static import would put the library in the first download.
-const loadChartKit = () => import('react-native-chart-kit/v2');
-
-export const BarChart = lazy(async () => ({ default: (await loadChartKit()).BarChart }));
-export const DonutChart = lazy(async () => ({ default: (await loadChartKit()).DonutChart }));
 
 export const CHART_THEME = {
   background: palette.card,

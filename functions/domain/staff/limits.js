@@ -1,0 +1,2 @@
+/** Includes deactivated members. */
+export const MAX_STAFF_COUNT = 500;
