@@ -2,6 +2,7 @@
 const ROUTE_BY_KIND = {
   appointment: { name: 'Appointment' },
   card: { name: 'Card' },
+  cardTemplate: { name: 'CardTemplateForm' },
   cashEntry: { name: 'CashEntry' },
   creditNote: { name: 'CreditNote' },
   customer: { name: 'Customer' },
@@ -10,6 +11,7 @@ const ROUTE_BY_KIND = {
   delivery: { name: 'Delivery' },
   invoice: { name: 'Invoice' },
   product: { name: 'Product' },
+  service: { name: 'ServiceForm' },
   shift: { name: 'Shift', idParam: 'shiftId' },
   staff: { name: 'StaffMember', idParam: 'staffId' },
   stockCount: { name: 'StockCount' },
