@@ -1,29 +1,24 @@
 import { voidDeliverySchema } from '@bluebell/functions/domain/inventory/schemas';
 import { formatSignedMoney } from '@bluebell/functions/domain/money/amountText';
 import AmountRow from '../../../components/AmountRow';
-import Field from '../../../components/form/Field';
-import FormSheet from '../../../components/form/FormSheet';
+import ReasonSheet from '../../../components/form/ReasonSheet';
 import { ACCOUNT_LABELS } from '../../../constants/moneyLabels';
-import useCommandForm from '../../../hooks/useCommandForm';
 import useSalon from '../../../hooks/useSalon';
 import { formatSignedQuantity } from './inventoryDisplay';
 
 export default function VoidDeliverySheet({ delivery, onClose }) {
   const { business } = useSalon();
-  const form = useCommandForm({
-    command: 'voidDelivery',
-    schema: voidDeliverySchema,
-    initialValues: { id: delivery.id, reason: '' },
-    successMessage: 'Delivery voided',
-    onSaved: onClose,
-  });
 
   return (
-    <FormSheet
+    <ReasonSheet
       title="Void this delivery?"
       subtitle="These changes are posted today. The delivery stays in the history."
-      form={form}
-      submit={{ label: 'Void delivery', variant: 'danger' }}
+      command="voidDelivery"
+      schema={voidDeliverySchema}
+      id={delivery.id}
+      placeholder="Entered twice, wrong quantity, sent back…"
+      submitLabel="Void delivery"
+      successMessage="Delivery voided"
       onClose={onClose}
     >
       {delivery.lines.map((line, index) => (
@@ -36,7 +31,6 @@ export default function VoidDeliverySheet({ delivery, onClose }) {
           color="success"
         />
       ) : null}
-      <Field name="reason" label="Reason" placeholder="Entered twice, wrong quantity, sent back…" />
-    </FormSheet>
+    </ReasonSheet>
   );
 }
