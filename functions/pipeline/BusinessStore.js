@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
-import { FieldValue } from 'firebase-admin/firestore';
-import { indexBy, isPlainObject, mapValues, omit, unique } from 'remeda';
+import { AggregateField, FieldValue } from 'firebase-admin/firestore';
+import { fromKeys, indexBy, isPlainObject, mapValues, omit, unique } from 'remeda';
 import { Refusal } from '../domain/refusal.js';
 import { buildQuery, toRecord } from './firestoreQuery.js';
 
@@ -79,6 +79,12 @@ class BusinessStore {
   async query(descriptor) {
     const { docs } = await this.#transaction.get(buildQuery(this.#businessRef, descriptor));
     return docs.map(toRecord);
+  }
+
+  /** Resolves to `{ count, ...sums }` for a query descriptor with `sumFields`, without loading its documents. */
+  async aggregate({ sumFields = [], ...descriptor }) {
+    const fields = { count: AggregateField.count(), ...fromKeys(sumFields, (field) => AggregateField.sum(field)) };
+    return (await this.#transaction.get(buildQuery(this.#businessRef, descriptor).aggregate(fields))).data();
   }
 
   /** Returns the new document's id, which is `record.id` if set. The commit fails if the document exists. */

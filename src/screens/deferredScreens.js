@@ -61,6 +61,7 @@ export { default as Reminders } from './owner/campaigns/RemindersScreen';
 export { default as Export } from './owner/dataExport/ExportScreen';
 export { default as Import } from './owner/dataImport/ImportScreen';
 export { default as Duplicates } from './owner/duplicates/DuplicatesScreen';
+export { default as BookCheck } from './owner/bookCheck/BookCheckScreen';
 export { default as OnlineBooking } from './owner/onlineBooking/OnlineBookingScreen';
 export { default as Payroll } from './owner/payroll/PayrollScreen';
 export { default as Payslip } from './owner/payroll/PayslipScreen';

@@ -5,6 +5,11 @@ export async function chooseImportFile(page, fileName) {
   await page.getByRole('heading', { name: 'Columns' }).waitFor({ timeout: 60_000 });
 }
 
+async function runBookCheck(page) {
+  await page.getByRole('button', { name: 'Start the check' }).click();
+  await page.getByRole('button', { name: 'Check again' }).waitFor({ timeout: 60_000 });
+}
+
 export default [
   {
     route: 'Import',
@@ -22,4 +27,5 @@ export default [
     readyText: 'Name and phone',
     states: { merge: (page) => page.getByRole('button', { name: 'Name and phone' }).first().click() },
   },
+  { route: 'BookCheck', path: '/settings/book-check', readyText: 'What is checked', states: { done: runBookCheck } },
 ];

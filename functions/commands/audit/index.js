@@ -1,1 +1,1 @@
-export {};
+export { default as checkBooks } from './checkBooks.js';

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { allowBlank, idSchema } from '../fieldSchemas.js';
+
+export const CHECK_NAMES = [
+  'invoices',
+  'invoiceNumbers',
+  'creditNoteNumbers',
+  'customers',
+  'cards',
+  'vouchers',
+  'stock',
+  'accounts',
+  'earnings',
+  'payrolls',
+  'days',
+];
+
+export const checkBooksSchema = z.strictObject({ check: z.enum(CHECK_NAMES), cursor: allowBlank(idSchema) });
