@@ -1,12 +1,9 @@
+import { mapValues } from 'remeda';
 import { signInWithToken } from '../../src/services/authSession';
-import { evictResult } from '../../src/store/queryCacheSlice';
-
-function evictIdleQueries(dispatch, _getState, { idleQueryKeys }) {
-  idleQueryKeys.forEach((queryKey) => dispatch(evictResult({ queryKey })));
-  idleQueryKeys.clear();
-}
+import * as benchmarkHooks from './benchmarkHooks';
 
 /** Exposes what the browser tests and the benchmark call from outside the page. */
 export function installAutomationHooks(store) {
-  Object.assign(globalThis, { signInWithToken, evictIdleQueries: () => store.dispatch(evictIdleQueries) });
+  const boundHooks = mapValues(benchmarkHooks, (thunk) => () => store.dispatch(thunk));
+  Object.assign(globalThis, { signInWithToken, ...boundHooks });
 }

@@ -11,8 +11,16 @@ import { getStaffClaims, loadMembership } from './loadMembership.js';
 
 const requestSchema = z.strictObject({ name: z.string().max(100), key: idSchema, input: z.unknown().optional() });
 
-async function createContext({ dependencies, store, claims, command, input }) {
-  const { business, caller } = await loadMembership(store, claims);
+/** Caches the records that the input names, so that they share the round trip that loads the caller. */
+function prefetchRecords({ store, claims, command, input }) {
+  const idsByCollection = command.listPrefetchIds?.({ input, callerId: claims.staffId }) ?? {};
+  const loadRecords = ([collection, ids]) => ids.filter(Boolean).map((id) => store.get(collection, id));
+  return Promise.all(Object.entries(idsByCollection).flatMap(loadRecords));
+}
+
+async function createContext(request) {
+  const { dependencies, store, claims, command, input } = request;
+  const [{ business, caller }] = await Promise.all([loadMembership(store, claims), prefetchRecords(request)]);
   assertPermission(caller, command.permission);
   const now = dependencies.getNow();
   return { dependencies, store, business, caller, input, now, today: getDay(now, business.timezone) };

@@ -67,7 +67,11 @@ export const subscribeToQuery =
   (queryKey) =>
   (dispatch, getState, { listeners, idleQueryKeys }) => {
     const listenerKey = getListenerKey(getState(), queryKey);
-    const listener = listeners.get(listenerKey) ?? { subscriberCount: 0, stop: dispatch(startListener(queryKey)) };
+    const listener = listeners.get(listenerKey) ?? {
+      queryKey,
+      subscriberCount: 0,
+      stop: dispatch(startListener(queryKey)),
+    };
     listeners.set(listenerKey, listener);
     listener.subscriberCount += 1;
     idleQueryKeys.delete(queryKey);

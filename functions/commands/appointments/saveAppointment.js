@@ -43,6 +43,13 @@ async function editAppointments(context, fields) {
 export default {
   schema: saveAppointmentSchema,
   permission: 'manageOwnAppointments',
+  listPrefetchIds: ({ input }) => ({
+    appointments: [input.id],
+    customers: [input.customerId],
+    services: input.serviceIds,
+    staff: [input.staffId],
+    staffSchedules: [input.staffId],
+  }),
 
   async execute(context) {
     const { caller, input } = context;

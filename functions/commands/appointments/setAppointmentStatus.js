@@ -5,6 +5,7 @@ import { loadFollowingVisits, loadManagedAppointment } from './loadAppointments.
 export default {
   schema: setAppointmentStatusSchema,
   permission: 'manageOwnAppointments',
+  listPrefetchIds: ({ input }) => ({ appointments: [input.id] }),
 
   async execute(context) {
     const { id, status, includeFollowing } = context.input;

@@ -8,7 +8,7 @@ import { checkoutSchema } from '../../domain/sale/schemas.js';
 import { commitPosting } from '../../pipeline/commitPosting.js';
 import { recordCustomerVisit } from '../customers/recordCustomerVisit.js';
 import { createGiftCode } from './createGiftCode.js';
-import { loadSaleFacts } from './loadSaleFacts.js';
+import { listSaleRecordIds, loadSaleFacts } from './loadSaleFacts.js';
 import { logSaleExceptions } from './logSaleExceptions.js';
 import { takeNextNumber } from './takeNextNumber.js';
 
@@ -36,6 +36,11 @@ function updateCustomer(store, { customer, account }, { day, lines }) {
 export default {
   schema: checkoutSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input, callerId }) => ({
+    ...listSaleRecordIds({ input, callerId }),
+    counters: ['invoices'],
+    parkedCarts: [input.parkedCartId],
+  }),
 
   async execute(context) {
     const { store, input, now } = context;

@@ -19,10 +19,11 @@ async function describeEffects(store, posting) {
  * Derives from a command with a `loadPlan` method the query that describes its plan without committing it.
  * The preview runs on the server because a manager may not read the commission records that a plan needs.
  */
-export function createPreviewCommand({ schema, permission, loadPlan }) {
+export function createPreviewCommand({ schema, permission, listPrefetchIds, loadPlan }) {
   return {
     schema: schema.omit({ reason: true }),
     permission,
+    listPrefetchIds,
     isQuery: true,
 
     async execute(context) {

@@ -10,11 +10,16 @@ export async function loadLiveRecords(store, invoiceId, ledgers) {
   return Object.fromEntries(await Promise.all(ledgers.map(loadEntry)));
 }
 
+async function loadInvoiceAndCards(store, invoiceId) {
+  const invoice = await store.getRequired('invoices', invoiceId);
+  return { invoice, cardsById: await store.getMany('cards', listInvoiceCardIds(invoice)) };
+}
+
 /** Loads an invoice, its live records in `ledgers`, and the cards that it sold or was paid with. */
 export async function loadInvoiceFacts(store, invoiceId, ledgers) {
-  const [invoice, records] = await Promise.all([
-    store.getRequired('invoices', invoiceId),
+  const [facts, records] = await Promise.all([
+    loadInvoiceAndCards(store, invoiceId),
     loadLiveRecords(store, invoiceId, ledgers),
   ]);
-  return { invoice, records, cardsById: await store.getMany('cards', listInvoiceCardIds(invoice)) };
+  return { ...facts, records };
 }

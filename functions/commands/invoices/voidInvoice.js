@@ -10,18 +10,23 @@ import { loadInvoiceFacts } from './loadInvoiceFacts.js';
 const REVERSED_LEDGERS = ['revenueEntries', 'payments', 'debtMoves', 'cardMoves', 'stockMoves', 'commissions'];
 const LATEST_INVOICE_COUNT = 5;
 
+async function loadLatestInvoices(store, invoiceId) {
+  const { customerId } = await store.getRequired('invoices', invoiceId);
+  return customerId ? store.query({ ...buildInvoicesQuery({ customerId }), limit: LATEST_INVOICE_COUNT }) : [];
+}
+
 async function loadFacts({ store, input }) {
-  const facts = await loadInvoiceFacts(store, input.id, REVERSED_LEDGERS);
-  const { customerId } = facts.invoice;
-  const latestInvoices = customerId
-    ? await store.query({ ...buildInvoicesQuery({ customerId }), limit: LATEST_INVOICE_COUNT })
-    : [];
+  const [facts, latestInvoices] = await Promise.all([
+    loadInvoiceFacts(store, input.id, REVERSED_LEDGERS),
+    loadLatestInvoices(store, input.id),
+  ]);
   return { ...facts, latestInvoices, input };
 }
 
 export default {
   schema: voidInvoiceSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input }) => ({ invoices: [input.id] }),
   loadPlan: async (context) => planVoid(await loadFacts(context)),
 
   async execute(context) {

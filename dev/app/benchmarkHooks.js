@@ -1,0 +1,35 @@
+// What the benchmark asks of the live-query cache. Each function is a thunk.
+import { fetchQuery } from '../../src/services/firestoreReads';
+import { evictResult, selectQueryEntry } from '../../src/store/queryCacheSlice';
+import { selectUser } from '../../src/store/sessionSlice';
+
+function listActiveEntries(state, listeners) {
+  return [...listeners.values()].map(({ queryKey }) => selectQueryEntry(state, queryKey));
+}
+
+/** Firestore bills one read for a missing document or an empty result. */
+function countReads(results) {
+  return results.reduce((total, data) => total + (data?.length || 1), 0);
+}
+
+/** Only a result restored from the offline copy has `isPartial`. */
+export function hasPendingQueries(_dispatch, getState, { listeners }) {
+  return listActiveEntries(getState(), listeners).some((entry) => entry?.data === undefined || 'isPartial' in entry);
+}
+
+export function countActiveQueryReads(_dispatch, getState, { listeners }) {
+  return countReads(listActiveEntries(getState(), listeners).map((entry) => entry.data));
+}
+
+export function evictIdleQueries(dispatch, _getState, { idleQueryKeys }) {
+  idleQueryKeys.forEach((queryKey) => dispatch(evictResult({ queryKey })));
+  idleQueryKeys.clear();
+}
+
+/** Reads the queries of the screens that were left since the last eviction, all at once, with the bare SDK. */
+export async function timeIdleQueries(_dispatch, getState, { idleQueryKeys }) {
+  const user = selectUser(getState());
+  const startMs = performance.now();
+  const results = await Promise.all([...idleQueryKeys].map((queryKey) => fetchQuery(user, JSON.parse(queryKey))));
+  return { floorMs: performance.now() - startMs, readCount: countReads(results) };
+}
