@@ -31,6 +31,7 @@ export async function loadFreeTimes(context, { serviceIds, staffId, day }) {
   const [services, performers] = await Promise.all([
     Promise.all(serviceIds.map((id) => store.getRequired('services', id))),
     loadPerformers(store),
+    store.getIfGiven('staff', staffId),
   ]);
   if (services.some((service) => !service.active)) throw new Refusal('not_found', { collection: 'services' });
 

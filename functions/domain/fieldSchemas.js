@@ -11,6 +11,7 @@ const MIN_INSTANT = Date.UTC(2000, 0, 1);
 const MAX_INSTANT = Date.UTC(2100, 0, 1);
 // Firestore rejects ids and map keys of this form.
 const RESERVED_KEY = /^__.*__$/;
+const SURROGATE_PAIR_OR_HALF = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 
 const hasThreeDecimalsAtMost = (value) => fromThousandths(toThousandths(value)) === value;
 const isBlank = (value) => typeof value === 'string' && value.trim() === '';
@@ -20,8 +21,19 @@ export function allowBlank(schema) {
   return z.preprocess((value) => (isBlank(value) ? null : value), schema.nullable()).optional();
 }
 
+/** Text that was truncated inside an emoji ends in a lone surrogate, which Firestore cannot encode as UTF-8. */
+function removeLoneSurrogates(text) {
+  return text.replace(SURROGATE_PAIR_OR_HALF, '$1');
+}
+
+/** Overlong text aborts, so that no later refinement runs on input of unbounded length. */
 export function createTextSchema({ maxLength, requiredMessage = 'Fill this in' }) {
-  return z.string(requiredMessage).trim().min(1, requiredMessage).max(maxLength, `Use at most ${maxLength} characters`);
+  return z
+    .string(requiredMessage)
+    .overwrite(removeLoneSurrogates)
+    .trim()
+    .min(1, requiredMessage)
+    .max(maxLength, { error: `Use at most ${maxLength} characters`, abort: true });
 }
 
 export function createIdSchema(requiredMessage) {
@@ -78,4 +90,5 @@ export const instantSchema = z
   .min(MIN_INSTANT, 'Choose a later time')
   .max(MAX_INSTANT, 'Choose an earlier time');
 
+export const emptyInputSchema = z.strictObject({});
 export const idInputSchema = z.strictObject({ id: idSchema });

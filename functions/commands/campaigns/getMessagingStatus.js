@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { getSampleUnsubscribeUrl } from '../../campaigns/unsubscribeTokens.js';
 import { getSendQuota } from '../../delivery/sendQuota.js';
+import { emptyInputSchema } from '../../domain/fieldSchemas.js';
 
 export default {
-  schema: z.strictObject({}),
+  schema: emptyInputSchema,
   permission: 'manageCampaigns',
   isQuery: true,
 

@@ -8,6 +8,8 @@ export default {
   isQuery: true,
 
   async execute(context) {
-    return summarizeAudience(await loadAudience(context, context.input));
+    const { store, input } = context;
+    await store.getIfGiven('services', input.filter.serviceId);
+    return summarizeAudience(await loadAudience(context, input));
   },
 };

@@ -21,6 +21,7 @@ export default {
     const [member, existing] = await Promise.all([
       store.getRequired('staff', staffId),
       store.get('practitionerProfiles', staffId),
+      store.getMany('services', fields.serviceIds ?? []),
     ]);
 
     const profile = planProfile({ existing, fields, member, caller });

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import { emptyInputSchema } from '../../domain/fieldSchemas.js';
 
 export default {
-  schema: z.strictObject({}),
+  schema: emptyInputSchema,
   permission: 'member',
   isQuery: true,
 

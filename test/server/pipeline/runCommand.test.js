@@ -104,6 +104,12 @@ describe('input', () => {
     });
   });
 
+  test('half of a truncated emoji is removed from text', async () => {
+    const { id } = await salon.runCommand('saveCustomer', { name: 'Linh 🌸🌸'.slice(0, -1) });
+
+    expect(await salon.getRecord('customers', id)).toMatchObject({ name: 'Linh 🌸' });
+  });
+
   test('a refusal names the invalid field', async () => {
     await expect(salon.runCommand('saveCustomer', { name: ' ' })).rejects.toMatchObject({
       details: { issues: [{ field: 'name', message: 'Enter a name' }] },
