@@ -1,7 +1,7 @@
 import { execa } from 'execa';
 import { rm } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { pollOutreach } from '../functions/campaigns/pollOutreach.js';
+import { pollPendingMessages } from '../functions/campaigns/pollPendingMessages.js';
 import { MINUTE_MS } from '../functions/domain/time/durations.js';
 import { createDemoSalon, findDemoSalon } from './demo/demoSalon.js';
 import { APP_URL, CLI_ENVIRONMENT, FUNCTIONS_URL, OUTBOX_URL, PORTS } from './environment.js';
@@ -16,8 +16,8 @@ const FLAG = { type: 'boolean', default: false };
 
 /** Stands in for the schedule that sends reminders and resumes campaigns. */
 function startOutreachPolling(onExit) {
-  const logFailure = (error) => console.warn('pollOutreach failed:', error.message);
-  const timer = setInterval(() => pollOutreach(scheduleDependencies).catch(logFailure), MINUTE_MS);
+  const logFailure = (error) => console.warn('pollPendingMessages failed:', error.message);
+  const timer = setInterval(() => pollPendingMessages(scheduleDependencies).catch(logFailure), MINUTE_MS);
   onExit(() => clearInterval(timer));
 }
 

@@ -83,7 +83,7 @@ export const {
   sendCampaign,
   sendCampaignChunk,
   unsubscribe,
-  pollOutreach,
+  pollPendingMessages,
   sendReminders,
   readImportFile,
   startDailyJob,

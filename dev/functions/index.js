@@ -32,7 +32,7 @@ export const {
   sendCampaign,
   sendCampaignChunk,
   unsubscribe,
-  pollOutreach,
+  pollPendingMessages,
   sendReminders,
   readImportFile,
   startDailyJob,

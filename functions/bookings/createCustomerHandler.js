@@ -1,7 +1,7 @@
 import { getVerifiedUser } from '../auth/users.js';
-import { loadServerContext } from '../campaigns/loadServerContext.js';
 import { parseInput, Refusal } from '../domain/refusal.js';
 import { readBusinessSnapshot, runBusinessTransaction } from '../pipeline/BusinessStore.js';
+import { loadServerContext } from '../pipeline/loadServerContext.js';
 
 /**
  * Builds the handler of a customer app callable. `execute` gets a command's context for `input.businessId`, with

@@ -1,8 +1,9 @@
 import { pick, sortBy } from 'remeda';
+import { loadPerformers } from '../commands/staff/loadPerformers.js';
 import { assertAcceptsRequests } from '../domain/bookings/requestRules.js';
 import { salonSchema } from '../domain/bookings/schemas.js';
 import { createCustomerHandler } from './createCustomerHandler.js';
-import { listQualifiedStaffIds, loadPerformers } from './loadFreeTimes.js';
+import { listQualifiedStaffIds } from './loadFreeTimes.js';
 
 const MAX_SERVICE_COUNT = 2000;
 

@@ -1,25 +1,10 @@
 import { loadCalendar } from '../commands/appointments/loadCalendar.js';
+import { loadPerformers } from '../commands/staff/loadPerformers.js';
 import { filterPerformers } from '../domain/availability/performers.js';
 import { listFreeTimes } from '../domain/availability/startTimes.js';
 import { isBookableDay } from '../domain/bookings/requestRules.js';
 import { Refusal } from '../domain/refusal.js';
 import { addDays } from '../domain/time/days.js';
-
-const MAX_PERFORMER_COUNT = 500;
-
-/** Resolves to `{ staff, profiles }` of the active members who take bookings. */
-export async function loadPerformers(store) {
-  const staff = await store.query({
-    collection: 'staff',
-    where: [
-      ['active', '==', true],
-      ['takesBookings', '==', true],
-    ],
-    limit: MAX_PERFORMER_COUNT,
-  });
-  const profiles = await Promise.all(staff.map(({ id }) => store.get('practitionerProfiles', id)));
-  return { staff, profiles: profiles.filter(Boolean) };
-}
 
 export function listQualifiedStaffIds(performers, { services, day }) {
   return filterPerformers({ ...performers, services, day }).map((member) => member.id);

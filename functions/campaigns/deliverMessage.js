@@ -1,4 +1,4 @@
-import { formatSignature } from '../domain/bookings/visitText.js';
+import { formatEmailFooter } from '../domain/business/businessText.js';
 import { markup } from '../domain/html.js';
 
 // Outlook ignores `white-space: pre-line`.
@@ -15,7 +15,7 @@ function renderEmail({ business, content, unsubscribeUrl }) {
       <p style="margin:0;padding:24px;color:#202124;font-size:16px;line-height:1.5">${renderLines(content)}</p>
     </div>
     <p style="color:#5F6368;font-size:12px;line-height:1.5;text-align:center">
-      ${renderLines(formatSignature(business))}
+      ${renderLines(formatEmailFooter(business))}
       <a href="${unsubscribeUrl}" style="color:#5F6368">Unsubscribe</a>
     </p>
   </body>

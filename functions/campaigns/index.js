@@ -4,12 +4,12 @@ import { onTaskDispatched } from 'firebase-functions/tasks';
 import { createCallable } from '../pipeline/createCallable.js';
 import { TASK_TIMEOUT_SECONDS } from './claimChunk.js';
 import { handleUnsubscribe } from './handleUnsubscribe.js';
-import { pollOutreach } from './pollOutreach.js';
+import { pollPendingMessages } from './pollPendingMessages.js';
 import { sendCampaign } from './sendCampaign.js';
 import { sendCampaignChunk } from './sendCampaignChunk.js';
 import { sendReminders } from './sendReminders.js';
 
-// `pollOutreach` enqueues unfinished work again, so the queue need not retry.
+// `pollPendingMessages` enqueues unfinished work again, so the queue need not retry.
 const TASK_OPTIONS = {
   retryConfig: { maxAttempts: 1 },
   rateLimits: { maxConcurrentDispatches: 10 },
@@ -21,7 +21,7 @@ export function createCampaignFunctions(dependencies) {
     sendCampaign: createCallable(dependencies, sendCampaign),
     sendCampaignChunk: onTaskDispatched(TASK_OPTIONS, ({ data }) => sendCampaignChunk(dependencies, data)),
     sendReminders: onTaskDispatched(TASK_OPTIONS, ({ data }) => sendReminders(dependencies, data)),
-    pollOutreach: onSchedule('every 10 minutes', () => pollOutreach(dependencies)),
+    pollPendingMessages: onSchedule('every 10 minutes', () => pollPendingMessages(dependencies)),
     unsubscribe: onRequest((request, response) => handleUnsubscribe(dependencies, request, response)),
   };
 }

@@ -7,8 +7,8 @@ import { parseInput, Refusal } from '../domain/refusal.js';
 import { isReadOnly } from '../domain/subscription/status.js';
 import { runBusinessTransaction } from '../pipeline/BusinessStore.js';
 import { getStaffClaims, loadMembership } from '../pipeline/loadMembership.js';
+import { loadServerContext } from '../pipeline/loadServerContext.js';
 import { loadAudience } from './loadAudience.js';
-import { loadServerContext } from './loadServerContext.js';
 import { getSampleUnsubscribeUrl } from './unsubscribeTokens.js';
 
 /** Checks a draft against its current audience, and resolves to the fields that its first sending sets. */

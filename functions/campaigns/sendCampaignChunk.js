@@ -1,7 +1,7 @@
 import { releaseMessages } from '../delivery/sendQuota.js';
 import { runBusinessTransaction } from '../pipeline/BusinessStore.js';
+import { loadServerContext } from '../pipeline/loadServerContext.js';
 import { claimChunk } from './claimChunk.js';
-import { loadServerContext } from './loadServerContext.js';
 import { sendLeasedMessages } from './sendLeasedMessages.js';
 import { writeRecipientList } from './writeRecipientList.js';
 import { writeResults } from './writeResults.js';

@@ -9,7 +9,7 @@ import {
 } from '../domain/messages/reminders.js';
 import { isReadOnly } from '../domain/subscription/status.js';
 import { readBusinessSnapshot, runBusinessTransaction } from '../pipeline/BusinessStore.js';
-import { loadServerContext } from './loadServerContext.js';
+import { loadServerContext } from '../pipeline/loadServerContext.js';
 
 function isSendingReminders({ business, now }) {
   return Boolean(business.reminders) && !business.deletedAt && !isReadOnly(business, now);

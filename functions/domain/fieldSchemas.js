@@ -1,6 +1,8 @@
 // Field schemas shared by commands and forms. Their messages are shown to users beside the field.
 import { z } from 'zod';
+import { ACCOUNTS } from './posting/accounts.js';
 import { fromThousandths, toThousandths } from './quantity.js';
+import { MINUTES_PER_DAY } from './time/durations.js';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 4000;
@@ -49,6 +51,12 @@ export function createIntegerSchema({ min, max }) {
 }
 
 export const idSchema = createIdSchema('Choose one');
+export const customerIdSchema = createIdSchema('Choose a customer');
+export const staffIdSchema = createIdSchema('Choose a staff member');
+export const serviceIdSchema = createIdSchema('Choose a service');
+export const productIdSchema = createIdSchema('Choose a product');
+
+export const accountSchema = z.enum(ACCOUNTS, 'Choose an account');
 export const flagSchema = allowBlank(z.boolean());
 export const nameSchema = createTextSchema({ maxLength: MAX_NAME_LENGTH, requiredMessage: 'Enter a name' }).refine(
   (name) => !RESERVED_KEY.test(name),
@@ -90,5 +98,15 @@ export const instantSchema = z
   .min(MIN_INSTANT, 'Choose a later time')
   .max(MAX_INSTANT, 'Choose an earlier time');
 
+const minuteOfDaySchema = z.int('Choose a time').min(0, 'Choose a time').max(MINUTES_PER_DAY, 'Choose a time');
+
+/** A period within one day. `orderMessage` is shown when it does not end after its start. */
+export function createPeriodSchema(orderMessage) {
+  return z
+    .strictObject({ startMinute: minuteOfDaySchema, endMinute: minuteOfDaySchema })
+    .refine((period) => period.startMinute < period.endMinute, { path: ['endMinute'], message: orderMessage });
+}
+
 export const emptyInputSchema = z.strictObject({});
 export const idInputSchema = z.strictObject({ id: idSchema });
+export const idWithReasonSchema = idInputSchema.extend({ reason: reasonSchema });

@@ -1,6 +1,3 @@
-/** Firestore's limit on the values of an `in` or `array-contains-any` filter. */
-export const MAX_DISJUNCTION_SIZE = 30;
-
 export function toRecord(snapshot) {
   return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
 }

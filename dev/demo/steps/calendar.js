@@ -1,6 +1,5 @@
 import { fromKeys } from 'remeda';
-import { WEEKDAYS } from '../../../functions/domain/business/schemas.js';
-import { addDays, getWeekday } from '../../../functions/domain/time/days.js';
+import { addDays, getWeekday, WEEKDAYS } from '../../../functions/domain/time/days.js';
 
 /** `[days from today, start hour, staff alias, service alias]` */
 const UPCOMING_VISITS = [

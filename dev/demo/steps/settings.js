@@ -1,6 +1,5 @@
 import { fromKeys } from 'remeda';
-import { WEEKDAYS } from '../../../functions/domain/business/schemas.js';
-import { addDays } from '../../../functions/domain/time/days.js';
+import { addDays, WEEKDAYS } from '../../../functions/domain/time/days.js';
 
 export async function setUp(salon) {
   await salon.runCommand('saveBusiness', {

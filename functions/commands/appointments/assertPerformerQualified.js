@@ -1,4 +1,4 @@
-import { assertMayPerform } from '../../domain/clinical/licence.js';
+import { assertCanPerform } from '../../domain/clinical/licence.js';
 
 /** Refuses a clinical service unless the appointment's staff member is a doctor licensed on `day`. */
 export async function assertPerformerQualified(store, { staffId, serviceIds, day }) {
@@ -10,5 +10,5 @@ export async function assertPerformerQualified(store, { staffId, serviceIds, day
     store.getRequired('staff', staffId),
     store.get('practitionerProfiles', staffId),
   ]);
-  clinicalServices.forEach((service) => assertMayPerform({ service, member, profile, day }));
+  clinicalServices.forEach((service) => assertCanPerform({ service, member, profile, day }));
 }

@@ -1,20 +1,14 @@
-import { assertMayManageColumn } from '../../domain/appointments/access.js';
+import { assertCanManageColumn } from '../../domain/appointments/access.js';
 import { findFirstAvailableSchema } from '../../domain/appointments/schemas.js';
-import { filterPerformers, isBookable } from '../../domain/availability/performers.js';
+import { filterPerformers } from '../../domain/availability/performers.js';
 import { listFreeTimes } from '../../domain/availability/startTimes.js';
 import { Refusal } from '../../domain/refusal.js';
 import { addDays, listDays } from '../../domain/time/days.js';
 import { getDay } from '../../domain/time/zonedTime.js';
-import { listStaff } from '../staff/listStaff.js';
+import { loadPerformers } from '../staff/loadPerformers.js';
 import { loadCalendar } from './loadCalendar.js';
 
 const SEARCH_DAY_COUNT = 28;
-
-async function loadCandidates(store, staffId) {
-  const staff = staffId ? [await store.getRequired('staff', staffId)] : (await listStaff(store)).filter(isBookable);
-  const profiles = await Promise.all(staff.map((member) => store.get('practitionerProfiles', member.id)));
-  return { staff, profiles: profiles.filter(Boolean) };
-}
 
 export default {
   schema: findFirstAvailableSchema,
@@ -23,10 +17,10 @@ export default {
 
   async execute(context) {
     const { store, business, caller, input, now } = context;
-    assertMayManageColumn(caller, input.staffId);
+    assertCanManageColumn(caller, input.staffId);
     const [servicesById, candidates] = await Promise.all([
       store.getMany('services', input.serviceIds),
-      loadCandidates(store, input.staffId),
+      loadPerformers(store, input.staffId),
     ]);
     const services = input.serviceIds.map((serviceId) => servicesById[serviceId]);
     const notBefore = Math.max(now, input.notBefore ?? now);

@@ -1,11 +1,11 @@
-import { assertMayManageColumn } from '../../domain/appointments/access.js';
+import { assertCanManageColumn } from '../../domain/appointments/access.js';
 import { MAX_SERIES_LENGTH } from '../../domain/appointments/schemas.js';
 import { filterFollowingVisits } from '../../domain/appointments/series.js';
 
 /** Loads an appointment that the caller may change. */
 export async function loadManagedAppointment({ store, caller }, id) {
   const appointment = await store.getRequired('appointments', id);
-  assertMayManageColumn(caller, appointment.staffId);
+  assertCanManageColumn(caller, appointment.staffId);
   return appointment;
 }
 
@@ -18,6 +18,6 @@ export async function loadFollowingVisits({ store, caller }, appointment) {
     limit: MAX_SERIES_LENGTH,
   });
   const visits = filterFollowingVisits(seriesVisits, appointment);
-  visits.forEach((visit) => assertMayManageColumn(caller, visit.staffId));
+  visits.forEach((visit) => assertCanManageColumn(caller, visit.staffId));
   return visits;
 }

@@ -1,9 +1,10 @@
 import { chunk, unique, uniqueBy } from 'remeda';
-import { buildAppointmentsQuery, buildTimeOffQuery, MAX_DAYS_PER_QUERY } from '../../domain/appointments/queries.js';
+import { buildAppointmentsQuery, buildTimeOffQuery } from '../../domain/appointments/queries.js';
 import { needsRoom } from '../../domain/availability/assignRooms.js';
+import { MAX_DISJUNCTION_SIZE } from '../../domain/queryConditions.js';
 
 async function queryDays(store, buildQuery, { days, staffId }) {
-  const dayChunks = chunk(unique(days), MAX_DAYS_PER_QUERY);
+  const dayChunks = chunk(unique(days), MAX_DISJUNCTION_SIZE);
   const pages = await Promise.all(dayChunks.map((dayChunk) => store.query(buildQuery({ days: dayChunk, staffId }))));
   return uniqueBy(pages.flat(), (record) => record.id);
 }

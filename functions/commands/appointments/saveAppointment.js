@@ -1,5 +1,5 @@
 import { omit, pick } from 'remeda';
-import { assertMayManageColumn } from '../../domain/appointments/access.js';
+import { assertCanManageColumn } from '../../domain/appointments/access.js';
 import { saveAppointmentSchema } from '../../domain/appointments/schemas.js';
 import { getFollowingStart, listRepeatStarts } from '../../domain/appointments/series.js';
 import { isEditable } from '../../domain/appointments/statuses.js';
@@ -53,7 +53,7 @@ export default {
 
   async execute(context) {
     const { caller, input } = context;
-    assertMayManageColumn(caller, input.staffId);
+    assertCanManageColumn(caller, input.staffId);
 
     const fields = pick(input, ['customerId', 'staffId', 'serviceIds', 'start', 'note']);
     const appointments = input.id ? await editAppointments(context, fields) : await createAppointments(context, fields);

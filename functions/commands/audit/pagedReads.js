@@ -1,5 +1,5 @@
 import { chunk } from 'remeda';
-import { MAX_DISJUNCTION_SIZE } from '../../pipeline/firestoreQuery.js';
+import { MAX_DISJUNCTION_SIZE } from '../../domain/queryConditions.js';
 
 const BATCH_SIZE = 1000;
 

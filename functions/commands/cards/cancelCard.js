@@ -1,10 +1,10 @@
 import { planCardCancellation } from '../../domain/cards/cardChanges.js';
-import { cancelCardSchema } from '../../domain/cards/schemas.js';
+import { idWithReasonSchema } from '../../domain/fieldSchemas.js';
 import { commitPosting } from '../../pipeline/commitPosting.js';
 import { logActivity } from '../../pipeline/logActivity.js';
 
 export default {
-  schema: cancelCardSchema,
+  schema: idWithReasonSchema,
   permission: 'manageSales',
 
   async execute(context) {

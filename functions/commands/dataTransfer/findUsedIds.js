@@ -1,6 +1,6 @@
 import { chunk } from 'remeda';
 import { toFilterKey } from '../../domain/invoices/filterKeys.js';
-import { MAX_DISJUNCTION_SIZE } from '../../pipeline/firestoreQuery.js';
+import { MAX_DISJUNCTION_SIZE } from '../../domain/queryConditions.js';
 
 const isLaterThanImport = (ledgerRecord) => ledgerRecord.event !== 'import';
 

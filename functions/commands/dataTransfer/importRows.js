@@ -1,9 +1,9 @@
 import { chunk, uniqueBy } from 'remeda';
 import { planImportedRow } from '../../domain/dataImport/planImportedRow.js';
 import { importRowsSchema } from '../../domain/dataImport/schemas.js';
+import { MAX_DISJUNCTION_SIZE } from '../../domain/queryConditions.js';
 import { Refusal } from '../../domain/refusal.js';
 import { commitPosting } from '../../pipeline/commitPosting.js';
-import { MAX_DISJUNCTION_SIZE } from '../../pipeline/firestoreQuery.js';
 import { writeCustomers } from '../customers/writeCustomer.js';
 
 /** A gift code must find exactly one card, so a row whose code is in use counts as already imported. */

@@ -1,11 +1,11 @@
+import { idWithReasonSchema } from '../../domain/fieldSchemas.js';
 import { planDeliveryVoid } from '../../domain/inventory/delivery.js';
-import { voidDeliverySchema } from '../../domain/inventory/schemas.js';
 import { formatMoney } from '../../domain/money/amountText.js';
 import { commitPosting } from '../../pipeline/commitPosting.js';
 import { logActivity } from '../../pipeline/logActivity.js';
 
 export default {
-  schema: voidDeliverySchema,
+  schema: idWithReasonSchema,
   permission: 'manageStock',
 
   async execute(context) {

@@ -1,4 +1,4 @@
-import { assertMayPerform } from '../../domain/clinical/licence.js';
+import { assertCanPerform } from '../../domain/clinical/licence.js';
 import { getInvoiceLine } from '../../domain/invoices/invoiceRecord.js';
 import { planPerformerCorrection } from '../../domain/invoices/planPerformerCorrection.js';
 import { correctPerformerSchema } from '../../domain/invoices/schemas.js';
@@ -15,7 +15,7 @@ async function loadPlan({ store, input }) {
   ]);
   const line = getInvoiceLine(invoice, input.index);
   if (line.kind === 'service') {
-    assertMayPerform({ service: await store.getRequired('services', line.refId), member, profile, day: invoice.day });
+    assertCanPerform({ service: await store.getRequired('services', line.refId), member, profile, day: invoice.day });
   }
   return {
     ...planPerformerCorrection({ invoice, records, commissionRates: payRates?.commissionRates, input }),

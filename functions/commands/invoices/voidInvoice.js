@@ -1,6 +1,6 @@
+import { idWithReasonSchema } from '../../domain/fieldSchemas.js';
 import { buildInvoicesQuery } from '../../domain/invoices/invoiceQuery.js';
 import { planVoid } from '../../domain/invoices/planVoid.js';
-import { voidInvoiceSchema } from '../../domain/invoices/schemas.js';
 import { formatMoney } from '../../domain/money/amountText.js';
 import { logActivity } from '../../pipeline/logActivity.js';
 import { commitInvoicePlan } from './commitInvoicePlan.js';
@@ -24,7 +24,7 @@ async function loadFacts({ store, input }) {
 }
 
 export default {
-  schema: voidInvoiceSchema,
+  schema: idWithReasonSchema,
   permission: 'manageSales',
   listPrefetchIds: ({ input }) => ({ invoices: [input.id] }),
   loadPlan: async (context) => planVoid(await loadFacts(context)),

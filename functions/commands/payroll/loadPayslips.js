@@ -1,7 +1,8 @@
 import { computePayslip, getPayrollId } from '../../domain/payroll/payslip.js';
 import { getCommissionTotalsId } from '../../domain/posting/runningTotals.js';
+import { listStaffConditions } from '../../domain/queryConditions.js';
 import { addMonths } from '../../domain/time/days.js';
-import { buildMonthShiftsQuery, listStaffConditions } from '../../domain/timekeeping/queries.js';
+import { buildMonthShiftsQuery } from '../../domain/timekeeping/queries.js';
 
 function buildMonthAdjustmentsQuery({ month, staffId }) {
   return { collection: 'payAdjustments', where: [['month', '==', month], ...listStaffConditions(staffId)] };

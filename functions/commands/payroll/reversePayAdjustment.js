@@ -1,12 +1,12 @@
 import { pick } from 'remeda';
+import { idWithReasonSchema } from '../../domain/fieldSchemas.js';
 import { negate } from '../../domain/money/arithmetic.js';
 import { getPayrollId } from '../../domain/payroll/payslip.js';
-import { reversePayAdjustmentSchema } from '../../domain/payroll/schemas.js';
 import { Refusal } from '../../domain/refusal.js';
 import { postManualAdjustment } from './postManualAdjustment.js';
 
 export default {
-  schema: reversePayAdjustmentSchema,
+  schema: idWithReasonSchema,
   permission: 'managePayroll',
 
   async execute(context) {

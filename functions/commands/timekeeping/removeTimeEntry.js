@@ -1,10 +1,10 @@
-import { removeTimeEntrySchema } from '../../domain/timekeeping/schemas.js';
+import { idWithReasonSchema } from '../../domain/fieldSchemas.js';
 import { planShiftRemoval } from '../../domain/timekeeping/shiftEdits.js';
 import { logShiftEdit } from './logShiftEdit.js';
 import { writeShift } from './writeShift.js';
 
 export default {
-  schema: removeTimeEntrySchema,
+  schema: idWithReasonSchema,
   permission: 'manageShifts',
 
   async execute(context) {

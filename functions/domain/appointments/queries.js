@@ -1,13 +1,11 @@
 // Query descriptors that the server and the app share.
+import { listStaffConditions } from '../queryConditions.js';
 import { UPCOMING_STATUSES } from './statuses.js';
 
-/** Firestore's limit on the values of one `array-contains-any` condition. */
-export const MAX_DAYS_PER_QUERY = 30;
 export const MAX_REASSIGNED_COUNT = 200;
 
 function buildDaysQuery(collection, { days, staffId }) {
-  const staffConditions = staffId ? [['staffId', '==', staffId]] : [];
-  return { collection, where: [['occupiedDays', 'array-contains-any', days], ...staffConditions] };
+  return { collection, where: [['occupiedDays', 'array-contains-any', days], ...listStaffConditions(staffId)] };
 }
 
 /** Includes an appointment that began the day before and runs past midnight. `staffId` is optional. */

@@ -1,14 +1,16 @@
 import { z } from 'zod';
 import {
   allowBlank,
-  createIdSchema,
   createIntegerSchema,
+  customerIdSchema,
   daySchema,
   flagSchema,
   idSchema,
   instantSchema,
   noteSchema,
+  productIdSchema,
   quantitySchema,
+  staffIdSchema,
 } from '../fieldSchemas.js';
 import { APPOINTMENT_STATUSES } from './statuses.js';
 
@@ -17,8 +19,6 @@ const MAX_SERIES_INTERVAL_WEEKS = 26;
 const MAX_SERVICE_COUNT = 20;
 const MAX_CONSUMABLE_COUNT = 100;
 
-export const customerIdSchema = createIdSchema('Choose a customer');
-export const staffIdSchema = createIdSchema('Choose a staff member');
 export const serviceIdsSchema = z
   .array(idSchema, 'Choose a service')
   .min(1, 'Choose a service')
@@ -64,7 +64,7 @@ export const undoAppointmentStatusSchema = z.strictObject({
 export const recordConsumablesSchema = z.strictObject({
   id: idSchema,
   consumables: z
-    .array(z.strictObject({ productId: createIdSchema('Choose a product'), qty: quantitySchema }))
+    .array(z.strictObject({ productId: productIdSchema, qty: quantitySchema }))
     .max(MAX_CONSUMABLE_COUNT, `Record at most ${MAX_CONSUMABLE_COUNT} products`),
 });
 

@@ -1,10 +1,9 @@
 // A series keeps its local time of day, so it steps in days and not in milliseconds.
 import { times } from 'remeda';
 import { addDays, countDaysBetween } from '../time/days.js';
+import { DAYS_PER_WEEK } from '../time/durations.js';
 import { getDay, getInstant, getMinuteOfDay } from '../time/zonedTime.js';
 import { UPCOMING_STATUSES } from './statuses.js';
-
-export const DAYS_PER_WEEK = 7;
 
 function addLocalDays(instant, dayCount, timezone) {
   return getInstant(addDays(getDay(instant, timezone), dayCount), getMinuteOfDay(instant, timezone), timezone);

@@ -1,6 +1,5 @@
 import { partition, sumBy } from 'remeda';
-import { negate } from '../money/arithmetic.js';
-import { sumAmounts } from '../sale/payments.js';
+import { negate, sumAmounts } from '../money/arithmetic.js';
 import { compareAmounts } from './mismatches.js';
 
 const LINE_SUM_FIELDS = ['subtotal', 'discount', 'tax', 'total'];

@@ -1,7 +1,6 @@
 import { partition, sumBy } from 'remeda';
-import { negate } from '../money/arithmetic.js';
+import { negate, sumAmounts } from '../money/arithmetic.js';
 import { getSignedAmount } from '../posting/accounts.js';
-import { sumAmounts } from '../sale/payments.js';
 import { compareAmounts } from './mismatches.js';
 
 /** `payAdjustments` are those of the payroll's person and month, and `cashEntries` are those that paid it. */

@@ -1,4 +1,4 @@
-import { mayPerform } from '../clinical/licence.js';
+import { canPerform } from '../clinical/licence.js';
 
 export function isBookable(member) {
   return member.active && member.takesBookings;
@@ -8,6 +8,6 @@ export function isBookable(member) {
 export function filterPerformers({ staff, profiles, services, day }) {
   return staff.filter((member) => {
     const profile = profiles.find(({ id }) => id === member.id);
-    return services.every((service) => mayPerform({ service, member, profile, day }));
+    return services.every((service) => canPerform({ service, member, profile, day }));
   });
 }

@@ -1,4 +1,5 @@
-import { formatSignature, formatVisitTime } from './visitText.js';
+import { formatEmailFooter } from '../business/businessText.js';
+import { formatVisitTime } from './visitText.js';
 
 const TEXT_BY_CHANGE = {
   confirmed: { subject: 'Your booking is confirmed', describe: (visit) => `${visit} is confirmed. See you then!` },
@@ -28,5 +29,5 @@ export function composeRequesterNotice({ before, after, business }) {
 
   const { subject, describe } = TEXT_BY_CHANGE[change];
   const visit = `${after.items.map((item) => item.name).join(' + ')} on ${formatVisitTime(after, business)}`;
-  return { subject: `${subject}: ${business.name}`, text: `${describe(visit)}\n\n${formatSignature(business)}` };
+  return { subject: `${subject}: ${business.name}`, text: `${describe(visit)}\n\n${formatEmailFooter(business)}` };
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import {
   allowBlank,
   createIntegerSchema,
+  createPeriodSchema,
   createTextSchema,
   daySchema,
   emailSchema,
@@ -13,11 +14,11 @@ import {
   percentSchema,
   phoneSchema,
 } from '../fieldSchemas.js';
+import { channelSchema } from '../messages/schemas.js';
 import { isCurrencyCode } from '../money/currency.js';
-import { MINUTES_PER_DAY } from '../time/durations.js';
+import { WEEKDAYS } from '../time/days.js';
 import { isTimezone } from '../time/zonedTime.js';
 
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const MAX_ADDRESS_LENGTH = 300;
 const MAX_RECEIPT_FOOTER_LENGTH = 500;
 const MAX_CLOSED_DAYS = 1000;
@@ -40,10 +41,7 @@ const requiredProfileSchema = z.strictObject({
   timezone: createChoiceSchema(isTimezone, 'Choose a time zone'),
 });
 
-const minuteOfDaySchema = z.int('Choose a time').min(0, 'Choose a time').max(MINUTES_PER_DAY, 'Choose a time');
-const dayHoursSchema = z
-  .strictObject({ startMinute: minuteOfDaySchema, endMinute: minuteOfDaySchema })
-  .refine((hours) => hours.startMinute < hours.endMinute, { path: ['endMinute'], message: 'Close after you open' });
+const dayHoursSchema = createPeriodSchema('Close after you open');
 const openingHoursSchema = z.strictObject(fromKeys(WEEKDAYS, () => dayHoursSchema.nullable().default(null)));
 
 const closedDaysSchema = z
@@ -55,7 +53,7 @@ const taxSchema = z.strictObject({ serviceRate: percentSchema, productRate: perc
 
 const remindersSchema = z.strictObject({
   hoursBefore: createIntegerSchema({ min: 1, max: MAX_REMINDER_HOURS }),
-  channel: z.enum(['email', 'sms'], 'Choose e-mail or SMS'),
+  channel: channelSchema,
 });
 
 export const createBusinessSchema = requiredProfileSchema.extend({ ownerName: nameSchema, key: allowBlank(idSchema) });

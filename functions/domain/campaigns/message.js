@@ -1,4 +1,4 @@
-import { formatSignature } from '../bookings/visitText.js';
+import { formatEmailFooter } from '../business/businessText.js';
 import { MAX_SMS_LENGTH } from '../messages/contact.js';
 import { Refusal } from '../refusal.js';
 import { fillPlaceholders, hasPlaceholder, VOUCHER_PLACEHOLDER } from './placeholders.js';
@@ -21,7 +21,7 @@ export function composeMessage(campaign, { business, customerName, unsubscribeUr
     return { content, footer: optOutLine, text: `${content}\n${optOutLine}` };
   }
   const subject = fillPlaceholders(campaign.subject || DEFAULT_SUBJECT, facts).replace(/\s+/g, ' ');
-  const footer = `${formatSignature(business)}\nUnsubscribe: ${unsubscribeUrl}`;
+  const footer = `${formatEmailFooter(business)}\nUnsubscribe: ${unsubscribeUrl}`;
   return { subject, content, footer, text: `${content}\n\n${footer}` };
 }
 

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import {
   allowBlank,
-  createIdSchema,
   createIntegerSchema,
   createTextSchema,
   flagSchema,
   idSchema,
   nameSchema,
+  serviceIdSchema,
 } from '../fieldSchemas.js';
-import { CHANNELS } from '../messages/contact.js';
+import { channelSchema } from '../messages/schemas.js';
 import { findUnknownPlaceholder } from './placeholders.js';
 
 const MAX_SUBJECT_LENGTH = 150;
@@ -21,7 +21,6 @@ function createTemplateSchema(options) {
   });
 }
 
-const channelSchema = z.enum(CHANNELS, 'Choose e-mail or SMS');
 const dayCountSchema = createIntegerSchema({ min: 1, max: MAX_FILTER_DAYS });
 
 /** A customer must meet every condition that is set. */
@@ -30,7 +29,7 @@ const filterSchema = z.strictObject({
   noVisitDays: dayCountSchema.optional(),
   hasActiveCard: flagSchema,
   cardEndingDays: dayCountSchema.optional(),
-  serviceId: createIdSchema('Choose a service').optional(),
+  serviceId: serviceIdSchema.optional(),
 });
 
 const messageFields = {

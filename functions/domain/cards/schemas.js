@@ -12,5 +12,3 @@ export const transferCardSchema = z.strictObject({
   customerId: createIdSchema('Choose who gets the card'),
   reason: allowBlank(reasonSchema),
 });
-
-export const cancelCardSchema = z.strictObject({ id: idSchema, reason: reasonSchema });

@@ -1,6 +1,7 @@
 import { fromKeys } from 'remeda';
 import { z } from 'zod';
 import {
+  accountSchema,
   allowBlank,
   amountSchema,
   createTextSchema,
@@ -18,8 +19,6 @@ import { ACCOUNTS } from '../posting/accounts.js';
 
 export const MAX_STORED_CATEGORIES = 100;
 export const MAX_RECURRING_ENTRIES = 50;
-
-const accountSchema = z.enum(ACCOUNTS, 'Choose an account');
 
 const entryFieldsSchema = z.strictObject({
   type: z.enum(['revenue', 'expense'], 'Choose money in or money out'),

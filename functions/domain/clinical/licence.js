@@ -12,7 +12,7 @@ function findViolation({ service, member, profile, day }) {
 }
 
 /** The clinical rule, which has no override: a clinical service needs a doctor who is licensed on `day`. */
-export function assertMayPerform({ service, member, profile, day }) {
+export function assertCanPerform({ service, member, profile, day }) {
   const reason = findViolation({ service, member, profile, day });
   if (!reason) return;
   throw new Refusal(reason, {
@@ -23,7 +23,7 @@ export function assertMayPerform({ service, member, profile, day }) {
 }
 
 /** Whether to offer `member` for `service`: the clinical rule, plus the profile's services (empty means all). */
-export function mayPerform({ service, member, profile, day }) {
+export function canPerform({ service, member, profile, day }) {
   const serviceIds = profile?.serviceIds ?? [];
   const isListed = serviceIds.length === 0 || serviceIds.includes(service.id);
   return isListed && !findViolation({ service, member, profile, day });

@@ -1,5 +1,5 @@
 import { catchRefusal } from '../refusal.js';
-import { assertMayPerform, mayPerform } from './licence.js';
+import { assertCanPerform, canPerform } from './licence.js';
 
 const licence = { number: 'MD-1', issuer: 'Medical Board', expiresAt: '2027-03-31' };
 const LICENSED_VISIT = {
@@ -10,10 +10,10 @@ const LICENSED_VISIT = {
 };
 
 function getRefusalReason(overrides) {
-  return catchRefusal(() => assertMayPerform({ ...LICENSED_VISIT, ...overrides })).refusal?.reason;
+  return catchRefusal(() => assertCanPerform({ ...LICENSED_VISIT, ...overrides })).refusal?.reason;
 }
 
-describe('assertMayPerform', () => {
+describe('assertCanPerform', () => {
   test('accepts a doctor on the last day of the licence', () => {
     expect(getRefusalReason({})).toBeUndefined();
   });
@@ -32,16 +32,16 @@ describe('assertMayPerform', () => {
   });
 });
 
-describe('mayPerform', () => {
+describe('canPerform', () => {
   test('treats an empty service list as all services', () => {
-    expect(mayPerform(LICENSED_VISIT)).toBe(true);
+    expect(canPerform(LICENSED_VISIT)).toBe(true);
   });
 
   test('is false for a service that the profile omits', () => {
-    expect(mayPerform({ ...LICENSED_VISIT, profile: { serviceIds: ['peel'], licence } })).toBe(false);
+    expect(canPerform({ ...LICENSED_VISIT, profile: { serviceIds: ['peel'], licence } })).toBe(false);
   });
 
   test('is false after the licence ends', () => {
-    expect(mayPerform({ ...LICENSED_VISIT, day: '2027-04-01' })).toBe(false);
+    expect(canPerform({ ...LICENSED_VISIT, day: '2027-04-01' })).toBe(false);
   });
 });

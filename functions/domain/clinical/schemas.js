@@ -9,7 +9,7 @@ import {
   nameSchema,
   noteSchema,
 } from '../fieldSchemas.js';
-import { countDaysBetween } from '../time/days.js';
+import { checkDayRange } from '../schemaChecks.js';
 import { isSignaturePath, MAX_SIGNATURE_LENGTH } from './signature.js';
 
 const MAX_PROFILE_SERVICES = 1000;
@@ -87,8 +87,4 @@ export const signConsentSchema = z.strictObject({
 
 export const getTreatmentRegisterSchema = z
   .strictObject({ fromDay: daySchema, toDay: daySchema })
-  .refine(({ fromDay, toDay }) => fromDay <= toDay, { path: ['toDay'], error: 'Choose an end on or after the start' })
-  .refine(({ fromDay, toDay }) => countDaysBetween(fromDay, toDay) < MAX_REGISTER_DAYS, {
-    path: ['toDay'],
-    error: 'Choose a year or less',
-  });
+  .check(checkDayRange(MAX_REGISTER_DAYS));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import {
   allowBlank,
-  createIdSchema,
+  customerIdSchema,
   daySchema,
   emailSchema,
   flagSchema,
@@ -27,8 +27,6 @@ export const saveCustomerSchema = z.strictObject({
   notes: allowBlank(noteSchema),
   marketingOptIn: flagSchema,
 });
-
-const customerIdSchema = createIdSchema('Choose a customer');
 
 export const mergeCustomersSchema = z
   .strictObject({ keptId: customerIdSchema, duplicateId: customerIdSchema })

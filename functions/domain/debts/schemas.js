@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import { createIdSchema, idSchema, positiveAmountSchema, reasonSchema } from '../fieldSchemas.js';
+import { customerIdSchema, idSchema, positiveAmountSchema, reasonSchema } from '../fieldSchemas.js';
 import { moneyMethodSchema } from '../invoices/schemas.js';
-
-const customerIdSchema = createIdSchema('Choose a customer');
 
 export const collectDebtSchema = z.strictObject({
   customerId: customerIdSchema,

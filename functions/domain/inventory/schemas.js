@@ -1,28 +1,26 @@
-import { uniqueBy } from 'remeda';
 import { z } from 'zod';
 import {
+  accountSchema,
   allowBlank,
   amountSchema,
-  createIdSchema,
   createTextSchema,
   flagSchema,
   idSchema,
   nameSchema,
   noteSchema,
   positiveQuantitySchema,
+  productIdSchema,
   quantitySchema,
   reasonSchema,
   signedQuantitySchema,
 } from '../fieldSchemas.js';
-import { ACCOUNTS } from '../posting/accounts.js';
+import { checkUniqueField } from '../schemaChecks.js';
 
 const PRODUCT_KINDS = ['retail', 'consumable'];
 const MAX_DELIVERY_LINES = 200;
 const MAX_COUNT_LINES = 500;
 const MAX_SKU_LENGTH = 64;
 const MAX_UNIT_LENGTH = 20;
-
-const productIdSchema = createIdSchema('Choose a product');
 
 export const saveProductSchema = z.strictObject({
   id: allowBlank(idSchema),
@@ -44,19 +42,15 @@ export const receiveStockSchema = z.strictObject({
     .min(1, 'Add at least one product')
     .max(MAX_DELIVERY_LINES, `A delivery holds at most ${MAX_DELIVERY_LINES} products`),
   supplier: allowBlank(nameSchema),
-  account: allowBlank(z.enum(ACCOUNTS, 'Choose an account')),
+  account: allowBlank(accountSchema),
   note: allowBlank(noteSchema),
 });
-
-export const voidDeliverySchema = z.strictObject({ id: idSchema, reason: reasonSchema });
 
 export const adjustStockSchema = z.strictObject({
   productId: productIdSchema,
   qty: signedQuantitySchema.refine((qty) => qty !== 0, 'Enter a quantity above zero'),
   reason: reasonSchema,
 });
-
-const hasUniqueProducts = (lines) => uniqueBy(lines, (line) => line.productId).length === lines.length;
 
 export const countStockSchema = z.strictObject({
   lines: z
@@ -65,5 +59,5 @@ export const countStockSchema = z.strictObject({
     )
     .min(1, 'Count at least one product')
     .max(MAX_COUNT_LINES, `Count at most ${MAX_COUNT_LINES} products at a time`)
-    .refine(hasUniqueProducts, 'Count each product once'),
+    .check(checkUniqueField('productId', 'Count each product once')),
 });

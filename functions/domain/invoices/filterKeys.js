@@ -1,5 +1,5 @@
 import { unique } from 'remeda';
-import { sumAmounts } from '../sale/payments.js';
+import { sumAmounts } from '../money/arithmetic.js';
 import { getLineStaffId } from './invoiceRecord.js';
 
 /** `type` is `staff`, `item` or `method`. */

@@ -1,7 +1,7 @@
 import { pick, sumBy } from 'remeda';
+import { sumAmounts } from '../money/arithmetic.js';
 import { isMoneyMethod } from '../posting/accounts.js';
 import { sumQuantities } from '../quantity.js';
-import { sumAmounts } from '../sale/payments.js';
 import { groupByFields } from './ledgerRecords.js';
 
 function listNetAmounts(records, fieldNames) {

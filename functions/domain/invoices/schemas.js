@@ -1,4 +1,3 @@
-import { uniqueBy } from 'remeda';
 import { z } from 'zod';
 import {
   allowBlank,
@@ -9,15 +8,13 @@ import {
   reasonSchema,
 } from '../fieldSchemas.js';
 import { MONEY_METHODS } from '../posting/accounts.js';
+import { checkUniqueField } from '../schemaChecks.js';
 
 const MAX_REFUND_LINES = 100;
 
 export const moneyMethodSchema = z.enum(MONEY_METHODS, 'Choose cash, card or transfer');
 
 const lineIndexSchema = z.int('Choose an item').min(0, 'Choose an item');
-const hasUniqueIndexes = (lines) => uniqueBy(lines, (line) => line.index).length === lines.length;
-
-export const voidInvoiceSchema = z.strictObject({ id: idSchema, reason: reasonSchema });
 
 export const refundInvoiceSchema = z.strictObject({
   id: idSchema,
@@ -25,7 +22,7 @@ export const refundInvoiceSchema = z.strictObject({
     .array(z.strictObject({ index: lineIndexSchema, qty: positiveQuantitySchema, restock: flagSchema }))
     .min(1, 'Choose what to refund')
     .max(MAX_REFUND_LINES)
-    .refine(hasUniqueIndexes, 'List each item once'),
+    .check(checkUniqueField('index', 'List each item once')),
   reason: reasonSchema,
   // Returns all the money by this method instead of by those that paid.
   method: allowBlank(moneyMethodSchema),

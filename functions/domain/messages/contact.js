@@ -2,7 +2,6 @@ import { getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumbe
 import { emailSchema } from '../fieldSchemas.js';
 import { getSubscriptionStatus } from '../subscription/status.js';
 
-export const CHANNELS = ['email', 'sms'];
 export const MAX_SMS_LENGTH = 320;
 export const ADDRESS_FIELD_BY_CHANNEL = { email: 'email', sms: 'phone' };
 

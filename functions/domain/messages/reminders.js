@@ -1,4 +1,5 @@
-import { formatSignature, formatVisitTime } from '../bookings/visitText.js';
+import { formatVisitTime } from '../bookings/visitText.js';
+import { formatEmailFooter } from '../business/businessText.js';
 import { formatPhone } from '../phone.js';
 import { addDays } from '../time/days.js';
 import { HOUR_MS } from '../time/durations.js';
@@ -52,6 +53,6 @@ export function composeReminder({ appointment, business, channel }) {
   if (channel === 'sms') return { text: reminder + advice };
   return {
     subject: `Reminder: your appointment at ${business.name}`,
-    text: `${reminder}${advice}\n\n${formatSignature(business)}`,
+    text: `${reminder}${advice}\n\n${formatEmailFooter(business)}`,
   };
 }

@@ -1,3 +1,5 @@
+import { sumBy } from 'remeda';
+
 const PERCENT_SCALE = 1000;
 
 export function assertInteger(value, name = 'amount') {
@@ -50,4 +52,8 @@ export function allocateAmount(amount, weights) {
     .sort((first, second) => Number(second.remainder - first.remainder) || first.index - second.index)
     .slice(0, unallocated);
   return shares.map((share) => share.floor + (roundedUpShares.includes(share) ? 1 : 0));
+}
+
+export function sumAmounts(records) {
+  return sumBy(records, (record) => record.amount);
 }

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import {
   allowBlank,
   amountSchema,
-  createIdSchema,
   createIntegerSchema,
   createTextSchema,
   daySchema,
@@ -11,15 +10,15 @@ import {
   nameSchema,
   percentSchema,
   positiveAmountSchema,
+  serviceIdSchema,
 } from '../fieldSchemas.js';
-import { checkDependentFields } from '../services/dependentFields.js';
+import { checkDependentFields } from '../schemaChecks.js';
 
 const MAX_SESSIONS = 1000;
 const MAX_VALID_DAYS = 36_500;
 const MAX_CODE_LENGTH = 40;
 const MAX_VOUCHER_USES = 1_000_000;
 
-const serviceIdSchema = createIdSchema('Choose a service');
 const sessionsSchema = createIntegerSchema({ min: 1, max: MAX_SESSIONS });
 
 export const saveCardTemplateSchema = z

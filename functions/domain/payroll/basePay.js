@@ -2,9 +2,9 @@ import { isDeepEqual } from 'remeda';
 import { prorateAmount } from '../money/arithmetic.js';
 import { isEmployedInMonth } from '../staff/employment.js';
 import { getRateInMonth } from '../staff/payRates.js';
-import { getMonthRange } from '../time/days.js';
+import { getMonthRange, listMonths } from '../time/days.js';
 import { HOUR_MS } from '../time/durations.js';
-import { listMonths, sumWorkedMs } from '../timekeeping/shifts.js';
+import { sumWorkedMs } from '../timekeeping/shifts.js';
 
 function getPayTerms({ member, payRates }, month) {
   return { ...getRateInMonth(payRates, month), isEmployed: isEmployedInMonth(member, month) };

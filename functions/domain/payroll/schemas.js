@@ -31,5 +31,3 @@ export const addPayAdjustmentSchema = z
     account: allowBlank(accountSchema),
   })
   .refine(({ kind, account }) => kind !== 'advance' || account, { path: ['account'], message: ACCOUNT_MESSAGE });
-
-export const reversePayAdjustmentSchema = z.strictObject({ id: idSchema, reason: reasonSchema });

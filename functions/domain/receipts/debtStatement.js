@@ -3,7 +3,7 @@ import { formatDebtAge } from '../debts/debtAges.js';
 import { sortOldestFirst } from '../debts/openInvoices.js';
 import { formatInvoiceTitle } from '../invoices/invoiceRecord.js';
 import { groupByFields } from '../invoices/ledgerRecords.js';
-import { sumAmounts } from '../sale/payments.js';
+import { sumAmounts } from '../money/arithmetic.js';
 import { joinCaption } from '../text.js';
 import { formatDay } from '../time/timeText.js';
 import { compileSections } from './receiptParts.js';

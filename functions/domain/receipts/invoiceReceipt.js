@@ -2,7 +2,7 @@ import { groupBy, sumBy } from 'remeda';
 import { formatCardRemainder, formatCardValidity } from '../cards/cardText.js';
 import { formatInvoiceTitle } from '../invoices/invoiceRecord.js';
 import { formatMoney } from '../money/amountText.js';
-import { sumAmounts } from '../sale/payments.js';
+import { sumAmounts } from '../money/arithmetic.js';
 import { joinCaption } from '../text.js';
 import { METHOD_LABELS } from './methodLabels.js';
 import { compileSections, listReceiptFacts } from './receiptParts.js';

@@ -2,7 +2,6 @@
 // A fact is `{ label, value }`; a section is `{ title, rows }`; a row is `{ label, caption, code, value, isTotal }`,
 // plus a `source` (`{ refKind, refId }`) when it stands for another record.
 import { formatMoney } from '../money/amountText.js';
-import { formatPhone } from '../phone.js';
 import { formatDateTime } from '../time/timeText.js';
 
 /** Skips falsy rows and empty sections, and formats each row's `amount` as its `value`. */
@@ -12,10 +11,6 @@ export function compileSections(sections, business) {
   return sections
     .map((section) => ({ ...section, rows: section.rows.filter(Boolean).map(formatRow) }))
     .filter((section) => section.rows.length > 0);
-}
-
-export function listBusinessDetails(business) {
-  return [business.address, formatPhone(business.phone, business.country)].filter(Boolean);
 }
 
 export function listReceiptFacts(record, { business, customerName, staffById }) {

@@ -1,6 +1,6 @@
 // Styles are inline because mail clients drop style sheets, and relative so that they scale to any paper.
+import { listBusinessDetails } from '../business/businessText.js';
 import { markup } from '../html.js';
-import { listBusinessDetails } from './receiptParts.js';
 
 function renderRow({ label, caption, code, value, isTotal }) {
   return markup`

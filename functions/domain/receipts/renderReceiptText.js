@@ -1,5 +1,5 @@
+import { listBusinessDetails } from '../business/businessText.js';
 import { joinCaption } from '../text.js';
-import { listBusinessDetails } from './receiptParts.js';
 
 function renderRow({ label, caption, code, value }) {
   const details = joinCaption(caption, code && `code ${code}`);

@@ -1,8 +1,7 @@
 import { sumBy } from 'remeda';
 import { groupByFields } from '../invoices/ledgerRecords.js';
-import { allocateAmount, prorateAmount } from '../money/arithmetic.js';
+import { allocateAmount, prorateAmount, sumAmounts } from '../money/arithmetic.js';
 import { isMoneyMethod } from '../posting/accounts.js';
-import { sumAmounts } from '../sale/payments.js';
 
 /** The part of a refund line that may return to a prepaid card: all of it if one helped to pay the line. */
 export function getPrepaidWeight({ line, total }) {

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { allocateAmount } from '../money/arithmetic.js';
-import { sumAmounts } from '../sale/payments.js';
+import { allocateAmount, sumAmounts } from '../money/arithmetic.js';
 import { splitRefund } from './splitRefund.js';
 
 const createPayments = ({ prepaid, cash }) => [

@@ -1,5 +1,5 @@
 import { sumBy } from 'remeda';
-import { assertMayPerform } from '../clinical/licence.js';
+import { assertCanPerform } from '../clinical/licence.js';
 import { Refusal } from '../refusal.js';
 import { getCatalogItem } from './cartLines.js';
 
@@ -27,7 +27,7 @@ function assertPerformer(line, item, appointment, { staff, profiles, today }) {
     throw new Refusal('performer_left', { name: member.name });
   }
   if (line.kind === 'service') {
-    assertMayPerform({ service: item, member, profile: profiles[line.performerId], day: appointment?.day ?? today });
+    assertCanPerform({ service: item, member, profile: profiles[line.performerId], day: appointment?.day ?? today });
   }
 }
 

@@ -1,12 +1,8 @@
-import { groupBy, partition, sum, sumBy } from 'remeda';
-import { allocateAmount } from '../money/arithmetic.js';
+import { groupBy, partition, sum } from 'remeda';
+import { allocateAmount, sumAmounts } from '../money/arithmetic.js';
 import { Refusal } from '../refusal.js';
 import { assertCardCovers } from './cardUse.js';
 import { acceptsVoucherAndPrepaid } from './cartLines.js';
-
-export function sumAmounts(records) {
-  return sumBy(records, (record) => record.amount);
-}
 
 /** Returns one payment per method and card, and none of zero. */
 function mergePayments(payments) {

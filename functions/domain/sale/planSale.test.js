@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { mapValues, sumBy } from 'remeda';
+import { sumAmounts } from '../money/arithmetic.js';
 import { CARD_TEMPLATE_DEFAULTS, VOUCHER_DEFAULTS } from '../offers/offerRecords.js';
 import { catchRefusal } from '../refusal.js';
 import { SERVICE_DEFAULTS } from '../services/serviceRecord.js';
-import { sumAmounts } from './payments.js';
 import { planSale } from './planSale.js';
 
 function createRecords(defaults, fieldsById) {

@@ -1,19 +1,14 @@
 import { fromKeys } from 'remeda';
 import { z } from 'zod';
-import { staffIdSchema } from '../appointments/schemas.js';
-import { WEEKDAYS } from '../business/schemas.js';
-import { allowBlank, daySchema, idSchema, nameSchema } from '../fieldSchemas.js';
-import { MINUTES_PER_DAY } from '../time/durations.js';
-import { checkDayRange } from './dayRange.js';
+import { allowBlank, createPeriodSchema, daySchema, idSchema, nameSchema, staffIdSchema } from '../fieldSchemas.js';
+import { checkDayRange } from '../schemaChecks.js';
+import { WEEKDAYS } from '../time/days.js';
 
 export const MAX_BREAKS_PER_DAY = 4;
 const MAX_TIME_OFF_DAYS = 366;
 const MAX_SERVICES_PER_ROOM = 200;
 
-const minuteOfDaySchema = z.int('Choose a time').min(0, 'Choose a time').max(MINUTES_PER_DAY, 'Choose a time');
-const periodSchema = z
-  .strictObject({ startMinute: minuteOfDaySchema, endMinute: minuteOfDaySchema })
-  .refine((period) => period.startMinute < period.endMinute, { path: ['endMinute'], message: 'End after the start' });
+const periodSchema = createPeriodSchema('End after the start');
 
 function areBreaksWithinHours({ startMinute, endMinute, breaks }) {
   return breaks.every((period) => period.startMinute >= startMinute && period.endMinute <= endMinute);

@@ -1,9 +1,7 @@
-import { uniqueBy } from 'remeda';
 import { z } from 'zod';
 import {
   allowBlank,
   amountSchema,
-  createIdSchema,
   createIntegerSchema,
   flagSchema,
   idSchema,
@@ -11,18 +9,19 @@ import {
   noteSchema,
   percentSchema,
   positiveQuantitySchema,
+  productIdSchema,
 } from '../fieldSchemas.js';
 import { MAX_ROOM_COUNT } from '../schedules/limits.js';
-import { checkDependentFields } from './dependentFields.js';
+import { checkDependentFields, checkUniqueField } from '../schemaChecks.js';
 
 const MAX_DURATION_MIN = 720;
 const MAX_CLEANUP_MIN = 240;
 const MAX_CONSUMABLES = 30;
 
 const consumablesSchema = z
-  .array(z.strictObject({ productId: createIdSchema('Choose a product'), qtyPerSession: positiveQuantitySchema }))
+  .array(z.strictObject({ productId: productIdSchema, qtyPerSession: positiveQuantitySchema }))
   .max(MAX_CONSUMABLES, `List at most ${MAX_CONSUMABLES} products`)
-  .refine((items) => uniqueBy(items, (item) => item.productId).length === items.length, 'List each product once');
+  .check(checkUniqueField('productId', 'List each product once'));
 
 const serviceFields = {
   name: nameSchema,

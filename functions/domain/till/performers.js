@@ -1,11 +1,11 @@
-import { mayPerform } from '../clinical/licence.js';
+import { canPerform } from '../clinical/licence.js';
 
 /** The staff to offer for a line: those who perform its service, or anyone as the seller of a product or card. */
 export function listPerformers({ kind, refId }, { staff, services, profiles, today }) {
   const activeStaff = Object.values(staff).filter((member) => member.active);
   if (kind !== 'service') return activeStaff;
   return activeStaff.filter((member) =>
-    mayPerform({ service: services[refId], member, profile: profiles[member.id], day: today }),
+    canPerform({ service: services[refId], member, profile: profiles[member.id], day: today }),
   );
 }
 

@@ -1,6 +1,7 @@
 import { partition } from 'remeda';
+import { sumAmounts } from '../money/arithmetic.js';
 import { isMoneyMethod } from '../posting/accounts.js';
-import { getPrepaidLimit, sumAmounts } from '../sale/payments.js';
+import { getPrepaidLimit } from '../sale/payments.js';
 import { splitTip } from '../sale/tips.js';
 import { listUsableCards } from './heldCards.js';
 

@@ -7,6 +7,8 @@ import { getISODay } from 'date-fns/getISODay';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 /** Returns midnight in the device's zone, for libraries that take a Date. */
 export function toLocalDate(day) {
   return parseISO(day);
@@ -49,4 +51,11 @@ export function addMonths(month, monthCount) {
 
 export function getMonthRange(month) {
   return { fromDay: `${month}-01`, toDay: fromLocalDate(lastDayOfMonth(toLocalDate(month))) };
+}
+
+/** Both ends are included. */
+export function listMonths(fromMonth, toMonth) {
+  const months = [];
+  for (let month = fromMonth; month <= toMonth; month = addMonths(month, 1)) months.push(month);
+  return months;
 }

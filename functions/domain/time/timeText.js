@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { countDaysBetween, toLocalDate } from './days.js';
+import { countDaysBetween, getMonth, toLocalDate } from './days.js';
 import { getDay, getMinuteOfDay } from './zonedTime.js';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -21,7 +21,7 @@ export function formatRelativeDay(day, today) {
 
 export function formatDayRange({ fromDay, toDay }) {
   if (fromDay === toDay) return formatDay(toDay);
-  if (fromDay.slice(0, 7) === toDay.slice(0, 7)) return `${formatDay(fromDay, 'd')}–${formatDay(toDay)}`;
+  if (getMonth(fromDay) === getMonth(toDay)) return `${formatDay(fromDay, 'd')}–${formatDay(toDay)}`;
   return `${formatDay(fromDay, 'd MMM yyyy')} – ${formatDay(toDay, 'd MMM yyyy')}`;
 }
 

@@ -1,8 +1,5 @@
 // Query descriptors that the server and the app share. Without a `staffId` they cover every member.
-
-export function listStaffConditions(staffId) {
-  return staffId ? [['staffId', '==', staffId]] : [];
-}
+import { listStaffConditions } from '../queryConditions.js';
 
 export function buildMonthShiftsQuery({ month, staffId }) {
   return { collection: 'timeEntries', where: [['months', 'array-contains', month], ...listStaffConditions(staffId)] };

@@ -26,5 +26,3 @@ export const saveTimeEntrySchema = z
     path: ['clockOut'],
     message: `A shift can last at most ${MAX_SHIFT_HOURS} hours`,
   });
-
-export const removeTimeEntrySchema = z.strictObject({ id: idSchema, reason: reasonSchema });

@@ -1,5 +1,5 @@
 import { sumBy, unique } from 'remeda';
-import { addMonths, getMonth } from '../time/days.js';
+import { getMonth, listMonths } from '../time/days.js';
 import { HOUR_MS, MINUTE_MS } from '../time/durations.js';
 import { formatDuration } from '../time/timeText.js';
 import { getDay, getDayEnd, getDayStart } from '../time/zonedTime.js';
@@ -45,13 +45,6 @@ export function sumWorkedMs(shifts, { fromDay, toDay }, timezone) {
 
 export function formatWorkedTime(workedMs) {
   return workedMs === 0 ? '0 h' : formatDuration(Math.floor(workedMs / MINUTE_MS));
-}
-
-/** Both ends are included. */
-export function listMonths(fromMonth, toMonth) {
-  const months = [];
-  for (let month = fromMonth; month <= toMonth; month = addMonths(month, 1)) months.push(month);
-  return months;
 }
 
 /** The months that a shift touches, stored so that payroll finds a shift that began in an earlier month. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { customerIdSchema, serviceIdsSchema } from '../appointments/schemas.js';
-import { allowBlank, daySchema, idSchema, noteSchema } from '../fieldSchemas.js';
-import { checkDayRange } from '../schedules/dayRange.js';
+import { serviceIdsSchema } from '../appointments/schemas.js';
+import { allowBlank, customerIdSchema, daySchema, idSchema, noteSchema } from '../fieldSchemas.js';
+import { checkDayRange } from '../schemaChecks.js';
 import { DAY_PARTS } from './matches.js';
 
 const MAX_WAITING_DAYS = 92;

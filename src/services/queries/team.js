@@ -1,7 +1,8 @@
 import { getCommissionTotalsId } from '@bluebell/functions/domain/posting/runningTotals';
+import { listStaffConditions } from '@bluebell/functions/domain/queryConditions';
 import { addDays, getMonthRange } from '@bluebell/functions/domain/time/days';
 import { getDayEnd, getDayStart } from '@bluebell/functions/domain/time/zonedTime';
-import { buildOpenShiftsQuery, listStaffConditions } from '@bluebell/functions/domain/timekeeping/queries';
+import { buildOpenShiftsQuery } from '@bluebell/functions/domain/timekeeping/queries';
 import { SHIFT_FLAGS } from '@bluebell/functions/domain/timekeeping/shifts';
 
 export const MAX_TABLE_SHIFT_COUNT = 2000;

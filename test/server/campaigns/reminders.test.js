@@ -1,5 +1,5 @@
 import { pick } from 'remeda';
-import { pollOutreach } from '../../../functions/campaigns/pollOutreach.js';
+import { pollPendingMessages } from '../../../functions/campaigns/pollPendingMessages.js';
 import { sendReminders } from '../../../functions/campaigns/sendReminders.js';
 import { addAppointment, advanceAppointment, toSalonInstant } from '../../support/appointmentBuilders.js';
 import { addSubscriber, setUsedQuota, stubSendErrors } from '../../support/campaignBuilders.js';
@@ -22,7 +22,7 @@ function pollAt(time, day) {
 }
 
 test('the schedule enqueues a task for a business with reminders on', async () => {
-  await pollOutreach(salon.dependencies);
+  await pollPendingMessages(salon.dependencies);
 
   expect(salon.queuedTasks).toContainEqual({ name: 'sendReminders', data: { businessId: salon.id } });
 });

@@ -1,4 +1,4 @@
-import { pollOutreach } from '../../../functions/campaigns/pollOutreach.js';
+import { pollPendingMessages } from '../../../functions/campaigns/pollPendingMessages.js';
 import { sendCampaignChunk } from '../../../functions/campaigns/sendCampaignChunk.js';
 import { DAY_MS, MINUTE_MS } from '../../../functions/domain/time/durations.js';
 import { toSalonInstant } from '../../support/appointmentBuilders.js';
@@ -96,7 +96,7 @@ describe('sending', () => {
     expect(await runCampaign(salon, campaignId)).toMatchObject({ status: 'sending', delivered: 0 });
 
     salon.clock.now = toSalonInstant('08:00', '2027-03-02');
-    await pollOutreach(salon.dependencies);
+    await pollPendingMessages(salon.dependencies);
     // The poll also enqueues the campaigns of other tests' salons.
     const ownTask = salon.queuedTasks.splice(0).find(({ data }) => data.campaignId === campaignId);
     salon.queuedTasks.push(ownTask);

@@ -1,4 +1,4 @@
-import { WEEKDAYS } from '@bluebell/functions/domain/business/schemas';
+import { WEEKDAYS } from '@bluebell/functions/domain/time/days';
 import { useFormikContext } from 'formik';
 import { Fragment } from 'react';
 import { mapValues } from 'remeda';

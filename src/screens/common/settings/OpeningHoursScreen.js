@@ -1,5 +1,4 @@
-import { WEEKDAYS } from '@bluebell/functions/domain/business/schemas';
-import { addDays } from '@bluebell/functions/domain/time/days';
+import { addDays, WEEKDAYS } from '@bluebell/functions/domain/time/days';
 import { fromKeys } from 'remeda';
 import FormScreen from '../../../components/form/FormScreen';
 import useSalon from '../../../hooks/useSalon';

@@ -1,4 +1,4 @@
-import { removeTimeEntrySchema } from '@bluebell/functions/domain/timekeeping/schemas';
+import { idWithReasonSchema } from '@bluebell/functions/domain/fieldSchemas';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import useCommandForm from '../../../hooks/useCommandForm';
@@ -6,7 +6,7 @@ import useCommandForm from '../../../hooks/useCommandForm';
 export default function RemoveShiftSheet({ shift, onClose }) {
   const form = useCommandForm({
     command: 'removeTimeEntry',
-    schema: removeTimeEntrySchema,
+    schema: idWithReasonSchema,
     initialValues: { id: shift.id, reason: '' },
     successMessage: 'Shift removed',
     onSaved: onClose,

@@ -1,5 +1,5 @@
 import { formatCardUnits } from '@bluebell/functions/domain/cards/cardText';
-import { cancelCardSchema } from '@bluebell/functions/domain/cards/schemas';
+import { idWithReasonSchema } from '@bluebell/functions/domain/fieldSchemas';
 import { getRemainingUnits } from '@bluebell/functions/domain/posting/cardBalance';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
@@ -10,7 +10,7 @@ export default function CancelCardSheet({ card, onClose }) {
   const { business } = useSalon();
   const form = useCommandForm({
     command: 'cancelCard',
-    schema: cancelCardSchema,
+    schema: idWithReasonSchema,
     initialValues: { id: card.id, reason: '' },
     successMessage: 'Card cancelled',
     onSaved: onClose,

@@ -1,5 +1,5 @@
+import { sumAmounts } from '@bluebell/functions/domain/money/arithmetic';
 import { MONEY_METHODS } from '@bluebell/functions/domain/posting/accounts';
-import { sumAmounts } from '@bluebell/functions/domain/sale/payments';
 import { joinCaption } from '@bluebell/functions/domain/text';
 import { listPrepaidCards } from '@bluebell/functions/domain/till/tender';
 import { useDispatch } from 'react-redux';

@@ -1,5 +1,4 @@
-import { applyPercent } from '@bluebell/functions/domain/money/arithmetic';
-import { sumAmounts } from '@bluebell/functions/domain/sale/payments';
+import { applyPercent, sumAmounts } from '@bluebell/functions/domain/money/arithmetic';
 import { tipSchema } from '@bluebell/functions/domain/sale/schemas';
 import { splitTip } from '@bluebell/functions/domain/sale/tips';
 import { useDispatch } from 'react-redux';

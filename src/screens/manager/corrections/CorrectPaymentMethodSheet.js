@@ -1,7 +1,7 @@
 import { groupByFields } from '@bluebell/functions/domain/invoices/ledgerRecords';
 import { correctPaymentMethodSchema } from '@bluebell/functions/domain/invoices/schemas';
+import { sumAmounts } from '@bluebell/functions/domain/money/arithmetic';
 import { METHOD_LABELS } from '@bluebell/functions/domain/receipts/methodLabels';
-import { sumAmounts } from '@bluebell/functions/domain/sale/payments';
 import { joinCaption } from '@bluebell/functions/domain/text';
 import Field from '../../../components/form/Field';
 import PickerInput from '../../../components/form/PickerInput';

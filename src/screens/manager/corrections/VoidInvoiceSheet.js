@@ -1,5 +1,5 @@
+import { idWithReasonSchema } from '@bluebell/functions/domain/fieldSchemas';
 import { formatInvoiceTitle } from '@bluebell/functions/domain/invoices/invoiceRecord';
-import { voidInvoiceSchema } from '@bluebell/functions/domain/invoices/schemas';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import CorrectionPreview from './CorrectionPreview';
@@ -9,7 +9,7 @@ export default function VoidInvoiceSheet({ invoice, onClose }) {
   const { form, previewQuery, isSubmitDisabled } = useCorrectionForm({
     command: 'voidInvoice',
     previewCommand: 'previewVoidInvoice',
-    schema: voidInvoiceSchema,
+    schema: idWithReasonSchema,
     initialValues: { id: invoice.id, reason: '' },
     successMessage: 'Invoice voided',
     onSaved: onClose,

@@ -1,4 +1,4 @@
-import { sumAmounts } from '@bluebell/functions/domain/sale/payments';
+import { sumAmounts } from '@bluebell/functions/domain/money/arithmetic';
 import { formatCount } from '@bluebell/functions/domain/text';
 import { sumBy } from 'remeda';
 import Card from '../../../components/Card';

@@ -1,4 +1,4 @@
-import { voidDeliverySchema } from '@bluebell/functions/domain/inventory/schemas';
+import { idWithReasonSchema } from '@bluebell/functions/domain/fieldSchemas';
 import { formatSignedMoney } from '@bluebell/functions/domain/money/amountText';
 import AmountRow from '../../../components/AmountRow';
 import ReasonSheet from '../../../components/form/ReasonSheet';
@@ -14,7 +14,7 @@ export default function VoidDeliverySheet({ delivery, onClose }) {
       title="Void this delivery?"
       subtitle="These changes are posted today. The delivery stays in the history."
       command="voidDelivery"
-      schema={voidDeliverySchema}
+      schema={idWithReasonSchema}
       id={delivery.id}
       placeholder="Entered twice, wrong quantity, sent back…"
       submitLabel="Void delivery"

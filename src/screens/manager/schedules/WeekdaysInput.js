@@ -1,4 +1,4 @@
-import { WEEKDAYS } from '@bluebell/functions/domain/business/schemas';
+import { WEEKDAYS } from '@bluebell/functions/domain/time/days';
 import Chip from '../../../components/Chip';
 import Row from '../../../components/Row';
 import { formatWeekday } from './scheduleText';

@@ -1,4 +1,4 @@
-import { WEEKDAYS } from '@bluebell/functions/domain/business/schemas';
+import { WEEKDAYS } from '@bluebell/functions/domain/time/days';
 import { useState } from 'react';
 import EmptyState from '../../../components/EmptyState';
 import ListCard from '../../../components/ListCard';

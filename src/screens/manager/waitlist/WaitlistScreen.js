@@ -1,6 +1,6 @@
-import { DAYS_PER_WEEK } from '@bluebell/functions/domain/appointments/series';
 import { joinCaption } from '@bluebell/functions/domain/text';
 import { addDays } from '@bluebell/functions/domain/time/days';
+import { DAYS_PER_WEEK } from '@bluebell/functions/domain/time/durations';
 import { formatDay, formatDayRange } from '@bluebell/functions/domain/time/timeText';
 import { useState } from 'react';
 import Screen from '../../../components/frame/Screen';

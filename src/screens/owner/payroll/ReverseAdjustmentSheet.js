@@ -1,4 +1,4 @@
-import { reversePayAdjustmentSchema } from '@bluebell/functions/domain/payroll/schemas';
+import { idWithReasonSchema } from '@bluebell/functions/domain/fieldSchemas';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import useCommandForm from '../../../hooks/useCommandForm';
@@ -8,7 +8,7 @@ export default function ReverseAdjustmentSheet({ line, onSaved, onClose }) {
   const { formatMoney } = useSalon();
   const form = useCommandForm({
     command: 'reversePayAdjustment',
-    schema: reversePayAdjustmentSchema,
+    schema: idWithReasonSchema,
     initialValues: { id: line.id, reason: '' },
     successMessage: 'Taken back',
     onSaved,

@@ -1,6 +1,5 @@
-import { addMonths, getMonth } from '@bluebell/functions/domain/time/days';
+import { addMonths, getMonth, listMonths } from '@bluebell/functions/domain/time/days';
 import { formatMonth } from '@bluebell/functions/domain/time/timeText';
-import { listMonths } from '@bluebell/functions/domain/timekeeping/shifts';
 import Card from '../../../components/Card';
 import AmountInput from '../../../components/form/AmountInput';
 import Field from '../../../components/form/Field';

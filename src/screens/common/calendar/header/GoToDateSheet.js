@@ -1,6 +1,6 @@
-import { DAYS_PER_WEEK } from '@bluebell/functions/domain/appointments/series';
 import { formatCount } from '@bluebell/functions/domain/text';
 import { addDays } from '@bluebell/functions/domain/time/days';
+import { DAYS_PER_WEEK } from '@bluebell/functions/domain/time/durations';
 import { useState } from 'react';
 import Button from '../../../../components/Button';
 import Chip from '../../../../components/Chip';

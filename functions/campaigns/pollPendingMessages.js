@@ -21,6 +21,6 @@ async function enqueueUnfinishedCampaigns({ db, enqueueTask }) {
   }
 }
 
-export async function pollOutreach(dependencies) {
+export async function pollPendingMessages(dependencies) {
   await Promise.all([enqueueReminders(dependencies), enqueueUnfinishedCampaigns(dependencies)]);
 }
