@@ -1,11 +1,13 @@
 import { execa } from 'execa';
 import { createWriteStream, existsSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { CLI_ENVIRONMENT, HOST, PROJECT_ID } from '../environment.js';
 import { SetupError } from './preflight.js';
 
 const CONFIG_PATH = 'firebase.dev.json';
 const LAN_CONFIG_PATH = 'firebase.lan.json';
+const CLI_SETTINGS_DIRECTORY = path.resolve('.cache/firebase-cli');
 const READY_TEXT = 'All emulators ready';
 export const EMULATOR_LOG_PATH = 'emulators.log';
 
@@ -16,6 +18,13 @@ async function writeLanConfig() {
   return LAN_CONFIG_PATH;
 }
 
+/** Settings of its own keep the CLI from the developer's credentials, and from fetching its message of the day. */
+async function writeCliSettings() {
+  await mkdir(`${CLI_SETTINGS_DIRECTORY}/configstore`, { recursive: true });
+  const settings = { motd: { fetched: Date.now() }, usage: false };
+  await writeFile(`${CLI_SETTINGS_DIRECTORY}/configstore/firebase-tools.json`, JSON.stringify(settings));
+}
+
 function listDataArguments(dataDirectory) {
   if (!dataDirectory) return [];
   return [`--export-on-exit=${dataDirectory}`, ...(existsSync(dataDirectory) ? [`--import=${dataDirectory}`] : [])];
@@ -24,6 +33,7 @@ function listDataArguments(dataDirectory) {
 /** Resolves once the emulators are ready. With `dataDirectory`, they load their data from it and save it on exit. */
 export async function startEmulators({ dataDirectory, isLan, onExit }) {
   const configPath = isLan ? await writeLanConfig() : CONFIG_PATH;
+  await writeCliSettings();
   const cli = execa(
     'firebase',
     [
@@ -36,7 +46,7 @@ export async function startEmulators({ dataDirectory, isLan, onExit }) {
     {
       // Detached from the terminal, because a second SIGINT makes the CLI quit without saving.
       detached: true,
-      env: { ...CLI_ENVIRONMENT, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+      env: { ...CLI_ENVIRONMENT, XDG_CONFIG_HOME: CLI_SETTINGS_DIRECTORY, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
       stdin: 'ignore',
       all: true,
       buffer: false,
