@@ -1,21 +1,24 @@
-import { UPCOMING_STATUSES } from '../../domain/appointments/statuses.js';
+import { APPOINTMENT_STATUSES } from '../../domain/appointments/statuses.js';
 import { idInputSchema } from '../../domain/fieldSchemas.js';
 
+// Includes cancellations and no-shows, because they can be undone.
+const UNCOMPLETED_STATUSES = APPOINTMENT_STATUSES.filter((status) => status !== 'completed');
+
 async function isProductReferenced(store, productId) {
-  const [moves, services, openAppointments] = await Promise.all([
+  const [moves, services, uncompletedAppointments] = await Promise.all([
     store.query({ collection: 'stockMoves', where: [['productId', '==', productId]], limit: 1 }),
     store.query({ collection: 'services', select: ['consumables'] }),
     // Consumables that were recorded on a visit become stock moves only at its completion.
     store.query({
       collection: 'appointments',
       where: [
-        ['status', 'in', [...UPCOMING_STATUSES, 'checked_in']],
+        ['status', 'in', UNCOMPLETED_STATUSES],
         ['consumables', '!=', null],
       ],
       select: ['consumables'],
     }),
   ]);
-  const consumables = [...services, ...openAppointments].flatMap((record) => record.consumables);
+  const consumables = [...services, ...uncompletedAppointments].flatMap((record) => record.consumables);
   return moves.length > 0 || consumables.some((consumable) => consumable.productId === productId);
 }
 

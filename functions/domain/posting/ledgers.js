@@ -1,6 +1,7 @@
 import { mapValues, omit, pick } from 'remeda';
 import { negate } from '../money/arithmetic.js';
 import { getSignedAmount, toTypeAndAmount } from './accounts.js';
+import { negateStockMove, sortLatestFirst } from './stockBalance.js';
 
 /** The fields that `completePosting` adds to every ledger record. */
 const METADATA_FIELDS = ['id', 'at', 'day', 'byStaffId', 'event', 'refKind', 'refId', 'refLabel', 'note'];
@@ -18,7 +19,7 @@ const NEGATE_BY_LEDGER = {
   payments: (payment) => negateFields(payment, ['amount']),
   debtMoves: (move) => negateFields(move, ['amount']),
   cardMoves: (move) => negateFields(move, ['delta']),
-  stockMoves: (move) => negateFields(move, ['qty', 'value', 'totalCost']),
+  stockMoves: negateStockMove,
   commissions: (commission) => negateFields(commission, ['amount']),
   visitMoves: (move) => negateFields(move, ['count']),
   cashEntries: (entry) => ({ ...entry, ...toTypeAndAmount(negate(getSignedAmount(entry))) }),
@@ -28,7 +29,12 @@ export const LEDGERS = Object.keys(NEGATE_BY_LEDGER);
 
 /** Maps `{ ledger: storedRecords }` to the records that cancel them, ready for a new posting. */
 export function reverseRecords(recordsByLedger) {
-  return mapValues(recordsByLedger, (records, ledger) =>
-    records.map((record) => ({ ...NEGATE_BY_LEDGER[ledger](omit(record, METADATA_FIELDS)), reversesId: record.id })),
-  );
+  return mapValues(recordsByLedger, (records, ledger) => {
+    // The value of a stock move depends on the level before it, so only the reverse order restores that value.
+    const orderedRecords = ledger === 'stockMoves' ? sortLatestFirst(records) : records;
+    return orderedRecords.map((record) => ({
+      ...NEGATE_BY_LEDGER[ledger](omit(record, METADATA_FIELDS)),
+      reversesId: record.id,
+    }));
+  });
 }

@@ -1,5 +1,6 @@
 import { createRevenueAdjustment, getLineStaffId } from '../invoices/invoiceRecord.js';
 import { allocateAmount, negate } from '../money/arithmetic.js';
+import { negateStockMove } from '../posting/stockBalance.js';
 import { prorateByQuantity } from '../quantity.js';
 import { getPrepaidWeight } from './splitRefund.js';
 
@@ -26,14 +27,14 @@ export function listRestockMoves({ invoice, refundLines, stockMoves }) {
   return refundLines
     .filter((refundLine) => refundLine.restock)
     .map(({ line, index, qty }) => {
-      const saleMove = stockMoves.find((move) => move.lineIndex === index && move.qty < 0);
+      const { value } = negateStockMove(stockMoves.find((move) => move.lineIndex === index && move.qty < 0));
       return {
         invoiceId: invoice.id,
         lineIndex: index,
         productId: line.refId,
         qty,
         reason: 'sale',
-        value: prorateByQuantity(negate(saleMove.value), qty, line.qty),
+        ...(value === undefined ? {} : { value: prorateByQuantity(value, qty, line.qty) }),
       };
     });
 }

@@ -75,6 +75,15 @@ describe('removeProduct', () => {
     expect(await removeProduct(id)).toMatchObject({ active: false });
   });
 
+  test('archives a product that is recorded on a cancelled visit', async () => {
+    const { id } = await addProduct(salon, { kind: 'consumable' });
+    const appointment = await addAppointment(salon);
+    await salon.runCommand('recordConsumables', { id: appointment.id, consumables: [{ productId: id, qty: 5 }] });
+    await salon.runCommand('setAppointmentStatus', { id: appointment.id, status: 'cancelled' });
+
+    expect(await removeProduct(id)).toMatchObject({ active: false });
+  });
+
   test('archives a product that is recorded on an open visit', async () => {
     const { id } = await addProduct(salon, { kind: 'consumable' });
     const appointment = await addAppointment(salon);
