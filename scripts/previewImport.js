@@ -60,7 +60,7 @@ async function previewFile({ kind, fileName, business, answers }) {
     });
     const fileMessages = [
       ...missingLabels.map((label) => `No column was found for ${label}.`),
-      ...questions.map(describeQuestion),
+      ...questions.filter((question) => !question.answer).map(describeQuestion),
     ];
     return { rows: rows.map((row) => row.fields), problems, fileMessages };
   } catch (error) {

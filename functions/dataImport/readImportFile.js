@@ -46,9 +46,11 @@ export async function readImportFile({ db, getNow }, { auth, data }) {
 
   const table = await parseFile({ fileName, bytes: Buffer.from(contentBase64, 'base64'), kind });
   const reading = readTable(table, { kind, business, today: getDay(getNow(), business.timezone), columns, answers });
-  const { rows, problems } = await readBusinessSnapshot(db, business.id, (store) =>
-    matchExisting(store, kind, reading.rows),
-  );
+  const {
+    rows,
+    problems,
+    existingCount = 0,
+  } = await readBusinessSnapshot(db, business.id, (store) => matchExisting(store, kind, reading.rows));
 
   // The cells of a row that is left out go back to the app, which offers them as a file to correct.
   const addCells = (problem) =>
@@ -59,6 +61,7 @@ export async function readImportFile({ db, getNow }, { auth, data }) {
     ...reading,
     rows: addFingerprints(kind, rows),
     problems: sortBy([...reading.problems, ...problems], (problem) => problem.row).map(addCells),
+    existingCount,
     totals: listControlTotals(kind, rows),
   };
 }

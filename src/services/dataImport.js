@@ -1,17 +1,17 @@
 import { IMPORT_CHUNK_SIZE, MAX_FILE_BYTES } from '@bluebell/functions/domain/dataImport/limits';
 import { Refusal } from '@bluebell/functions/domain/refusal';
 import { chunk } from 'remeda';
-import { callFunction, createCommandKey, sendCommand } from './callables';
+import { callFunction, sendCommand } from './callables';
 import { pickFile } from './filePicking';
 
 const BULK_OPTIONS = { timeoutMs: 120_000 };
 
-/** Resolves to `{ id, fileName, contentBase64 }`, or null when the user cancels. */
+/** Resolves to `{ fileName, contentBase64 }`, or null when the user cancels. */
 export async function pickImportFile() {
   const file = await pickFile();
   if (!file) return null;
   if (file.size > MAX_FILE_BYTES) throw new Refusal('import_file_too_large');
-  return { id: createCommandKey(), fileName: file.name, contentBase64: await file.readBase64() };
+  return { fileName: file.name, contentBase64: await file.readBase64() };
 }
 
 export function readImportFile(input) {

@@ -27,6 +27,26 @@ test('a file with unclear dates is imported once the question is answered', asyn
   ]);
 });
 
+test('an answer can be changed before importing', async ({ page, openApp }) => {
+  await openApp('/settings/import');
+  await chooseImportFile(page, 'customers-unclear-dates.csv');
+  await page.getByRole('radio', { name: 'Day first' }).click();
+  await expect(getVisibleText(page, '2 July 1993')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Month first' }).click();
+
+  await expect(getVisibleText(page, '7 February 1993')).toBeVisible();
+});
+
+test('Back returns from the preview to the choice of a file', async ({ page, openApp }) => {
+  await openApp('/settings/import');
+  await chooseImportFile(page, 'customers-split-names.csv');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('button', { name: 'Choose file' })).toBeVisible();
+});
+
 test('changing a column updates the preview', async ({ page, openApp }) => {
   await openApp('/settings/import');
   await chooseImportFile(page, 'customers-split-names.csv');
@@ -35,7 +55,7 @@ test('changing a column updates the preview', async ({ page, openApp }) => {
   await page.getByRole('button', { name: 'Email Address' }).click();
   await page.getByRole('radio', { name: 'Not imported' }).click();
 
-  await expect(page.getByRole('button', { name: 'Email Address Not imported' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Email Address' })).toContainText('Not imported');
   await expect(getVisibleText(page, 'is not a valid e-mail address')).toBeHidden();
 });
 

@@ -1,8 +1,11 @@
-import { isDeepEqual } from 'remeda';
+import { isDeepEqual, times, truncate } from 'remeda';
 import { normalizeSearchText } from '../text.js';
 import { cleanCell } from './cells/index.js';
+import { parseTextCell } from './cells/textCells.js';
 import { countFilledCells, isEmptyCell } from './headers.js';
 
+const EXAMPLE_SEARCH_ROW_COUNT = 100;
+const MAX_EXAMPLE_LENGTH = 40;
 const TOTAL_LABEL = /^((grand |sub ?)?totals?|sum|summe|gesamt|tong cong|tong)[\s:]*(\(?\d.*)?$/;
 
 /** When several columns hold one field, the first filled one is used, except that notes are joined. */
@@ -48,4 +51,13 @@ export function listDataRows(table, { headerIndex, columns }) {
     .filter(
       (row) => countFilledCells(row.cells) > 0 && !isDeepEqual(row.cells, table[headerIndex]) && !isTotalRow(row),
     );
+}
+
+/** The first filled cell of each column, as short text. A column with none has an empty string. */
+export function listColumnExamples(dataRows, columnCount) {
+  const firstRows = dataRows.slice(0, EXAMPLE_SEARCH_ROW_COUNT);
+  return times(columnCount, (index) => {
+    const example = firstRows.map((row) => row.cells[index]).find((cell) => !isEmptyCell(cell));
+    return truncate(parseTextCell(example ?? ''), MAX_EXAMPLE_LENGTH);
+  });
 }

@@ -32,14 +32,15 @@ function resolveRows(rows, resolveRow) {
   return result;
 }
 
-/** Each existing record accounts for one row, so two namesakes in the file still become two records. */
+/**
+ * Also returns `existingCount`, the number of rows dropped. Each existing record accounts for one row, so two
+ * namesakes in the file still become two records.
+ */
 export function dropExistingRows(kind, rows, existingRecords) {
   const getIdentity = GET_IDENTITY_BY_KIND[kind];
   const unmatchedRecords = groupIntoMap(existingRecords, getIdentity);
-  return resolveRows(rows, (fields) => {
-    const isExisting = unmatchedRecords.get(getIdentity(fields))?.pop();
-    return isExisting ? { problem: 'Already in Bluebell, and stays as it is' } : { fields };
-  });
+  const newRows = rows.filter((row) => !unmatchedRecords.get(getIdentity(row.fields))?.pop());
+  return { rows: newRows, problems: [], existingCount: rows.length - newRows.length };
 }
 
 function createHolderFinder(customers) {

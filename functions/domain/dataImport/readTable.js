@@ -2,7 +2,7 @@ import { mapValues, pickBy } from 'remeda';
 import { Refusal } from '../refusal.js';
 import { inferDateOrder } from './cells/dateCells.js';
 import { inferDecimalMark } from './cells/numberCells.js';
-import { listDataRows } from './dataRows.js';
+import { listColumnExamples, listDataRows } from './dataRows.js';
 import { findHeader, matchColumns } from './headers.js';
 import { IMPORT_FIELDS } from './importFields.js';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT_BY_KIND } from './limits.js';
@@ -24,7 +24,7 @@ function listMissingLabels(kind, columns) {
     .map(([name]) => IMPORT_FIELDS[kind][name].label);
 }
 
-/** Returns `{ dateOrder, decimalMark }`, each as `{ value }`, or as `{ example }` when the user must be asked. */
+/** Returns `{ dateOrder, decimalMark }`. Each has a `value` once known, and an `example` if the file is ambiguous. */
 function inferFormats(dataRows, { kind, business, answers }) {
   function listCells(...types) {
     const fieldNames = Object.keys(pickBy(IMPORT_FIELDS[kind], (field) => types.includes(field.type)));
@@ -38,12 +38,12 @@ function inferFormats(dataRows, { kind, business, answers }) {
       currency: business.currency,
     }),
   };
-  return mapValues(formats, (format, name) => (answers?.[name] ? { value: answers[name] } : format));
+  return mapValues(formats, (format, name) => ({ ...format, value: answers?.[name] ?? format.value }));
 }
 
 /**
  * Reads a `table` of cells as records of `kind`. `columns` overrides the field of each column, and `answers` settles
- * earlier `questions`. While there are `questions` or `missingLabels`, `rows` is empty.
+ * earlier `questions`. While a question has no `answer` or there are `missingLabels`, `rows` is empty.
  */
 export function readTable(table, { kind, business, today, columns: chosenColumns, answers }) {
   const { index: headerIndex, score } = findHeader(kind, table);
@@ -58,16 +58,19 @@ export function readTable(table, { kind, business, today, columns: chosenColumns
     throw new Refusal('import_too_many_rows', { limit: MAX_ROW_COUNT_BY_KIND[kind] });
 
   const formats = inferFormats(dataRows, { kind, business, answers });
-  const questions = Object.entries(formats).flatMap(([name, { example }]) => (example ? [{ name, example }] : []));
+  const questions = Object.entries(formats)
+    .filter(([, format]) => format.example)
+    .map(([name, { example, value = null }]) => ({ name, example, answer: value }));
   const result = {
     headers,
     columns,
+    examples: listColumnExamples(dataRows, headers.length),
     missingLabels: listMissingLabels(kind, columns),
     questions,
     rows: [],
     problems: [],
   };
-  if (questions.length > 0 || result.missingLabels.length > 0) return result;
+  if (questions.some((question) => !question.answer) || result.missingLabels.length > 0) return result;
 
   const options = {
     kind,

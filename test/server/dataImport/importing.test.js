@@ -84,7 +84,7 @@ describe('repeating an import', () => {
   test('finds every customer already there', async () => {
     await importFile(salon, DEBTORS);
 
-    expect((await readFileAs(salon, DEBTORS)).rows).toEqual([]);
+    expect(await readFileAs(salon, DEBTORS)).toMatchObject({ rows: [], problems: [], existingCount: 2 });
   });
 
   test('skips a customer who was renamed since', async () => {

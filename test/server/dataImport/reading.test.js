@@ -110,6 +110,12 @@ describe.each(SAMPLES)('$fileName', ({ expectedFields, expectedProblems = [], ..
   });
 });
 
+test('a column’s example is its first filled cell', async () => {
+  const { examples } = await readContent('Name,Town,Fax\nMia Ortega,,\nSean Hara,Cork,');
+
+  expect(examples).toEqual(['Mia Ortega', 'Cork', '']);
+});
+
 describe('ambiguous files', () => {
   const unclearDates = readSampleBytes('customers-unclear-dates.csv');
 

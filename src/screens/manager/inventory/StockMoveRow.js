@@ -16,7 +16,14 @@ const DISPLAY_BY_REASON = {
 };
 
 // A reversal keeps the `reason` of the move that it cancels, so its event is the better label.
-const LABEL_BY_EVENT = { opening: 'Opening stock', void: 'Voided', refund: 'Returned', correction: 'Corrected' };
+const LABEL_BY_EVENT = {
+  opening: 'Opening stock',
+  import: 'Imported',
+  import_undo: 'Import undone',
+  void: 'Voided',
+  refund: 'Returned',
+  correction: 'Corrected',
+};
 
 export default function StockMoveRow({ move, unit }) {
   const { today } = useSalon();

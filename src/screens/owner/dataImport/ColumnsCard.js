@@ -1,5 +1,6 @@
 import { IMPORT_FIELDS } from '@bluebell/functions/domain/dataImport/importFields';
 import { useState } from 'react';
+import Icon from '../../../components/Icon';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
@@ -8,7 +9,7 @@ import { toOptions } from '../../../utils/options';
 
 const SKIPPED_OPTION = { value: null, label: 'Not imported' };
 
-export default function ColumnsCard({ kind, reading: { headers, columns, missingLabels }, onChange }) {
+export default function ColumnsCard({ kind, columns, reading: { headers, examples, missingLabels }, onChange }) {
   const [editedIndex, setEditedIndex] = useState(null);
   const getTitle = (index) => headers[index] || `Column ${index + 1}`;
   const getBadge = (fieldName) =>
@@ -18,13 +19,17 @@ export default function ColumnsCard({ kind, reading: { headers, columns, missing
 
   return (
     <>
-      {missingLabels.length > 0 && <Notice message={`Tap the column that holds: ${missingLabels.join(', ')}.`} />}
-      <ListCard title="Columns: tap one to change it">
+      {missingLabels.length > 0 && (
+        <Notice message={`No column was found for ${missingLabels.join(', ')}. Tap a column to say what it holds.`} />
+      )}
+      <ListCard title="Columns">
         {columns.map((fieldName, index) => (
           <ListRow
             key={index}
             title={getTitle(index)}
+            caption={examples[index]}
             badge={getBadge(fieldName)}
+            trailing={<Icon name="chevron-forward" size={18} color="muted" />}
             onPress={() => setEditedIndex(index)}
           />
         ))}

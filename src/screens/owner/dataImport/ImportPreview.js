@@ -1,65 +1,80 @@
-import { useState } from 'react';
+import { FILE_REFUSAL_MESSAGES } from '@bluebell/functions/domain/dataImport/fileRefusals';
 import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/frame/Screen';
+import Notice from '../../../components/Notice';
 import QueryView from '../../../components/QueryView';
 import Skeleton from '../../../components/Skeleton';
-import useAsyncResult from '../../../hooks/useAsyncResult';
-import { readImportFile } from '../../../services/dataImport';
+import { getRefusalMessage } from '../../../utils/refusalMessage';
 import ColumnsCard from './ColumnsCard';
 import ControlTotals from './ControlTotals';
-import { formatRecordCount } from './formatRecordCount';
-import ImportProgress from './ImportProgress';
+import { formatRecordCount } from './importKinds';
 import ProblemsCard from './ProblemsCard';
 import QuestionCard from './QuestionCard';
 import SampleRowsCard from './SampleRowsCard';
-import useImportRun from './useImportRun';
+import useFileReading from './useFileReading';
 
-export default function ImportPreview({ kind, file: { fileName, contentBase64 }, onClose }) {
-  const [columns, setColumns] = useState(null);
-  const [answers, setAnswers] = useState({});
-  const importRun = useImportRun({ kind, fileName });
-  const readingQuery = useAsyncResult(importRun.reading ? null : JSON.stringify([columns, answers]), () =>
-    readImportFile({ kind, fileName, contentBase64, columns, answers }),
-  );
+export default function ImportPreview({ kind, file, onImport, onClose }) {
+  const { query, choices, changeChoices } = useFileReading({ kind, file });
+  const rowCount = query.data?.rows.length ?? 0;
+  const isFileRefused = Boolean(FILE_REFUSAL_MESSAGES[query.error?.reason]);
 
-  if (importRun.reading)
-    return <ImportProgress kind={kind} fileName={fileName} importRun={importRun} onClose={onClose} />;
+  function renderReading(reading) {
+    return (
+      <>
+        {reading.questions.map((question) => (
+          <QuestionCard
+            key={question.name}
+            question={question}
+            answer={choices.answers[question.name]}
+            onAnswer={(answer) => changeChoices({ answers: { ...choices.answers, [question.name]: answer } })}
+          />
+        ))}
+        {rowCount > 0 && <ControlTotals totals={reading.totals} />}
+        {reading.existingCount > 0 && (
+          <Notice
+            hue="blue"
+            icon="information-circle"
+            message={`Skipping ${formatRecordCount(kind, reading.existingCount)} that you already have.`}
+          />
+        )}
+        <ProblemsCard reading={reading} />
+        <ColumnsCard
+          kind={kind}
+          columns={choices.columns ?? reading.columns}
+          reading={reading}
+          onChange={(columns) => changeChoices({ columns })}
+        />
+        {rowCount > 0 && <SampleRowsCard kind={kind} rows={reading.rows} />}
+      </>
+    );
+  }
 
-  const rowCount = readingQuery.data?.rows.length ?? 0;
-  const footer = (
+  const importButton = (
     <Button
-      label={rowCount > 0 ? `Import ${formatRecordCount(kind, rowCount)}` : 'Nothing to import yet'}
+      label={rowCount > 0 ? `Import ${formatRecordCount(kind, rowCount)}` : 'Import'}
       isWrite
+      isBusy={query.isLoading}
       disabled={rowCount === 0}
-      onPress={() => importRun.start(readingQuery.data)}
+      onPress={() => onImport(query.data)}
     />
   );
 
   return (
-    <Screen
-      isNarrow
-      title="Check the file"
-      subtitle={fileName}
-      actions={<Button label="Other file" variant="link" onPress={onClose} />}
-      footer={footer}
-    >
-      <QueryView query={readingQuery} skeleton={<Skeleton blockHeights={[70]} />}>
-        {(reading) => (
-          <>
-            {reading.questions.map((question) => (
-              <QuestionCard
-                key={question.name}
-                question={question}
-                onAnswer={(value) => setAnswers({ ...answers, [question.name]: value })}
-              />
-            ))}
-            {rowCount > 0 && <ControlTotals totals={reading.totals} />}
-            <ProblemsCard reading={reading} />
-            <ColumnsCard kind={kind} reading={reading} onChange={setColumns} />
-            {rowCount > 0 && <SampleRowsCard kind={kind} rows={reading.rows} />}
-          </>
-        )}
-      </QueryView>
+    <Screen isNarrow title="Check the file" subtitle={file.fileName} footer={!isFileRefused && importButton}>
+      {isFileRefused ? (
+        <EmptyState
+          icon="document"
+          hue="red"
+          title="Nothing can be imported"
+          message={getRefusalMessage(query.error)}
+          action={{ label: 'Choose another file', onPress: onClose }}
+        />
+      ) : (
+        <QueryView query={query} skeleton={<Skeleton blockHeights={[70]} />}>
+          {renderReading}
+        </QueryView>
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import ProgressBar from '../../../components/ProgressBar';
 import useSalon from '../../../hooks/useSalon';
 import { getRefusalMessage } from '../../../utils/refusalMessage';
 import ControlTotals from './ControlTotals';
-import { formatRecordCount } from './formatRecordCount';
+import { formatRecordCount } from './importKinds';
 import ProblemsCard from './ProblemsCard';
 
 export default function ImportProgress({ kind, fileName, importRun, onClose }) {
@@ -38,8 +38,8 @@ export default function ImportProgress({ kind, fileName, importRun, onClose }) {
   const skippedCount = reading.rows.length - importedCount;
   const message =
     skippedCount > 0
-      ? `${formatRecordCount(kind, skippedCount)} had been imported before, and stayed as they were.`
-      : 'Hold these totals against your old system.';
+      ? `Skipped ${formatRecordCount(kind, skippedCount)} that you imported before.`
+      : 'If something looks wrong, you can undo it under Past imports.';
   return (
     <Screen isNarrow title="Import finished" subtitle={fileName} footer={<Button label="Done" onPress={onClose} />}>
       <EmptyState

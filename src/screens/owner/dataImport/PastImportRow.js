@@ -7,13 +7,12 @@ import useDisclosure from '../../../hooks/useDisclosure';
 import useSalon from '../../../hooks/useSalon';
 import { undoImport } from '../../../services/dataImport';
 import { askConfirmation, showToast } from '../../../store/feedback';
-import { formatRecordCount } from './formatRecordCount';
-import { IMPORT_KIND_DISPLAY } from './importKinds';
+import { formatRecordCount, IMPORT_KIND_DISPLAY } from './importKinds';
 import KeptRecordsSheet from './KeptRecordsSheet';
 
 const DESCRIBE_BY_STATUS = {
   importing: ({ processedCount, rowCount }) =>
-    `Stopped at ${processedCount} of ${rowCount}. Import the file again to finish`,
+    `${processedCount} of ${rowCount} so far. If it has stopped, import the file again`,
   done: ({ kind, importedCount }) => formatRecordCount(kind, importedCount),
   undoing: ({ removedCount, importedCount }) => `${removedCount} of ${importedCount} undone so far`,
   undone: ({ kind, removedCount }) => `Undone: ${formatRecordCount(kind, removedCount)} removed`,
@@ -26,16 +25,13 @@ export default function PastImportRow({ importRecord }) {
   const { icon, hue } = IMPORT_KIND_DISPLAY[kind];
 
   const undo = useAsyncAction(async () => {
-    const message = `The ${kind} from ${fileName} are removed, with their opening balances. Any that were used since are kept, and listed.`;
-    if (
-      !(await askConfirmation({
-        title: 'Undo this import?',
-        message,
-        confirmLabel: 'Undo import',
-        isDestructive: true,
-      }))
-    )
-      return;
+    const isConfirmed = await askConfirmation({
+      title: 'Undo this import?',
+      message: `The ${kind} from ${fileName} are removed, with their opening balances. Any that were used since are kept, and listed.`,
+      confirmLabel: 'Undo import',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     await undoImport(id);
     showToast('Import undone');
   });

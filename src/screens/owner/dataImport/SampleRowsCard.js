@@ -6,6 +6,7 @@ import { joinCaption } from '@bluebell/functions/domain/text';
 import { formatDay, formatDuration } from '@bluebell/functions/domain/time/timeText';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
+import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useSalon from '../../../hooks/useSalon';
 import { IMPORT_KIND_DISPLAY } from './importKinds';
 
@@ -30,11 +31,9 @@ const DESCRIBE_BY_KIND = {
     caption: joinCaption(sku, `${formatQuantity(stock, unit)} in stock`),
     value: formatMoney(price, business),
   }),
-  cards: ({ customerName, phone, code, expiresAt, sessionsLeft, balance }, business) => ({
+  cards: ({ customerId, code, expiresAt, sessionsLeft, balance }, business, getCustomerName) => ({
     caption: joinCaption(
-      customerName,
-      formatPhone(phone, business.country),
-      code,
+      customerId ? getCustomerName(customerId) : code,
       expiresAt ? `valid through ${formatDay(expiresAt)}` : 'never expires',
     ),
     value: sessionsLeft ? `${sessionsLeft} left` : formatMoney(balance, business),
@@ -43,6 +42,7 @@ const DESCRIBE_BY_KIND = {
 
 export default function SampleRowsCard({ kind, rows }) {
   const { business } = useSalon();
+  const { getName } = useCustomerDirectory();
   const { icon, hue } = IMPORT_KIND_DISPLAY[kind];
   return (
     <ListCard title={rows.length > SAMPLE_SIZE ? `The first ${SAMPLE_SIZE} rows` : 'Rows to import'}>
@@ -52,7 +52,7 @@ export default function SampleRowsCard({ kind, rows }) {
           icon={icon}
           hue={hue}
           title={fields.name}
-          {...DESCRIBE_BY_KIND[kind](fields, business)}
+          {...DESCRIBE_BY_KIND[kind](fields, business, getName)}
         />
       ))}
     </ListCard>

@@ -1,3 +1,5 @@
+import { formatCount } from '@bluebell/functions/domain/text';
+
 export const IMPORT_KIND_DISPLAY = {
   customers: {
     label: 'Customers',
@@ -32,3 +34,7 @@ export const IMPORT_KIND_DISPLAY = {
     hint: 'Course and prepaid cards with what is left on them. Import customers and services first.',
   },
 };
+
+export function formatRecordCount(kind, count) {
+  return formatCount(count, IMPORT_KIND_DISPLAY[kind].noun);
+}

@@ -17,14 +17,14 @@ export default function MergeSheet({ initialValues, onClose }) {
 
   return (
     <FormSheet title="Merge two customers" form={form} submit={{ label: 'Merge' }} onClose={onClose}>
-      <MergeCandidateField name="keptId" label="Keep" />
+      <MergeCandidateField name="keptId" label="Customer to keep" />
       <Button
         label="Swap"
         icon="swap-vertical"
         variant="link"
         onPress={() => form.setValues({ keptId: duplicateId, duplicateId: keptId })}
       />
-      <MergeCandidateField name="duplicateId" label="Merge into them" />
+      <MergeCandidateField name="duplicateId" label="Duplicate to remove" />
       <Notice message="Visits, invoices, cards, debt and chart move to the customer you keep. A merge cannot be undone." />
     </FormSheet>
   );

@@ -34,7 +34,7 @@ export default function CurrentTotalsCards({ totals: { debt, debtAges, stockValu
           title="Unused card value"
           caption="Paid for, not yet used"
           value={formatMoney(unusedCardValue)}
-          onPress={() => openScreen('EndingCards')}
+          onPress={() => openScreen('EndingCards', { status: 'active' })}
         />
       </ListCard>
       {debt > 0 && (
