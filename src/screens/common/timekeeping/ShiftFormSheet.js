@@ -54,7 +54,7 @@ export default function ShiftFormSheet({ shift, staffId, onClose }) {
           value={formatShiftDuration(draft)}
         />
       )}
-      <Field name="reason" label="Reason" placeholder="For example: forgot to clock out" />
+      <Field name="reason" label="Reason" placeholder="Such as forgot to clock out" />
     </FormSheet>
   );
 }

@@ -8,11 +8,12 @@ import RecordList from '../../../components/RecordList';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useIsWide from '../../../hooks/useIsWide';
 import useNow from '../../../hooks/useNow';
+import usePeriod from '../../../hooks/usePeriod';
 import useSalon from '../../../hooks/useSalon';
 import { MAX_TABLE_SHIFT_COUNT } from '../../../services/queries/team';
 import ClockCard from './ClockCard';
 import FlaggedShiftsNotice from './FlaggedShiftsNotice';
-import ShiftFilters, { getPresetRanges } from './ShiftFilters';
+import ShiftFilters from './ShiftFilters';
 import ShiftFormSheet from './ShiftFormSheet';
 import ShiftRow from './ShiftRow';
 import ShiftTableHeader from './ShiftTableHeader';
@@ -28,13 +29,14 @@ const NO_SHIFTS_STATE = {
 };
 
 export default function TimekeepingScreen({ staffId: initialStaffId = null }) {
-  const { business, member, today, hasPermission } = useSalon();
+  const { business, member, hasPermission } = useSalon();
   const isWide = useIsWide(TABLE_BREAKPOINT);
   const now = useNow();
   const addSheet = useDisclosure();
-  const [range, setRange] = useState(getPresetRanges(today).week);
+  const period = usePeriod('week');
   const [selectedStaffId, setSelectedStaffId] = useState(initialStaffId);
 
+  const { range } = period;
   const canManage = hasPermission('manageShifts');
   const staffId = canManage ? selectedStaffId : member.id;
   const { query, columns, shifts } = useShiftTable({ range, staffId });
@@ -54,7 +56,7 @@ export default function TimekeepingScreen({ staffId: initialStaffId = null }) {
     <>
       <ClockCard />
       {canManage && <FlaggedShiftsNotice />}
-      <ShiftFilters range={range} staffId={staffId} onRangeChange={setRange} onStaffChange={setSelectedStaffId} />
+      <ShiftFilters period={period} staffId={staffId} onStaffChange={setSelectedStaffId} />
       {query.data?.length === MAX_TABLE_SHIFT_COUNT && (
         <Notice message="Only the latest shifts are shown and totalled. Choose fewer days, or one person." />
       )}

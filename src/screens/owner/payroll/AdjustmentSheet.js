@@ -4,10 +4,10 @@ import ChipGroup from '../../../components/ChipGroup';
 import AmountInput from '../../../components/form/AmountInput';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
-import { ACCOUNT_LABELS } from '../../../constants/moneyLabels';
 import useCommandForm from '../../../hooks/useCommandForm';
 import { toOptions } from '../../../utils/options';
 import { PAY_LINE_LABELS } from '../../../utils/payText';
+import { PAYOUT_ACCOUNT_OPTIONS } from './payoutAccounts';
 
 const KIND_OPTIONS = toOptions(PAY_LINE_LABELS, ['bonus', 'deduction', 'advance']);
 
@@ -38,7 +38,7 @@ export default function AdjustmentSheet({ payslip: { staffId, month }, onSaved, 
           label="Pay from"
           hint="It goes in the cash book today, and comes off what is payable."
           as={ChipGroup}
-          options={toOptions(ACCOUNT_LABELS)}
+          options={PAYOUT_ACCOUNT_OPTIONS}
         />
       )}
     </FormSheet>

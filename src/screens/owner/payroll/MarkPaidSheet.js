@@ -5,11 +5,10 @@ import Button from '../../../components/Button';
 import ChipGroup from '../../../components/ChipGroup';
 import Labeled from '../../../components/form/Labeled';
 import Sheet from '../../../components/overlay/Sheet';
-import { ACCOUNT_LABELS } from '../../../constants/moneyLabels';
 import { useStaff } from '../../../hooks/useCatalog';
 import useCommand from '../../../hooks/useCommand';
 import useSalon from '../../../hooks/useSalon';
-import { toOptions } from '../../../utils/options';
+import { PAYOUT_ACCOUNT_OPTIONS } from './payoutAccounts';
 import PreviousMonthNotice from './PreviousMonthNotice';
 
 export default function MarkPaidSheet({ payslip, onChanged, onClose }) {
@@ -37,7 +36,7 @@ export default function MarkPaidSheet({ payslip, onChanged, onClose }) {
       <PreviousMonthNotice payslip={payslip} />
       {!isCarriedForward && (
         <Labeled label="Pay from" hint="The cash book shows the entry without the name.">
-          <ChipGroup label="Pay from" options={toOptions(ACCOUNT_LABELS)} value={account} onChange={setAccount} />
+          <ChipGroup label="Pay from" options={PAYOUT_ACCOUNT_OPTIONS} value={account} onChange={setAccount} />
         </Labeled>
       )}
       <AppText color="secondary">This freezes the payslip. Anything that arrives later goes on the next one.</AppText>

@@ -3,14 +3,13 @@ import { formatMonth } from '@bluebell/functions/domain/time/timeText';
 import Card from '../../../components/Card';
 import AmountInput from '../../../components/form/AmountInput';
 import Field from '../../../components/form/Field';
-import NumberInput from '../../../components/form/NumberInput';
+import PercentInput from '../../../components/form/PercentInput';
 import PickerInput from '../../../components/form/PickerInput';
 import Grid from '../../../components/Grid';
 import useSalon from '../../../hooks/useSalon';
 import { toOptions } from '../../../utils/options';
 
 const PAY_BASIS_OPTIONS = toOptions({ monthly: 'Monthly', hourly: 'Hourly' });
-const PERCENT_INPUT_PROPS = { as: NumberInput, decimals: 3, suffix: '%' };
 const PAST_MONTH_COUNT = 12;
 const FUTURE_MONTH_COUNT = 6;
 
@@ -42,10 +41,10 @@ export default function PayFields({ payBasis }) {
             name="commissionRates.service"
             label="On services"
             hint="Leave empty to use each service’s rule."
-            {...PERCENT_INPUT_PROPS}
+            as={PercentInput}
           />
-          <Field name="commissionRates.product" label="On products sold" placeholder="0" {...PERCENT_INPUT_PROPS} />
-          <Field name="commissionRates.card" label="On cards sold" placeholder="0" {...PERCENT_INPUT_PROPS} />
+          <Field name="commissionRates.product" label="On products sold" placeholder="0" as={PercentInput} />
+          <Field name="commissionRates.card" label="On cards sold" placeholder="0" as={PercentInput} />
         </Grid>
       </Card>
     </>

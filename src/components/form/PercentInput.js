@@ -1,0 +1,5 @@
+import NumberInput from './NumberInput';
+
+export default function PercentInput(props) {
+  return <NumberInput decimals={3} suffix="%" {...props} />;
+}
