@@ -1,4 +1,5 @@
 import { pick } from 'remeda';
+import { getReversalId } from '../../domain/cashBook/correction.js';
 import { idWithReasonSchema } from '../../domain/fieldSchemas.js';
 import { negate } from '../../domain/money/arithmetic.js';
 import { getPayrollId } from '../../domain/payroll/payslip.js';
@@ -11,7 +12,7 @@ export default {
 
   async execute(context) {
     const { store, input } = context;
-    const reversalId = `${input.id}-reversal`;
+    const reversalId = getReversalId(input.id);
     const [original, reversal] = await Promise.all([
       store.getRequired('payAdjustments', input.id),
       store.get('payAdjustments', reversalId),

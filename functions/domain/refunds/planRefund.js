@@ -1,9 +1,10 @@
 import { partition, sumBy } from 'remeda';
-import { appendCancelMoves } from '../invoices/cardReturns.js';
+import { appendCancelMoves, listIssuedCardIds } from '../invoices/cardReturns.js';
 import { applySettlement, assertNotVoid } from '../invoices/invoiceRecord.js';
 import { negate } from '../money/arithmetic.js';
 import { reverseRecords } from '../posting/ledgers.js';
 import { sumQuantities } from '../quantity.js';
+import { Refusal } from '../refusal.js';
 import { priceRefundLine, resolveRefundRequest } from './refundLines.js';
 import { createRefundRevenueEntry, listCommissionReversals, listRestockMoves } from './refundRecords.js';
 import { splitRefund } from './splitRefund.js';
@@ -82,6 +83,9 @@ function markRefundedLines(invoice, refundLines) {
 export function planRefund(facts) {
   const { invoice, input } = facts;
   assertNotVoid(invoice);
+  if (input.cardId && !listIssuedCardIds(invoice).includes(input.cardId)) {
+    throw new Refusal('not_found', { collection: 'cards', id: input.cardId });
+  }
 
   const refund = computeRefund(facts);
   const { refundLines, debtCleared, returns } = refund;

@@ -24,7 +24,7 @@ export function sumSessionsByCourse(lines) {
 }
 
 /** Returns the stored card with that id, else the first card that the priced `lines` sell from that template. */
-export function findCourseCard(courseCardId, lines, facts) {
+function findCourseCard(courseCardId, lines, facts) {
   if (Object.hasOwn(facts.cards, courseCardId)) return facts.cards[courseCardId];
   return lines.flatMap((line) => listSoldCards(line, facts)).find((card) => card.templateId === courseCardId);
 }
