@@ -1,4 +1,4 @@
-import { mapKeys, mapToObj, mapValues, mergeAll, mergeDeep, pick } from 'remeda';
+import { mapKeys, mapToObj, mapValues, mergeAll, mergeDeep, pick, prop } from 'remeda';
 import { computeFigures } from '../../functions/domain/reports/figures.js';
 
 const REPORT_FIGURES = [
@@ -17,14 +17,14 @@ const REPORT_FIGURES = [
 function describeDay(totals) {
   const { accounts = {}, received = {}, byStaff = {}, byItem = {} } = totals;
   const addPrefix = (prefix, values) => mapKeys(values, (key) => `${prefix}:${key}`);
-  const getSalesValue = ({ revenue = 0, cardPaid = 0 }) => revenue + cardPaid;
+  const sharesById = mergeAll([byStaff, ...Object.values(byItem)]);
   const getNetFlow = (flow) => (flow.in ?? 0) - (flow.out ?? 0);
   return {
     ...pick(computeFigures(totals), REPORT_FIGURES),
     ...addPrefix('received', received),
     ...addPrefix('account', mapValues(accounts, getNetFlow)),
-    ...addPrefix('staff', mapValues(byStaff, getSalesValue)),
-    ...addPrefix('item', mapValues(mergeAll(Object.values(byItem)), getSalesValue)),
+    ...addPrefix('revenue', mapValues(sharesById, prop('revenue'))),
+    ...addPrefix('cardPaid', mapValues(sharesById, prop('cardPaid'))),
   };
 }
 

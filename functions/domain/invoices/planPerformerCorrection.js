@@ -1,16 +1,12 @@
-import { isDeepEqual } from 'remeda';
-import { reverseRecords } from '../posting/ledgers.js';
+import { isDeepEqual, sumBy } from 'remeda';
+import { negateRevenueLine, reverseRecords } from '../posting/ledgers.js';
 import { Refusal } from '../refusal.js';
 import { computeCommission } from '../sale/commission.js';
+import { toRevenueLine } from '../sale/salePosting.js';
 import { planTip } from '../sale/tips.js';
 import { listFilterKeys } from './filterKeys.js';
-import {
-  assertNotVoid,
-  createRevenueAdjustment,
-  getInvoiceLine,
-  getLineStaffId,
-  toInvoiceSource,
-} from './invoiceRecord.js';
+import { assertNotVoid, createRevenueAdjustment, getInvoiceLine, toInvoiceSource } from './invoiceRecord.js';
+import { listPrepaidShares } from './prepaidShares.js';
 
 /** A default split follows the corrected lines. A manual share moves only if its person has no line left. */
 function correctTipShares(invoice, lines, { fromStaffId, toStaffId }) {
@@ -36,14 +32,18 @@ function listCommissionRecords({ invoice, records, index, line, tipShares }) {
   ];
 }
 
+/** What cards still pay of the invoice, less what its courses pay. */
+function getNetPrepaid(invoice, revenueEntries) {
+  const revenueLines = revenueEntries.flatMap((entry) => entry.lines);
+  const coursePaid = sumBy(invoice.lines, (line) => (line.courseCardId ? line.total - line.refundedAmount : 0));
+  return sumBy(revenueLines, (line) => line.cardPaid) - coursePaid;
+}
+
 /** Moves the line's revenue from its current staff member to `toStaffId`. */
 function createRevenueEntry({ invoice, records, index, toStaffId }) {
-  const saleEntry = records.revenueEntries.find((entry) => entry.event === 'sale');
-  const [reversedEntry] = reverseRecords({ revenueEntries: [saleEntry] }).revenueEntries;
-  return createRevenueAdjustment(invoice, [
-    { ...reversedEntry.lines[index], staffId: getLineStaffId(invoice, invoice.lines[index]) },
-    { ...saleEntry.lines[index], staffId: toStaffId },
-  ]);
+  const prepaidPaid = listPrepaidShares(invoice.lines, getNetPrepaid(invoice, records.revenueEntries))[index];
+  const revenueLine = toRevenueLine(invoice, { ...invoice.lines[index], prepaidPaid });
+  return createRevenueAdjustment(invoice, [negateRevenueLine(revenueLine), { ...revenueLine, staffId: toStaffId }]);
 }
 
 /** `commissionRates` are the new performer's own, if they have any. The line's frozen rule and base apply. */

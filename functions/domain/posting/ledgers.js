@@ -10,11 +10,15 @@ function negateFields(record, fieldNames) {
   return { ...record, ...mapValues(pick(record, fieldNames), (value) => negate(value)) };
 }
 
+export function negateRevenueLine(line) {
+  return negateFields(line, ['qty', 'revenue', 'cardPaid', 'tax', 'discount']);
+}
+
 /** The append-only collections, each with the function that returns a record's opposite. */
 const NEGATE_BY_LEDGER = {
   revenueEntries: (entry) => ({
     ...negateFields(entry, ['invoiceCount', 'newCustomerCount', 'returningCustomerCount']),
-    lines: entry.lines.map((line) => negateFields(line, ['qty', 'revenue', 'cardPaid', 'tax', 'discount'])),
+    lines: entry.lines.map(negateRevenueLine),
   }),
   payments: (payment) => negateFields(payment, ['amount']),
   debtMoves: (move) => negateFields(move, ['amount']),

@@ -13,6 +13,18 @@ function createReturnMove(invoice, fields) {
   return { invoiceId: invoice.id, purpose: 'use', ...fields };
 }
 
+function markRefundedLines(invoice, refundLines) {
+  return invoice.lines.map((line, lineIndex) => {
+    const refundLine = refundLines.find(({ index }) => index === lineIndex);
+    if (!refundLine) return line;
+    return {
+      ...line,
+      refundedQty: sumQuantities([line.refundedQty, refundLine.qty]),
+      refundedAmount: line.refundedAmount + refundLine.total,
+    };
+  });
+}
+
 /** Computes the amounts of a refund: its priced lines, the debt that it clears and the payments that it returns. */
 function computeRefund({ invoice, records, cardsById, input }) {
   const requests = input.lines.map((request) => resolveRefundRequest(invoice, request));
@@ -24,7 +36,7 @@ function computeRefund({ invoice, records, cardsById, input }) {
   );
 
   const [courseLines, payableLines] = partition(refundLines, ({ line }) => line.courseCardId !== null);
-  const { debtCleared, prepaidAmount, returns } = splitRefund({
+  const split = splitRefund({
     invoice,
     refundLines: payableLines,
     payments: records.payments.filter((payment) => payment.purpose !== 'tip'),
@@ -34,11 +46,12 @@ function computeRefund({ invoice, records, cardsById, input }) {
   const courseReturns = courseLines
     .filter(({ total }) => total > 0)
     .map(({ line, total }) => ({ method: 'course', customerCardId: line.courseCardId, amount: total }));
-  return { refundLines, sessionReturns, debtCleared, prepaidAmount, returns: [...courseReturns, ...returns] };
+  const linesAfter = markRefundedLines(invoice, refundLines);
+  return { ...split, refundLines, linesAfter, sessionReturns, returns: [...courseReturns, ...split.returns] };
 }
 
 function createPosting({ invoice, records, cardsById, input }, refund) {
-  const { refundLines, sessionReturns, debtCleared, prepaidAmount, returns } = refund;
+  const { refundLines, sessionReturns, debtCleared, returns } = refund;
   const sharedFields = { invoiceId: invoice.id, customerId: invoice.customerId, purpose: 'sale' };
   const writeOffs = records.debtMoves.filter((move) => move.purpose === 'write_off');
   const balanceReturns = returns
@@ -50,7 +63,7 @@ function createPosting({ invoice, records, cardsById, input }, refund) {
   return {
     event: 'refund',
     note: input.reason,
-    revenueEntries: [createRefundRevenueEntry({ invoice, refundLines, prepaidAmount })],
+    revenueEntries: [createRefundRevenueEntry(invoice, refund)],
     payments: returns.map((payment) => ({ ...sharedFields, ...payment, amount: negate(payment.amount) })),
     debtMoves: [
       ...reverseRecords({ debtMoves: writeOffs }).debtMoves,
@@ -65,18 +78,6 @@ function createPosting({ invoice, records, cardsById, input }, refund) {
     stockMoves: listRestockMoves({ invoice, refundLines, stockMoves: records.stockMoves }),
     commissions: listCommissionReversals({ invoice, refundLines }),
   };
-}
-
-function markRefundedLines(invoice, refundLines) {
-  return invoice.lines.map((line, lineIndex) => {
-    const refundLine = refundLines.find(({ index }) => index === lineIndex);
-    if (!refundLine) return line;
-    return {
-      ...line,
-      refundedQty: sumQuantities([line.refundedQty, refundLine.qty]),
-      refundedAmount: line.refundedAmount + refundLine.total,
-    };
-  });
 }
 
 /** The returned posting has no `source`: the command adds it once the credit note has its number. */
@@ -116,7 +117,7 @@ export function planRefund(facts) {
       debtCleared,
       payments: returns,
     },
-    invoiceUpdates: [{ id: invoice.id, lines: markRefundedLines(invoice, refundLines), ...settlement }],
+    invoiceUpdates: [{ id: invoice.id, lines: refund.linesAfter, ...settlement }],
     posting: createPosting(facts, refund),
   };
 }

@@ -1,13 +1,21 @@
 import { createRevenueAdjustment, getLineStaffId } from '../invoices/invoiceRecord.js';
-import { allocateAmount, negate } from '../money/arithmetic.js';
+import { listPrepaidShares } from '../invoices/prepaidShares.js';
+import { negate } from '../money/arithmetic.js';
 import { negateStockMove } from '../posting/stockBalance.js';
 import { prorateByQuantity } from '../quantity.js';
-import { getPrepaidWeight } from './splitRefund.js';
 
-export function createRefundRevenueEntry({ invoice, refundLines, prepaidAmount }) {
-  const prepaidShares = allocateAmount(prepaidAmount, refundLines.map(getPrepaidWeight));
-  const lines = refundLines.map(({ line, qty, total, tax, discount }, index) => {
-    const cardPaid = line.courseCardId ? total : prepaidShares[index];
+const NO_REFUND = { qty: 0, total: 0, tax: 0, discount: 0 };
+
+/**
+ * The balance that still pays the invoice is spread again over `linesAfter`. A refund that clears debt therefore also
+ * changes lines that it does not refund, and leaves nothing counted for those that it refunds in full.
+ */
+export function createRefundRevenueEntry(invoice, { refundLines, linesAfter, netPrepaid, prepaidAmount }) {
+  const sharesBefore = listPrepaidShares(invoice.lines, netPrepaid);
+  const sharesAfter = listPrepaidShares(linesAfter, netPrepaid - prepaidAmount);
+  const lines = invoice.lines.map((line, index) => {
+    const { qty, total, tax, discount } = refundLines.find((refundLine) => refundLine.index === index) ?? NO_REFUND;
+    const cardPaid = line.courseCardId ? total : sharesBefore[index] - sharesAfter[index];
     return {
       kind: line.kind,
       refId: line.refId,
@@ -19,7 +27,8 @@ export function createRefundRevenueEntry({ invoice, refundLines, prepaidAmount }
       discount: negate(discount),
     };
   });
-  return createRevenueAdjustment(invoice, lines);
+  const changedLines = lines.filter(({ qty, cardPaid }) => qty !== 0 || cardPaid !== 0);
+  return createRevenueAdjustment(invoice, changedLines);
 }
 
 /** Goods return at the value at which they left, so that a refund does not shift the average cost. */

@@ -1,12 +1,9 @@
-import { sumBy } from 'remeda';
+import { sum, sumBy } from 'remeda';
 import { groupByFields } from '../invoices/ledgerRecords.js';
+import { listPrepaidWeights } from '../invoices/prepaidShares.js';
 import { allocateAmount, prorateAmount, sumAmounts } from '../money/arithmetic.js';
 import { isMoneyMethod } from '../posting/accounts.js';
-
-/** The part of a refund line that may return to a prepaid card: all of it if one helped to pay the line. */
-export function getPrepaidWeight({ line, total }) {
-  return line.prepaidPaid > 0 ? total : 0;
-}
+import { acceptsVoucherAndPrepaid } from '../sale/cartLines.js';
 
 /** Spreads `amount` over the distinct methods and cards of `payments`, in proportion to their net amounts. */
 function allocateToPayments(amount, payments) {
@@ -31,10 +28,10 @@ export function splitRefund({ invoice, refundLines, payments, debt, method }) {
   const prepaidPayments = payments.filter((payment) => payment.method === 'prepaid');
   const netPrepaid = sumAmounts(prepaidPayments);
   const total = sumBy(refundLines, (refundLine) => refundLine.total);
-  const eligibleRefund = sumBy(refundLines, getPrepaidWeight);
-  const eligibleValue = sumBy(invoice.lines, (line) =>
-    getPrepaidWeight({ line, total: line.total - line.refundedAmount }),
+  const eligibleRefund = sumBy(refundLines, (refundLine) =>
+    acceptsVoucherAndPrepaid(refundLine.line) ? refundLine.total : 0,
   );
+  const eligibleValue = sum(listPrepaidWeights(invoice.lines));
 
   // Balance that the remaining lines cannot absorb must return to its card, or it would end up paying for a card.
   const minPrepaid = Math.max(0, netPrepaid - (eligibleValue - eligibleRefund));
@@ -49,5 +46,5 @@ export function splitRefund({ invoice, refundLines, payments, debt, method }) {
     ? [{ method, customerCardId: null, amount: moneyAmount }]
     : allocateToPayments(moneyAmount, moneyPayments);
   const returns = [...allocateToPayments(prepaidAmount, prepaidPayments), ...moneyReturns];
-  return { debtCleared, prepaidAmount, returns: returns.filter((payment) => payment.amount > 0) };
+  return { debtCleared, netPrepaid, prepaidAmount, returns: returns.filter((payment) => payment.amount > 0) };
 }

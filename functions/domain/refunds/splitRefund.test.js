@@ -15,10 +15,7 @@ function splitWholeLine({ lines, index, prepaid, cash, debt }) {
 
 describe('a gift voucher of 600 and a service of 400, paid by 400 prepaid and 400 cash', () => {
   const sale = {
-    lines: [
-      { total: 600, prepaidPaid: 0 },
-      { total: 400, prepaidPaid: 400 },
-    ],
+    lines: [{ total: 600, cardKind: 'prepaid' }, { total: 400 }],
     prepaid: 400,
     cash: 400,
     debt: 200,
@@ -39,6 +36,20 @@ describe('a gift voucher of 600 and a service of 400, paid by 400 prepaid and 40
   });
 });
 
+test('clears the debt first when the balance is too small to reach every line', () => {
+  const sale = {
+    lines: [
+      { total: 900, prepaidPaid: 1 },
+      { total: 100, prepaidPaid: 0 },
+    ],
+    prepaid: 1,
+    cash: 0,
+    debt: 999,
+  };
+
+  expect(splitWholeLine({ ...sale, index: 0 })).toMatchObject({ debtCleared: 900, returns: [] });
+});
+
 describe('any line of any sale', () => {
   const amountArbitrary = fc.nat(5_000_000_000);
   const saleArbitrary = fc
@@ -50,8 +61,7 @@ describe('any line of any sale', () => {
     })
     .map(({ weights, ...amounts }) => {
       const totals = allocateAmount(amounts.prepaid + amounts.cash + amounts.debt, weights);
-      const prepaidShares = allocateAmount(amounts.prepaid, totals);
-      const lines = totals.map((total, index) => ({ total, prepaidPaid: prepaidShares[index] }));
+      const lines = totals.map((total) => ({ total }));
       return { ...amounts, lines, index: 0 };
     });
   const assertForAnySale = (check) =>

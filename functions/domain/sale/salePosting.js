@@ -1,7 +1,7 @@
 import { mapValues } from 'remeda';
 import { getLineStaffId, toInvoiceSource } from '../invoices/invoiceRecord.js';
 
-function toRevenueLine(invoice, line) {
+export function toRevenueLine(invoice, line) {
   const { kind, refId, qty, tax, discount } = line;
   const cardPaid = line.coursePaid + line.prepaidPaid;
   const staffId = getLineStaffId(invoice, line);

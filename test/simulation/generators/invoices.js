@@ -31,7 +31,7 @@ function generateRefund(state, random) {
 }
 
 function generatePerformerCorrection(state, random) {
-  const invoice = random.pickRecord(state.invoices, ({ isVoid, refunded }) => !isVoid && refunded === 0);
+  const invoice = random.pickRecord(state.invoices, ({ isVoid }) => !isVoid);
   if (!invoice?.number) return undefined;
   const index = random.nextInt(0, invoice.lines.length - 1);
   const performer = random.pickRecord(state.staff, ({ id }) => id !== invoice.lines[index].performerId);

@@ -4,7 +4,7 @@ import { scaleAmount, splitAmount, toThousandths } from './arithmetic.js';
 import { shiftDay } from './calendar.js';
 import { addCard, addCardUnits } from './cards.js';
 import { acceptsCheckout } from './checkoutConditions.js';
-import { addInvoice, postLine, postPayment, postTips } from './invoices.js';
+import { addInvoice, postLine, postPayment, postTips, restateAttribution } from './invoices.js';
 import { computeCommission, priceCart, splitTip } from './pricing.js';
 import { addFigures } from './state.js';
 import { moveStock } from './stock.js';
@@ -61,7 +61,7 @@ function sellLine(state, invoice, line) {
   line.commissionBase = getCommissionBase(state, line);
   line.commission = computeCommission(state, line);
   line.stockMoves = listStockDemands(line).map((demand) => moveStock(state, demand));
-  postLine(state, invoice, line, 1);
+  postLine(state, line, 1);
 }
 
 function takeTip(state, invoice, { amount, method, shares }) {
@@ -83,7 +83,12 @@ function applyCheckout(state, input, result) {
     number: state.invoiceCount,
     customerId: input.customerId,
     cashierId: result.callerId,
-    lines: lines.map((line, index) => ({ ...line, cardIds: result.cardIdsByLine[index], refundedThousandths: 0 })),
+    lines: lines.map((line, index) => ({
+      ...line,
+      cardIds: result.cardIdsByLine[index],
+      refunded: 0,
+      refundedThousandths: 0,
+    })),
     total,
     debt: Math.max(0, due - tendered),
     usedVoucher,
@@ -97,6 +102,7 @@ function applyCheckout(state, input, result) {
   if (input.tip) takeTip(state, invoice, input.tip);
   if (usedVoucher) usedVoucher.used += 1;
   addFigures(state, { invoiceCount: 1 });
+  restateAttribution(state, invoice);
 }
 
 export const CHECKOUT_RULES = { checkout: { accepts: acceptsCheckout, apply: applyCheckout } };

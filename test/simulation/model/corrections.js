@@ -1,6 +1,13 @@
 import { isDeepEqual, sumBy } from 'remeda';
 import { addCardUnits, cancelCard } from './cards.js';
-import { changePaymentMethod, postLine, postTips, postWriteOff, removePayment } from './invoices.js';
+import {
+  changePaymentMethod,
+  postLine,
+  postTips,
+  postWriteOff,
+  removePayment,
+  restateAttribution,
+} from './invoices.js';
 import { computeCommission, splitTip } from './pricing.js';
 import { addFigures } from './state.js';
 import { reverseStockMoves } from './stock.js';
@@ -15,7 +22,7 @@ export function isVoidable(state, { lines }) {
 }
 
 function voidLine(state, invoice, line) {
-  postLine(state, invoice, line, -1);
+  postLine(state, line, -1);
   if (line.course) addCardUnits(line.course, line.qty);
   if (line.appointmentId) state.appointments[line.appointmentId].invoiceId = null;
   line.cardIds.forEach((cardId) => cancelCard(state.cards[cardId]));
@@ -33,6 +40,7 @@ function applyVoid(state, { id }) {
   if (invoice.usedVoucher) invoice.usedVoucher.used -= 1;
   if (invoice.number) addFigures(state, { invoiceCount: -1 });
   Object.assign(invoice, { isVoid: true, debt: 0 });
+  restateAttribution(state, invoice);
 }
 
 /** A default split follows the lines. A manual share moves only when its recipient has no line left. */
@@ -48,14 +56,15 @@ function applyPerformerCorrection(state, { id, index, performerId }) {
   const line = invoice.lines[index];
   const wasDefaultSplit = isDeepEqual(invoice.tipShares, splitTip(invoice));
   const fromStaffId = line.performerId;
-  postLine(state, invoice, line, -1);
+  postLine(state, line, -1);
   postTips(state, invoice, -1);
 
   line.performerId = performerId;
   line.commission = computeCommission(state, line);
   invoice.tipShares = reassignTips(invoice, { wasDefaultSplit, fromStaffId, toStaffId: performerId });
-  postLine(state, invoice, line, 1);
+  postLine(state, line, 1);
   postTips(state, invoice, 1);
+  restateAttribution(state, invoice);
 }
 
 export function listCheckoutPayments(invoice, method) {

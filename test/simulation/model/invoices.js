@@ -1,4 +1,5 @@
 import { sumBy } from 'remeda';
+import { splitAmount } from './arithmetic.js';
 import { addCardUnits } from './cards.js';
 import { addEarnings } from './pay.js';
 import { addFigures, moveMoney } from './state.js';
@@ -17,15 +18,32 @@ export function sumPayments(invoice, predicate = () => true) {
 }
 
 /** Counts a line's amounts in today's figures and pay. `sign` is 1 to add them and -1 to take them back. */
-export function postLine(state, invoice, { refId, performerId, total, tax, discount, commission }, sign) {
-  addFigures(state, {
-    revenue: sign * total,
-    tax: sign * tax,
-    discount: sign * discount,
-    [`item:${refId}`]: sign * total,
-    [`staff:${performerId ?? invoice.cashierId}`]: sign * total,
-  });
+export function postLine(state, { performerId, total, tax, discount, commission }, sign) {
+  addFigures(state, { revenue: sign * total, tax: sign * tax, discount: sign * discount });
   if (performerId) addEarnings(state.staff[performerId], state.month, { amount: sign * commission });
+}
+
+/** Replaces what the invoice counts for each item and staff member with what its remaining lines are worth. */
+export function restateAttribution(state, invoice) {
+  const lines = invoice.isVoid ? [] : invoice.lines;
+  const netPrepaid = sumPayments(invoice, (payment) => payment.method === 'prepaid');
+  const prepaidWeights = lines.map((line) => (line.isExempt ? 0 : line.total - line.refunded));
+  const prepaidShares = splitAmount(netPrepaid, prepaidWeights);
+  const attribution = lines.flatMap((line, index) => {
+    const remainder = line.total - line.refunded;
+    const cardPaid = line.course ? remainder : prepaidShares[index];
+    return [line.refId, line.performerId ?? invoice.cashierId].map((id) => ({
+      id,
+      revenue: remainder - cardPaid,
+      cardPaid,
+    }));
+  });
+
+  const postShare = ({ id, revenue, cardPaid }, sign) =>
+    addFigures(state, { [`revenue:${id}`]: sign * revenue, [`cardPaid:${id}`]: sign * cardPaid });
+  invoice.attribution?.forEach((share) => postShare(share, -1));
+  attribution.forEach((share) => postShare(share, 1));
+  invoice.attribution = attribution;
 }
 
 export function postTips(state, invoice, sign) {

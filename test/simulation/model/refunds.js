@@ -2,7 +2,7 @@ import assert from 'node:assert';
 import { fromKeys, sortBy, sumBy } from 'remeda';
 import { scaleAmount, splitAmount, toThousandths } from './arithmetic.js';
 import { addCardUnits, cancelCard } from './cards.js';
-import { postLine, postPayment, postWriteOff } from './invoices.js';
+import { postLine, postPayment, postWriteOff, restateAttribution } from './invoices.js';
 import { assertRefundSplit } from './refundSplit.js';
 import { moveStock } from './stock.js';
 
@@ -47,8 +47,9 @@ function restockLine(state, line, qty) {
 function refundLine(state, invoice, { index, qty, restock }) {
   const line = invoice.lines[index];
   const amounts = line.kind === 'card' ? refundCards(state, line, qty) : priceRefundedUnits(line, qty);
-  postLine(state, invoice, { ...line, ...amounts }, -1);
+  postLine(state, { ...line, ...amounts }, -1);
   line.refundedThousandths += toThousandths(qty);
+  line.refunded += amounts.total;
   invoice.refunded += amounts.total;
   if (restock && line.kind === 'product') restockLine(state, line, qty);
   if (!line.course) return amounts.total;
@@ -78,6 +79,7 @@ function applyRefund(state, input, { creditNote }) {
   assertRefundSplit(invoice, { amount, debtCleared, returns, chosenMethod: input.method });
   invoice.debt -= debtCleared;
   returns.forEach((payment) => postPayment(state, invoice, { ...payment, amount: -payment.amount, origin: 'refund' }));
+  restateAttribution(state, invoice);
 }
 
 export const REFUND_RULES = {
