@@ -52,9 +52,9 @@ export async function readImportFile({ db, getNow }, { auth, data }) {
     existingCount = 0,
   } = await readBusinessSnapshot(db, business.id, (store) => matchExisting(store, kind, reading.rows));
 
-  // The cells of a row that is left out go back to the app, which offers them as a file to correct.
+  // The cells of a skipped row go back to the app, which offers them as a file to correct.
   const addCells = (problem) =>
-    problem.isLeftOut
+    problem.isSkipped
       ? { ...problem, cells: table[problem.row - 1].map((cell) => parseNoteCell(cell ?? '')) }
       : problem;
   return {

@@ -19,7 +19,7 @@ export default [
     variant: 'draft',
     path: async (salon) => `/campaigns/${await findDraftId(salon)}`,
     readyText: /Send to \d/,
-    states: { leftOut: (page) => page.getByRole('button', { name: 'Not agreed' }).click() },
+    states: { excluded: (page) => page.getByRole('button', { name: 'Not agreed' }).click() },
   },
   {
     route: 'CampaignForm',

@@ -2,6 +2,7 @@ import { unique } from 'remeda';
 import { z } from 'zod';
 import { BUSINESS_COLLECTIONS, CUSTOMER_KEYED_COLLECTIONS } from '../../domain/dataExport/collections.js';
 import { allowBlank, idSchema } from '../../domain/fieldSchemas.js';
+import { Refusal } from '../../domain/refusal.js';
 import { logActivity } from '../../pipeline/logActivity.js';
 import { logChartAccess } from '../clinical/logChartAccess.js';
 
@@ -13,7 +14,7 @@ const CLINICAL_PAGE_SIZE = 100;
 const schema = z.strictObject({
   collection: z.enum(BUSINESS_COLLECTIONS),
   customerId: allowBlank(idSchema),
-  cursor: allowBlank(z.string().regex(/^[^/._][^/]{0,299}$/)),
+  cursor: allowBlank(idSchema),
 });
 
 async function loadPage(store, { collection, customerId, cursor }, limit) {
@@ -31,6 +32,10 @@ export default {
 
   async execute(context) {
     const { collection, customerId, cursor } = context.input;
+    // Not getRequired, because the invoices and signed notes of a deleted customer can still be exported.
+    if (customerId && !(await context.store.get('customers', customerId)))
+      throw new Refusal('not_found', { collection: 'customers', id: customerId });
+
     const isClinical = CLINICAL_COLLECTIONS.includes(collection);
     const limit = isClinical ? CLINICAL_PAGE_SIZE : PAGE_SIZE;
     const records = await loadPage(context.store, context.input, limit);

@@ -1,6 +1,8 @@
-import { chunk } from 'remeda';
+import { chunk, partition } from 'remeda';
 import { toFilterKey } from '../../domain/invoices/filterKeys.js';
 import { MAX_DISJUNCTION_SIZE } from '../../domain/queryConditions.js';
+
+const PAGE_SIZE = 100;
 
 const isLaterThanImport = (ledgerRecord) => ledgerRecord.event !== 'import';
 
@@ -11,6 +13,7 @@ const REFERENCES_BY_KIND = {
       collection,
       field: 'customerId',
     })),
+    { collection: 'campaignRecipients', field: 'customerId' },
     { collection: 'cards', field: 'customerId', isUse: (card) => card.status !== 'cancelled' },
     { collection: 'debtMoves', field: 'customerId', isUse: isLaterThanImport },
     { collection: 'customers', field: 'mergedIntoId' },
@@ -26,11 +29,23 @@ const REFERENCES_BY_KIND = {
   cards: [{ collection: 'cardMoves', field: 'cardId', isUse: isLaterThanImport }],
 };
 
-async function findReferencedIds(store, { collection, field, isArray, isUse = () => true, toValue = (id) => id }, ids) {
-  const where = [[field, isArray ? 'array-contains-any' : 'in', ids.map(toValue)]];
-  const records = await store.query({ collection, where, select: [field, 'event', 'status'] });
+/** Each page queries only the `ids` not found so far, so the reads do not grow with a record's history. */
+async function findReferencedIds(store, reference, { ids, cursor }) {
+  const { collection, field, isArray, isUse = () => true, toValue = (id) => id } = reference;
+  const records = await store.query({
+    collection,
+    where: [[field, isArray ? 'array-contains-any' : 'in', ids.map(toValue)]],
+    select: [field, 'event', 'status'],
+    orderBy: [['__name__']],
+    startAfter: cursor && [cursor],
+    limit: PAGE_SIZE,
+  });
   const values = new Set(records.filter(isUse).flatMap((record) => record[field]));
-  return ids.filter((id) => values.has(toValue(id)));
+  const [usedIds, remainingIds] = partition(ids, (id) => values.has(toValue(id)));
+  if (records.length < PAGE_SIZE || remainingIds.length === 0) return usedIds;
+
+  const laterUsedIds = await findReferencedIds(store, reference, { ids: remainingIds, cursor: records.at(-1).id });
+  return [...usedIds, ...laterUsedIds];
 }
 
 /** Uses that no query by id can find: a chart, whose id is its customer's, and a product in a service's recipe. */
@@ -45,7 +60,7 @@ async function findEmbeddedIds(store, kind, ids) {
 /** Resolves to the Set of those imported `ids` that the business has used since. */
 export async function findUsedIds(store, kind, ids) {
   const lookups = chunk(ids, MAX_DISJUNCTION_SIZE).flatMap((idChunk) =>
-    REFERENCES_BY_KIND[kind].map((reference) => findReferencedIds(store, reference, idChunk)),
+    REFERENCES_BY_KIND[kind].map((reference) => findReferencedIds(store, reference, { ids: idChunk })),
   );
   return new Set((await Promise.all([...lookups, findEmbeddedIds(store, kind, ids)])).flat());
 }

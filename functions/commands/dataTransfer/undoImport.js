@@ -38,7 +38,7 @@ export default {
       Promise.all(recordIds.map((recordId) => store.get(kind, recordId))),
     ]);
     const [keptRecords, unusedRecords] = partition(
-      records.filter((record) => !record.deletedAt),
+      records.filter((record) => record && !record.deletedAt),
       (record) => usedIds.has(record.id),
     );
 
@@ -50,7 +50,8 @@ export default {
     });
     // Without its fingerprint a row can be imported again. A merged customer keeps it, since their debt lives on.
     const unusedIds = new Set(unusedRecords.map((record) => record.id));
-    rows.filter((row) => unusedIds.has(row.recordId)).forEach((row) => store.delete('importedRows', row.id));
+    const removedRows = rows.filter((row, index) => unusedIds.has(row.recordId) || !records[index]);
+    removedRows.forEach((row) => store.delete('importedRows', row.id));
 
     const isDone = rows.length < PAGE_SIZE;
     store.update('imports', id, {

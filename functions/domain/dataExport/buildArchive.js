@@ -22,7 +22,7 @@ function createArchiveWriter() {
     file.push(strToU8(formatCsv(table)), true);
   }
 
-  function finish() {
+  function finishArchive() {
     zip.end();
     const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
     let offset = 0;
@@ -33,7 +33,7 @@ function createArchiveWriter() {
     return bytes;
   }
 
-  return { addTable, finish };
+  return { addTable, finishArchive };
 }
 
 async function forEachPart(fetchPage, input, handlePart) {
@@ -74,5 +74,5 @@ export async function buildArchive({ business, customerId, fetchPage, onProgress
     for (const [kind, table] of Object.entries(buildImportableTables(importableRecords, business.currency)))
       archive.addTable(kind, table);
   }
-  return archive.finish();
+  return archive.finishArchive();
 }

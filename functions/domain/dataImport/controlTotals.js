@@ -24,7 +24,7 @@ const LIST_TOTALS_BY_KIND = {
   ],
 };
 
-/** The figures to hold against the old system: `[{ label, count }]` or `[{ label, amount }]`. */
+/** The figures to compare with the old system: `[{ label, count }]` or `[{ label, amount }]`. */
 export function listControlTotals(kind, rows) {
   return LIST_TOTALS_BY_KIND[kind](rows.map((row) => row.fields));
 }

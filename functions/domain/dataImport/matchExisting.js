@@ -6,7 +6,7 @@ export const GET_IDENTITY_BY_KIND = {
   customers: ({ name, phone }) => [normalizeSearchText(name), phone || ''].join('\n'),
   services: ({ name, durationMin }) => [normalizeSearchText(name), durationMin].join('\n'),
   products: ({ name, sku }) => [normalizeSearchText(name), sku || ''].join('\n'),
-  // The remainder is left out, so that a later export of the old system does not add a card again.
+  // The remainder is excluded, so that a later export of the old system does not add a card again.
   cards: ({ customerId, code, kind, name, serviceId, expiresAt }) =>
     [customerId ?? code, kind, normalizeSearchText(name), serviceId, expiresAt].join('\n'),
 };
@@ -21,12 +21,12 @@ function groupIntoMap(records, getKey) {
   return groups;
 }
 
-/** `resolveRow(fields)` returns `{ fields }` to keep a row, or `{ problem }` to leave it out. */
+/** `resolveRow(fields)` returns `{ fields }` to keep a row, or `{ problem }` to skip it. */
 function resolveRows(rows, resolveRow) {
   const result = { rows: [], problems: [] };
   for (const row of rows) {
     const { fields, problem } = resolveRow(row.fields);
-    if (problem) result.problems.push({ row: row.rowNumber, message: problem, isLeftOut: true });
+    if (problem) result.problems.push({ row: row.rowNumber, message: problem, isSkipped: true });
     else result.rows.push({ ...row, fields });
   }
   return result;
@@ -34,7 +34,7 @@ function resolveRows(rows, resolveRow) {
 
 /**
  * Also returns `existingCount`, the number of rows dropped. Each existing record accounts for one row, so two
- * namesakes in the file still become two records.
+ * identical rows in the file still become two records.
  */
 export function dropExistingRows(kind, rows, existingRecords) {
   const getIdentity = GET_IDENTITY_BY_KIND[kind];
@@ -74,11 +74,12 @@ export function linkCardRows(rows, { customers, services }) {
     if (problem) return { problem };
     if (fields.kind === 'prepaid') return { fields: { ...fields, customerId } };
 
-    const namesakes = servicesByName.get(normalizeSearchText(fields.serviceName)) ?? [];
-    const matches = namesakes.length > 1 ? namesakes.filter((service) => service.active) : namesakes;
+    const sameNameServices = servicesByName.get(normalizeSearchText(fields.serviceName)) ?? [];
+    const matches =
+      sameNameServices.length > 1 ? sameNameServices.filter((service) => service.active) : sameNameServices;
     if (matches.length === 1) return { fields: { ...fields, customerId, serviceId: matches[0].id } };
     return {
-      problem: `${namesakes.length === 0 ? 'No service is' : 'Several services are'} called ${fields.serviceName}`,
+      problem: `${sameNameServices.length === 0 ? 'No service is' : 'Several services are'} called ${fields.serviceName}`,
     };
   });
 }

@@ -14,7 +14,7 @@ function parseCells(cellsByField, options) {
     const value = CELL_TYPES[type].parse(cell, options);
     if (value === undefined) {
       const message = `${label}: “${String(cell).slice(0, MAX_QUOTED_LENGTH)}” is not ${CELL_TYPES[type].description}`;
-      problems.push({ field: fieldName, message, isLeftOut: !isLenient });
+      problems.push({ field: fieldName, message, isSkipped: !isLenient });
     } else {
       values[fieldName] = value;
     }
@@ -36,16 +36,16 @@ function findLayoutProblem({ cells, isFooter }, columnCount) {
   return undefined;
 }
 
-/** Returns `{ fields, problems }` for a data row. `fields` is absent when a problem leaves the row out. */
+/** Returns `{ fields, problems }` for a data row. `fields` is absent when a problem skips the row. */
 export function parseRow(row, options) {
-  const leaveOut = (message) => ({ problems: [{ message, isLeftOut: true }] });
+  const skipRow = (message) => ({ problems: [{ message, isSkipped: true }] });
   const layoutProblem = findLayoutProblem(row, options.columnCount);
-  if (layoutProblem) return leaveOut(layoutProblem);
+  if (layoutProblem) return skipRow(layoutProblem);
 
   const { values, problems } = parseCells(row.cellsByField, options);
-  if (problems.some((problem) => problem.isLeftOut))
-    return { problems: problems.filter((problem) => problem.isLeftOut) };
+  if (problems.some((problem) => problem.isSkipped))
+    return { problems: problems.filter((problem) => problem.isSkipped) };
 
   const { fields, problem = findSchemaProblem(options.kind, fields) } = ROW_BUILDERS[options.kind](values);
-  return problem ? leaveOut(problem) : { fields, problems };
+  return problem ? skipRow(problem) : { fields, problems };
 }

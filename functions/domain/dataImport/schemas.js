@@ -13,7 +13,7 @@ import {
   signedQuantitySchema,
 } from '../fieldSchemas.js';
 import { saveProductSchema } from '../inventory/schemas.js';
-import { saveServiceSchema } from '../services/schemas.js';
+import { importedServiceSchema } from '../services/schemas.js';
 import { IMPORT_CHUNK_SIZE, IMPORT_KINDS, MAX_COLUMN_COUNT, MAX_ROW_COUNT_BY_KIND } from './limits.js';
 
 const kindSchema = z.enum(IMPORT_KINDS);
@@ -31,26 +31,30 @@ const cardFields = {
 };
 
 const cardRowSchema = z.discriminatedUnion('kind', [
-  z.strictObject({
-    ...cardFields,
-    kind: z.literal('course'),
-    serviceId: allowBlank(idSchema),
-    serviceName: nameSchema,
-    sessions: sessionCountSchema,
-    sessionsLeft: sessionCountSchema,
-  }),
-  z.strictObject({
-    ...cardFields,
-    kind: z.literal('prepaid'),
-    creditValue: positiveAmountSchema,
-    balance: positiveAmountSchema,
-  }),
+  z
+    .strictObject({
+      ...cardFields,
+      kind: z.literal('course'),
+      serviceId: allowBlank(idSchema),
+      serviceName: nameSchema,
+      sessions: sessionCountSchema,
+      sessionsLeft: sessionCountSchema,
+    })
+    .refine((row) => row.sessionsLeft <= row.sessions, 'More sessions are left than were bought'),
+  z
+    .strictObject({
+      ...cardFields,
+      kind: z.literal('prepaid'),
+      creditValue: positiveAmountSchema,
+      balance: positiveAmountSchema,
+    })
+    .refine((row) => row.balance <= row.creditValue, 'The balance is more than the starting balance'),
 ]);
 
 /** One row of each kind of file, after its cells are parsed. */
 export const ROW_SCHEMAS = {
   customers: saveCustomerSchema.omit({ id: true }).extend({ debt: amountSchema }),
-  services: saveServiceSchema.refine((row) => !row.id),
+  services: importedServiceSchema,
   products: saveProductSchema.omit({ id: true }).extend({ stock: signedQuantitySchema, stockValue: amountSchema }),
   cards: cardRowSchema,
 };

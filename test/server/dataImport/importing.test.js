@@ -1,3 +1,4 @@
+import { addDraft, runCampaign } from '../../support/campaignBuilders.js';
 import { importFile, readFileAs, US_BUSINESS } from '../../support/importBuilders.js';
 import { checkOut, createProductLine, createServiceLine } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
@@ -142,6 +143,27 @@ describe('undoImport', () => {
     await salon.runCommand('undoImport', { id });
 
     expect(await findByName('products', 'Rose toner')).toMatchObject({ active: true, stock: 11 });
+  });
+
+  test('keeps a customer who was sent a campaign since', async () => {
+    const content = 'Name,E-mail,Newsletter\nMia Ortega,mia@example.com,Yes';
+    const { id } = await importFile(salon, { kind: 'customers', content });
+    await salon.runCommand('saveBusiness', { address: '1 Elm Street' });
+    await runCampaign(salon, await addDraft(salon));
+
+    await salon.runCommand('undoImport', { id });
+
+    expect(await salon.getRecord('imports', id)).toMatchObject({ removedCount: 0, keptCount: 1 });
+  });
+
+  test('lets a product that was deleted since be imported again', async () => {
+    const file = { kind: 'products', content: 'Name,Price\nRose toner,12' };
+    const { id } = await importFile(salon, file);
+    await salon.runCommand('removeProduct', { id: (await findByName('products', 'Rose toner')).id });
+
+    await salon.runCommand('undoImport', { id });
+
+    expect(await importFile(salon, file)).toMatchObject({ importedCount: 1 });
   });
 
   test('empties and archives an unused product', async () => {

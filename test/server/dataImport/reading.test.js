@@ -24,7 +24,7 @@ const SAMPLES = [
       { name: "Sean O'Hara", phone: '+12025550142', marketingOptIn: false },
       { name: 'Pat Quinn', email: null, marketingOptIn: false, notes: '=SUM(B2)' },
     ],
-    expectedProblems: [{ row: 4, field: 'email', isLeftOut: false }],
+    expectedProblems: [{ row: 4, field: 'email', isSkipped: false }],
   },
   {
     fileName: 'customers-report.csv',
@@ -57,7 +57,7 @@ const SAMPLES = [
     fileName: 'products.csv',
     kind: 'products',
     expectedFields: [{ name: 'Rose toner', sku: '00731', stock: 12, stockValue: 10_020, lowStockAt: 3 }],
-    expectedProblems: [{ row: 3, field: 'price', isLeftOut: true }],
+    expectedProblems: [{ row: 3, field: 'price', isSkipped: true }],
   },
   {
     fileName: 'cards.csv',
@@ -171,10 +171,10 @@ describe('layout', () => {
     });
   });
 
-  test('a row with more cells than the header is left out', async () => {
+  test('a row with more cells than the header is skipped', async () => {
     expect(await readContent('Name,Debt\nIris,1,250')).toMatchObject({
       rows: [],
-      problems: [{ row: 2, isLeftOut: true }],
+      problems: [{ row: 2, isSkipped: true }],
     });
   });
 

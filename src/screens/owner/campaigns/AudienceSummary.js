@@ -5,7 +5,7 @@ import ListRow from '../../../components/ListRow';
 import MoneyCard from '../../../components/MoneyCard';
 import QueryView from '../../../components/QueryView';
 import Skeleton from '../../../components/Skeleton';
-import LeftOutSheet from './LeftOutSheet';
+import ExcludedCustomersSheet from './ExcludedCustomersSheet';
 
 function describeExclusion(reason, channel) {
   const addressName = channel === 'sms' ? 'phone number' : 'e-mail address';
@@ -54,7 +54,7 @@ export default function AudienceSummary({ query, channel }) {
         {renderAudience}
       </QueryView>
       {openExclusion && (
-        <LeftOutSheet
+        <ExcludedCustomersSheet
           exclusion={openExclusion}
           reasonText={describeExclusion(openExclusion.reason, channel)}
           onClose={() => setOpenExclusion(null)}

@@ -11,7 +11,7 @@ const INITIAL_ROW_COUNT = 5;
 const PAGE_SIZE = 50;
 
 /** The rows as they were in the file, so that they can be corrected and imported again. */
-function buildLeftOutTable(headers, problems) {
+function buildSkippedRowsTable(headers, problems) {
   const rows = Object.values(groupBy(problems, (problem) => problem.row)).map((rowProblems) => {
     const [{ row, cells }] = rowProblems;
     return [row, rowProblems.map((problem) => problem.message).join('; '), ...cells];
@@ -21,26 +21,26 @@ function buildLeftOutTable(headers, problems) {
 
 export default function ProblemsCard({ reading: { headers, problems } }) {
   const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
-  const leftOutProblems = problems.filter((problem) => problem.isLeftOut);
+  const skippedRowProblems = problems.filter((problem) => problem.isSkipped);
   const download = useAsyncAction(() =>
-    shareCsv({ title: 'Rows left out', rows: buildLeftOutTable(headers, leftOutProblems) }),
+    shareCsv({ title: 'Rows left out', rows: buildSkippedRowsTable(headers, skippedRowProblems) }),
   );
   if (problems.length === 0) return null;
 
   return (
     <ListCard title={formatCount(problems.length, 'problem')}>
-      {problems.slice(0, visibleCount).map(({ row, message, isLeftOut }, index) => (
+      {problems.slice(0, visibleCount).map(({ row, message, isSkipped }, index) => (
         <ListRow
           key={index}
           title={`Row ${row}`}
           caption={message}
-          badge={isLeftOut ? { label: 'Row left out', hue: 'red' } : { label: 'Left blank', hue: 'yellow' }}
+          badge={isSkipped ? { label: 'Row left out', hue: 'red' } : { label: 'Left blank', hue: 'yellow' }}
         />
       ))}
       {problems.length > visibleCount && (
         <Button label="Show more" variant="link" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
       )}
-      {leftOutProblems.length > 0 && (
+      {skippedRowProblems.length > 0 && (
         <Button label="Download the rows left out" icon="download" variant="link" onPress={download.run} />
       )}
     </ListCard>

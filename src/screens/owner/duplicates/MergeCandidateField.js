@@ -8,7 +8,7 @@ import useLiveQuery from '../../../hooks/useLiveQuery';
 import useSalon from '../../../hooks/useSalon';
 import { buildCustomerAccountQuery, buildCustomerQuery } from '../../../services/queries/customers';
 
-/** A customer field whose hint has the details that tell two namesakes apart. */
+/** A customer field whose hint has the details that distinguish two customers with the same name. */
 export default function MergeCandidateField({ name, label }) {
   const { business, formatMoney } = useSalon();
   const { value: customerId } = useFormField(name);

@@ -7,7 +7,7 @@ import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 
-export default function LeftOutSheet({ exclusion, reasonText, onClose }) {
+export default function ExcludedCustomersSheet({ exclusion, reasonText, onClose }) {
   const { openScreen } = useAppNavigation();
   const { getEntry } = useCustomerDirectory();
   const customers = exclusion.customerIds.map(getEntry).filter(Boolean);
