@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGES = [
   '@firebase',
   '@formatjs',
   '@reduxjs',
+  'country-to-currency',
   'immer',
   'react-redux',
   '@tanstack',
