@@ -18,10 +18,10 @@ function withdrawConsent(db, { businessId, customerId, channel }) {
     const recipient = await store.get('customers', mergedIntoId ?? customerId);
     const address = getAddress(recipient, channel);
     const where = [[ADDRESS_FIELD_BY_CHANNEL[channel], '==', address]];
-    const sharers = address
+    const customersWithAddress = address
       ? await store.query({ collection: 'customers', where, limit: MAX_CUSTOMERS_PER_ADDRESS })
       : [];
-    for (const id of new Set([recipient.id, ...sharers.map((customer) => customer.id)])) {
+    for (const id of new Set([recipient.id, ...customersWithAddress.map((customer) => customer.id)])) {
       store.update('customers', id, { marketingOptIn: false });
     }
   });

@@ -16,12 +16,14 @@ const TASK_OPTIONS = {
   timeoutSeconds: TASK_TIMEOUT_SECONDS,
 };
 
+const POLL_OPTIONS = { schedule: 'every 10 minutes', timeoutSeconds: TASK_TIMEOUT_SECONDS };
+
 export function createCampaignFunctions(dependencies) {
   return {
     sendCampaign: createCallable(dependencies, sendCampaign),
     sendCampaignChunk: onTaskDispatched(TASK_OPTIONS, ({ data }) => sendCampaignChunk(dependencies, data)),
     sendReminders: onTaskDispatched(TASK_OPTIONS, ({ data }) => sendReminders(dependencies, data)),
-    pollPendingMessages: onSchedule('every 10 minutes', () => pollPendingMessages(dependencies)),
+    pollPendingMessages: onSchedule(POLL_OPTIONS, () => pollPendingMessages(dependencies)),
     unsubscribe: onRequest((request, response) => handleUnsubscribe(dependencies, request, response)),
   };
 }

@@ -30,14 +30,14 @@ async function listDueAppointments(context) {
 }
 
 /** Marks the reminder as sent before it is, so that a second run cannot repeat it. Resolves to null if none is due. */
-async function claimReminder(context, appointmentId) {
+async function claimReminder(context, appointmentId, unavailableChannels) {
   const { dependencies, store, business, now, today } = context;
   const [appointment, quota] = await Promise.all([store.get('appointments', appointmentId), getSendQuota(context)]);
   if (!isSendingReminders(context) || !isReminderDue(appointment, business, now)) return null;
 
   const customer = await store.get('customers', appointment.customerId);
   const channel = chooseReminderChannel(customer, { business, now, isSmsAvailable: Boolean(dependencies.senders.sms) });
-  if (!channel || quota.remainingCount === 0) return null;
+  if (!channel || unavailableChannels.has(channel) || quota.remainingCount === 0) return null;
 
   await reserveMessages(context, 1);
   store.update('appointments', appointmentId, { reminderKey: getReminderKey(appointment) });
@@ -52,15 +52,18 @@ export async function sendReminders(dependencies, { businessId }) {
     listDueAppointments(await loadServerContext(dependencies, store)),
   );
 
+  // Each call to a stalled provider lasts until its timeout, and a task that times out loses its claimed reminder.
+  const unavailableChannels = new Set();
   for (const { id } of appointments) {
     const reminder = await runBusinessTransaction(db, businessId, async (store) =>
-      claimReminder(await loadServerContext(dependencies, store), id),
+      claimReminder(await loadServerContext(dependencies, store), id, unavailableChannels),
     );
     if (!reminder) continue;
 
     const { channel, to, text, subject, replyTo, today } = reminder;
     const { error } = await senders[channel].send(to, text, { subject, replyTo });
     if (error !== 'unavailable') continue;
+    unavailableChannels.add(channel);
     await runBusinessTransaction(db, businessId, (store) => {
       store.update('appointments', id, { reminderKey: null });
       releaseMessages({ store, today }, 1);

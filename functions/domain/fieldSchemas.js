@@ -5,9 +5,9 @@ import { fromThousandths, toThousandths } from './quantity.js';
 import { MINUTES_PER_DAY } from './time/durations.js';
 
 export const MAX_NAME_LENGTH = 120;
-export const MAX_NOTE_LENGTH = 4000;
+const MAX_NOTE_LENGTH = 4000;
 export const MAX_AMOUNT = 1_000_000_000_000;
-export const MAX_QUANTITY = 1_000_000;
+const MAX_QUANTITY = 1_000_000;
 const MAX_REASON_LENGTH = 300;
 const MIN_INSTANT = Date.UTC(2000, 0, 1);
 const MAX_INSTANT = Date.UTC(2100, 0, 1);

@@ -2,16 +2,24 @@ import { formatEmailFooter } from '../business/businessText.js';
 import { formatVisitTime } from './visitText.js';
 
 const TEXT_BY_CHANGE = {
-  confirmed: { subject: 'Your booking is confirmed', describe: (visit) => `${visit} is confirmed. See you then!` },
-  moved: { subject: 'Your booking has a new time', describe: (visit) => `${visit} replaces the time you had before.` },
+  confirmed: {
+    subject: 'Your booking is confirmed',
+    formatText: (visitText) => `${visitText} is confirmed. See you then!`,
+  },
+  moved: {
+    subject: 'Your booking has a new time',
+    formatText: (visitText) => `${visitText} replaces the time you had before.`,
+  },
   declined: {
     subject: 'We cannot take your booking',
-    describe: (visit) => `${visit} is not available after all. We are sorry, and hope you will choose another time.`,
+    formatText: (visitText) =>
+      `${visitText} is not available after all. We are sorry, and hope you will choose another time.`,
   },
-  cancelled: { subject: 'Your booking is cancelled', describe: (visit) => `${visit} is cancelled.` },
+  cancelled: { subject: 'Your booking is cancelled', formatText: (visitText) => `${visitText} is cancelled.` },
   reopened: {
     subject: 'Your booking is waiting for confirmation',
-    describe: (visit) => `${visit} is waiting for confirmation. Please ignore our last message; we will write again.`,
+    formatText: (visitText) =>
+      `${visitText} is waiting for confirmation. Please ignore our last message; we will write again.`,
   },
 };
 
@@ -27,7 +35,10 @@ export function composeRequesterNotice({ before, after, business }) {
   const change = getChange(before, after);
   if (!change) return null;
 
-  const { subject, describe } = TEXT_BY_CHANGE[change];
-  const visit = `${after.items.map((item) => item.name).join(' + ')} on ${formatVisitTime(after, business)}`;
-  return { subject: `${subject}: ${business.name}`, text: `${describe(visit)}\n\n${formatEmailFooter(business)}` };
+  const { subject, formatText } = TEXT_BY_CHANGE[change];
+  const visitText = `${after.items.map((item) => item.name).join(' + ')} on ${formatVisitTime(after, business)}`;
+  return {
+    subject: `${subject}: ${business.name}`,
+    text: `${formatText(visitText)}\n\n${formatEmailFooter(business)}`,
+  };
 }

@@ -49,10 +49,10 @@ export function chooseReminderChannel(customer, { business, now, isSmsAvailable 
 /** Names no service, because a lock screen shows the text and a treatment can be private. */
 export function composeReminder({ appointment, business, channel }) {
   const reminder = `Reminder: your appointment at ${business.name} is on ${formatVisitTime(appointment, business)}.`;
-  const advice = business.phone ? ` To change it, call ${formatPhone(business.phone, business.country)}.` : '';
-  if (channel === 'sms') return { text: reminder + advice };
+  const contactText = business.phone ? ` To change it, call ${formatPhone(business.phone, business.country)}.` : '';
+  if (channel === 'sms') return { text: reminder + contactText };
   return {
     subject: `Reminder: your appointment at ${business.name}`,
-    text: `${reminder}${advice}\n\n${formatEmailFooter(business)}`,
+    text: `${reminder}${contactText}\n\n${formatEmailFooter(business)}`,
   };
 }

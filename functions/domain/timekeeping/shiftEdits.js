@@ -1,5 +1,6 @@
-import { Refusal } from '../refusal.js';
+import { parseInput, Refusal } from '../refusal.js';
 import { getDay } from '../time/zonedTime.js';
+import { saveTimeEntrySchema } from './schemas.js';
 import { createShift } from './shifts.js';
 
 function areShiftsOverlapping(first, second) {
@@ -19,6 +20,9 @@ export function planShiftEdit({ newId, existing, input, nearbyShifts, editorId, 
   if (existing?.isRemoved) throw new Refusal('shift_removed');
   if (existing && existing.staffId !== staffId) throw new Refusal('shift_staff_mismatch', { field: 'staffId' });
   if (getDay(clockIn, timezone) > getDay(now, timezone)) throw new Refusal('shift_in_future', { field: 'clockIn' });
+
+  // An edit may omit clockOut, so the merged times are validated again.
+  parseInput(saveTimeEntrySchema, { ...input, clockOut });
 
   const shift = { ...(existing ?? createShift({ id: newId, staffId })), clockIn, clockOut };
   const conflict = nearbyShifts.find((other) => other.id !== shift.id && areShiftsOverlapping(shift, other));

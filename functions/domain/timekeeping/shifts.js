@@ -30,7 +30,7 @@ export function isFlaggedShift(shift, now) {
 }
 
 /** A flagged shift earns nothing until the owner has reviewed it. */
-export function isCountedShift(shift) {
+function isCountedShift(shift) {
   return !isOpenShift(shift) && !shift.isRemoved && shift.flags.length === 0;
 }
 

@@ -86,6 +86,17 @@ test.each([
   expect(salon.sentMessages).toHaveLength(expectedCount);
 });
 
+test('calls an unavailable provider only once per poll', async () => {
+  await addAppointment(salon, { customerId: customer.id, start: toSalonInstant('11:00', TUESDAY) });
+  const send = jest
+    .spyOn(salon.dependencies.senders.sms, 'send')
+    .mockResolvedValue({ ok: false, error: 'unavailable' });
+
+  await pollAt('11:00');
+
+  expect(send).toHaveBeenCalledTimes(1);
+});
+
 test.each([
   ['the appointment is cancelled', () => advanceAppointment(salon, appointment.id, ['cancelled'])],
   ['reminders are off', () => salon.runCommand('saveBusiness', { reminders: null })],

@@ -64,6 +64,20 @@ describe('saveTimeEntry', () => {
     });
   });
 
+  test('refuses a start after the stored end when the edit omits clockOut', async () => {
+    const id = await addShift(salon, DAY_SHIFT);
+    const clockIn = Date.parse('2027-03-09T18:00+07:00');
+
+    const edit = salon.runCommand('saveTimeEntry', {
+      id,
+      staffId: salon.staff.practitioner.id,
+      clockIn,
+      reason: 'Late',
+    });
+
+    await expect(edit).rejects.toMatchObject({ reason: 'invalid_input', details: { issues: [{ field: 'clockOut' }] } });
+  });
+
   test('refuses a shift on a future day', async () => {
     await expect(addShift(salon, { clockIn: '2027-03-11T09:00+07:00' })).rejects.toMatchObject({
       reason: 'shift_in_future',

@@ -10,11 +10,15 @@ export async function postJson(url, body, idToken) {
   return response.json();
 }
 
+export async function exchangeCustomToken(customToken) {
+  const { idToken } = await postJson(SIGN_IN_URL, { token: customToken, returnSecureToken: true });
+  return idToken;
+}
+
 /** Resolves to an ID token with which a callable receives `{ uid, token }` as its `request.auth`. */
 export async function fetchIdToken({ uid, token }) {
   const customToken = await auth.createCustomToken(uid, pick(token, ['businessId', 'staffId', 'role']));
-  const { idToken } = await postJson(SIGN_IN_URL, { token: customToken, returnSecureToken: true });
-  return idToken;
+  return exchangeCustomToken(customToken);
 }
 
 /** Resolves to the callable's response body, `{ result }` or `{ error }`. */
