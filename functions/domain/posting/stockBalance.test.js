@@ -1,4 +1,4 @@
-import { applyStockMove } from './stockBalance.js';
+import { applyStockMove, negateStockMove } from './stockBalance.js';
 
 test('a delivery adds what it cost', () => {
   expect(applyStockMove({ stock: 10, stockValue: 1000 }, { qty: 10, totalCost: 3000 })).toEqual({
@@ -29,7 +29,9 @@ test('a delivery into negative stock values only the units that remain', () => {
 });
 
 test('a reversal restores the value that was taken', () => {
-  expect(applyStockMove({ stock: -2, stockValue: 0 }, { qty: 3, value: 100 })).toEqual({
+  const reversal = negateStockMove({ qty: -3, value: -100, stockAfter: -2 });
+
+  expect(applyStockMove({ stock: -2, stockValue: 0 }, reversal)).toEqual({
     stock: 1,
     stockValue: 100,
     value: 100,
