@@ -19,7 +19,8 @@ async function createAppointments(context, fields) {
   if (input.isWalkIn) await changeStatus(context, appointments[0], 'checked_in');
   if (input.waitlistEntryId) {
     assertPermission(caller, 'manageAllAppointments');
-    store.delete('waitlist', input.waitlistEntryId);
+    const { id } = await store.getRequired('waitlist', input.waitlistEntryId);
+    store.delete('waitlist', id);
   }
   return appointments;
 }

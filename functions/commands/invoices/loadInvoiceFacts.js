@@ -2,7 +2,7 @@ import { listInvoiceCardIds } from '../../domain/invoices/cardReturns.js';
 import { listLiveRecords } from '../../domain/invoices/ledgerRecords.js';
 
 /** Resolves to `{ ledger: records }` with the invoice's records that have not been reversed. */
-export async function loadLiveRecords(store, invoiceId, ledgers) {
+async function loadLiveRecords(store, invoiceId, ledgers) {
   const loadEntry = async (ledger) => {
     const records = await store.query({ collection: ledger, where: [['invoiceId', '==', invoiceId]] });
     return [ledger, listLiveRecords(records)];
