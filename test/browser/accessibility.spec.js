@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { getCasePath, SCREEN_CASES } from '../screens/index.js';
 import { openSignedIn, waitForScreen } from './appDriver.js';
 import { expect, test } from './fixtures.js';
+import { OPEN_SIGN_IN_STEP_BY_NAME } from './signInSteps.js';
 
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -14,6 +15,14 @@ for (const screenCase of SCREEN_CASES) {
   test(`${screenCase.name} has no serious accessibility violation`, async ({ page, demoSalon }) => {
     await openSignedIn(page, demoSalon, { path: await getCasePath(screenCase, demoSalon), as: screenCase.as });
     await waitForScreen(page, screenCase.readyText);
+
+    expect(await listSeriousViolations(page)).toEqual([]);
+  });
+}
+
+for (const [name, openStep] of Object.entries(OPEN_SIGN_IN_STEP_BY_NAME)) {
+  test(`${name} has no serious accessibility violation`, async ({ page }) => {
+    await openStep(page);
 
     expect(await listSeriousViolations(page)).toEqual([]);
   });
