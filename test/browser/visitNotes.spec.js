@@ -1,5 +1,6 @@
 import { addDays } from '../../functions/domain/time/days.js';
-import { addClinicalVisit, addSignedNote } from '../support/clinicalBuilders.js';
+import { addClinicalService, addClinicalVisit, addSignedNote } from '../support/clinicalBuilders.js';
+import { checkOut, createServiceLine } from '../support/saleBuilders.js';
 import { getVisibleText } from './appDriver.js';
 import { expect, test } from './fixtures.js';
 
@@ -23,6 +24,36 @@ test('a visit leaves the doctor’s Dashboard once its note is signed', async ({
 
   await expect(page.getByRole('heading', { name: 'Lotus Spa' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Notes to sign' })).toBeHidden();
+});
+
+test('a clinical service sold without an appointment waits on the doctor’s Dashboard', async ({
+  page,
+  openApp,
+  salon,
+}) => {
+  const peel = await addClinicalService(salon, { name: 'Peel' });
+  const lines = [createServiceLine(peel, { performerId: salon.staff.doctor.id })];
+  await checkOut(salon, { customerId: noteAddress.customerId, lines });
+  await openApp('/', { as: 'doctor' });
+
+  await page.getByRole('button', { name: /Linh Tran.*Peel.*Draft/ }).click();
+
+  await expect(getVisibleText(page, 'Linh Tran · Peel')).toBeVisible();
+});
+
+test('an alert recorded while writing a note shows above it, and the note keeps its text', async ({
+  page,
+  openApp,
+}) => {
+  await openApp(notePath, { as: 'doctor' });
+  await page.getByLabel('Findings').fill('Rash from the gloves');
+
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByLabel('Alert for all staff').fill('Allergy: latex');
+  await page.getByRole('button', { name: 'Save chart' }).click();
+
+  await expect(page.getByRole('main').getByText('Allergy: latex')).toBeVisible();
+  await expect(page.getByLabel('Findings')).toHaveValue('Rash from the gloves');
 });
 
 test('a draft saves itself and survives a reload', async ({ page, openApp }) => {

@@ -44,6 +44,6 @@ export default [
     readyText: 'Assessment',
   },
   { route: 'Consent', as: 'manager', path: getConsentPath, readyText: 'Signed by' },
-  { route: 'TreatmentRegister', as: 'doctor', path: '/practitioners/register', readyText: /\d treatments/ },
+  { route: 'TreatmentRegister', as: 'doctor', path: '/practitioners/register', readyText: /\d treatment/ },
   { route: 'ChartAccessLog', path: '/practitioners/chart-access', readyText: /Opened/ },
 ];

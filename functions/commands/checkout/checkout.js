@@ -6,6 +6,7 @@ import { planSale } from '../../domain/sale/planSale.js';
 import { listStockShortages } from '../../domain/sale/saleStock.js';
 import { checkoutSchema } from '../../domain/sale/schemas.js';
 import { commitPosting } from '../../pipeline/commitPosting.js';
+import { createSaleDrafts } from '../clinical/createSaleDrafts.js';
 import { recordCustomerVisit } from '../customers/recordCustomerVisit.js';
 import { createGiftCode } from './createGiftCode.js';
 import { listSaleRecordIds, loadSaleFacts } from './loadSaleFacts.js';
@@ -58,6 +59,7 @@ export default {
 
     store.create('invoices', invoice);
     newCards.forEach((card) => store.create('cards', card));
+    createSaleDrafts(store, { invoice, servicesById: facts.services });
     invoice.appointmentIds.forEach((id) => store.update('appointments', id, { invoiceId: invoice.id }));
     if (facts.customer) updateCustomer(store, facts, invoice);
     logSaleExceptions(context, { invoice, shortages });

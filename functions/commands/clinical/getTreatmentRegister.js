@@ -15,7 +15,7 @@ export default {
       ['day', '>=', input.fromDay],
       ['day', '<=', input.toDay],
     ];
-    const [visits, signedNotes] = await Promise.all([
+    const [visits, notes] = await Promise.all([
       store.query({
         collection: 'appointments',
         where: [
@@ -28,13 +28,13 @@ export default {
       }),
       store.query({
         collection: 'visitNotes',
-        where: [['authorStaffId', '==', caller.id], ['status', '==', 'signed'], ...dayConditions],
+        where: [['authorStaffId', '==', caller.id], ...dayConditions],
         limit: MAX_REGISTER_ROWS + 1,
       }),
     ]);
 
-    const rows = buildRegisterRows({ visits, signedNotes });
-    const customerIds = unique(signedNotes.map((note) => note.customerId));
+    const rows = buildRegisterRows({ visits, notes });
+    const customerIds = unique(rows.filter((row) => row.content).map((row) => row.customerId));
     if (customerIds.length > 0) logChartAccess(context, { customerIds, purpose: 'register' });
     return { id: caller.id, rows };
   },

@@ -25,10 +25,14 @@ export default {
 
   async execute(context) {
     const { store, input } = context;
-    const [note, chart] = await Promise.all([loadVisitNote(context), store.get('charts', input.customerId)]);
+    const [note, chart, customer] = await Promise.all([
+      loadVisitNote(context),
+      store.get('charts', input.customerId),
+      store.getRequired('customers', input.customerId),
+    ]);
     const previousNote = await findPreviousNote(store, note);
 
     logChartAccess(context, { customerIds: [note.customerId], purpose: 'note' });
-    return { id: note.id, note, previousNote, chart: chart ?? CHART_DEFAULTS };
+    return { id: note.id, note, previousNote, chart: { ...CHART_DEFAULTS, ...chart, alert: customer.alert } };
   },
 };

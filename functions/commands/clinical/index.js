@@ -3,6 +3,7 @@ export { default as discardVisitNote } from './discardVisitNote.js';
 export { default as getChart } from './getChart.js';
 export { default as getTreatmentRegister } from './getTreatmentRegister.js';
 export { default as getVisitNote } from './getVisitNote.js';
+export { default as listDraftNotes } from './listDraftNotes.js';
 export { default as saveChart } from './saveChart.js';
 export { default as savePractitionerProfile } from './savePractitionerProfile.js';
 export { default as saveVisitNote } from './saveVisitNote.js';

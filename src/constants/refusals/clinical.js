@@ -9,6 +9,7 @@ export default {
     return `${problem} Choose another doctor for ${serviceName}, or have the owner update the licence in Practitioners.`;
   },
   licence_requires_doctor: ({ staffName }) => `Mark ${staffName} as a doctor in Staff before adding a licence.`,
+  clinical_sale_needs_customer: ({ name }) => `${name} is a clinical service and goes in a chart. Choose the customer.`,
   not_visit_doctor: 'Only the doctor who saw the customer writes the note for this visit.',
   visit_not_started: 'Check the customer in first, then write the note.',
   not_note_author: 'Only its author can change this note. Add a note of your own instead.',

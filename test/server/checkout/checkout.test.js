@@ -174,7 +174,11 @@ describe('a clinical service', () => {
   beforeEach(() => addService(salon, { id: service.id, isClinical: true }));
 
   const sellUnder = (alias) =>
-    checkOut(salon, { lines: [createServiceLine(service, { performerId: salon.staff[alias]?.id })], override: true });
+    checkOut(salon, {
+      customerId,
+      lines: [createServiceLine(service, { performerId: salon.staff[alias]?.id })],
+      override: true,
+    });
 
   test('is sold under a doctor on the last day of their licence', async () => {
     await addLicence(salon, { expiresAt: '2027-03-01' });

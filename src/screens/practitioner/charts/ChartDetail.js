@@ -6,17 +6,14 @@ import Screen from '../../../components/frame/Screen';
 import Notice from '../../../components/Notice';
 import SectionTitle from '../../../components/SectionTitle';
 import useAppNavigation from '../../../hooks/useAppNavigation';
-import useDisclosure from '../../../hooks/useDisclosure';
 import useSalon from '../../../hooks/useSalon';
 import ChartTimeline from './ChartTimeline';
 import ExportChartButton from './ExportChartButton';
 import MedicalHistoryCard from './MedicalHistoryCard';
-import MedicalHistorySheet from './MedicalHistorySheet';
 
 export default function ChartDetail({ customer, firstPage, onChanged }) {
   const { hasPermission } = useSalon();
   const { openScreen } = useAppNavigation();
-  const editSheet = useDisclosure();
 
   const { chart, timeline } = firstPage;
   const latestNote = timeline.find((entry) => entry.kind === 'note');
@@ -35,11 +32,7 @@ export default function ChartDetail({ customer, firstPage, onChanged }) {
       actions={<ExportChartButton customer={customer} />}
       addAction={canWrite && { label: 'New note', onPress: startNote }}
     >
-      {customer.alert ? <Notice message={customer.alert} /> : null}
-      <MedicalHistoryCard
-        chart={chart}
-        action={canWrite && { label: 'Edit', isWrite: true, onPress: editSheet.open }}
-      />
+      <MedicalHistoryCard customerId={customer.id} chart={chart} isEditable={canWrite} onChanged={onChanged} />
       <SectionTitle title="Notes and consent" />
       {timeline.length === 0 && (
         <EmptyState
@@ -52,9 +45,6 @@ export default function ChartDetail({ customer, firstPage, onChanged }) {
       )}
       <ChartTimeline customer={customer} page={firstPage} expandedNoteId={latestNote?.id} onChanged={onChanged} />
       <Notice hue="blue" icon="eye" message="Opening a chart is logged." action={accessLogAction} />
-      {editSheet.isOpen && (
-        <MedicalHistorySheet customer={customer} chart={chart} onSaved={onChanged} onClose={editSheet.close} />
-      )}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useStaff } from '../../../hooks/useCatalog';
 import useSalon from '../../../hooks/useSalon';
 import LicenceWarnings from '../profiles/LicenceWarnings';
-import UnsignedVisits from './UnsignedVisits';
+import NotesToSignCard from './NotesToSignCard';
 
 /** The Dashboard's clinical section. It reads nothing in a business without doctors. */
 export default function ClinicalReminders() {
@@ -12,7 +12,7 @@ export default function ClinicalReminders() {
   return (
     <>
       <LicenceWarnings />
-      {hasPermission('writeCharts') && <UnsignedVisits />}
+      {hasPermission('writeCharts') && <NotesToSignCard />}
     </>
   );
 }

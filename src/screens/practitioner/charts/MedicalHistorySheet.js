@@ -5,15 +5,17 @@ import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import { CHART_FIELD_LABELS } from '../../../constants/clinicalLabels';
 import useCommandForm from '../../../hooks/useCommandForm';
+import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 
-export default function MedicalHistorySheet({ customer, chart, onSaved, onClose }) {
+export default function MedicalHistorySheet({ customerId, chart, onSaved, onClose }) {
+  const customerName = useCustomerDirectory().getName(customerId);
   const [initialValues] = useState(() => pick(chart, ['alert', ...Object.keys(CHART_FIELD_LABELS)]));
   const form = useCommandForm({
     command: 'saveChart',
     schema: saveChartSchema,
     initialValues,
     // Sends only the changed fields, so that it cannot revert another doctor's edit of a different field.
-    toInput: (values) => ({ customerId: customer.id, ...pickBy(values, (text, name) => text !== initialValues[name]) }),
+    toInput: (values) => ({ customerId, ...pickBy(values, (text, name) => text !== initialValues[name]) }),
     successMessage: 'Chart saved',
     onSaved() {
       onSaved();
@@ -24,7 +26,7 @@ export default function MedicalHistorySheet({ customer, chart, onSaved, onClose 
   return (
     <FormSheet
       title="Medical history"
-      subtitle={customer.name}
+      subtitle={customerName}
       form={form}
       submit={{ label: 'Save chart' }}
       onClose={onClose}

@@ -1,39 +1,37 @@
 import { formatCount, joinCaption } from '@bluebell/functions/domain/text';
-import { addDays } from '@bluebell/functions/domain/time/days';
-import { formatDayRange, formatRelativeDay } from '@bluebell/functions/domain/time/timeText';
-import { getDay } from '@bluebell/functions/domain/time/zonedTime';
-import { useState } from 'react';
+import { formatDayRange } from '@bluebell/functions/domain/time/timeText';
+import { reverse } from 'remeda';
 import Button from '../../../components/Button';
-import DayRangeSheet from '../../../components/DayRangeSheet';
 import Screen from '../../../components/frame/Screen';
-import ListRow from '../../../components/ListRow';
+import PeriodChips from '../../../components/PeriodChips';
 import RecordList from '../../../components/RecordList';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import useCommandQuery from '../../../hooks/useCommandQuery';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
-import useDisclosure from '../../../hooks/useDisclosure';
+import usePeriod from '../../../hooks/usePeriod';
 import useSalon from '../../../hooks/useSalon';
 import { printDocument } from '../../../services/printing';
-import { formatNoteTitle } from '../../../utils/clinicalText';
 import { createTreatmentRegisterDocument } from '../../../utils/documents/treatmentRegisterDocument';
 import { usePractitioner } from '../profiles/usePractitioners';
+import VisitRow from '../profiles/VisitRow';
 import { NOTE_STATUS_BADGES } from './noteStatusBadges';
 
+const UNSIGNED_BADGE = { label: 'Not signed', hue: 'orange' };
 const NO_TREATMENTS_STATE = {
   icon: 'document-text',
   hue: 'purple',
   title: 'No treatments on these dates',
-  message: 'Your completed clinical visits and signed notes show here. Try other dates.',
+  message: 'Your clinical treatments and signed notes show here. Try other dates.',
 };
 
 export default function TreatmentRegisterScreen() {
-  const { business, member, today } = useSalon();
+  const { business, member } = useSalon();
   const { openScreen } = useAppNavigation();
   const directory = useCustomerDirectory();
   const { data: doctor } = usePractitioner(member.id);
-  const rangeSheet = useDisclosure();
-  const [range, setRange] = useState({ fromDay: addDays(today, -29), toDay: today });
+  const period = usePeriod('month');
+  const { range } = period;
   const registerQuery = useCommandQuery('getTreatmentRegister', range);
 
   const rows = directory.data && registerQuery.data?.rows;
@@ -43,14 +41,15 @@ export default function TreatmentRegisterScreen() {
     ),
   );
 
-  function renderRow({ at, customerId, services, content }) {
+  function renderRow({ id, appointmentId, at, customerId, services, content }) {
+    const noteAddress = appointmentId ? { customerId, appointmentId } : { customerId, id };
     return (
-      <ListRow
-        avatarName={directory.getName(customerId)}
-        title={directory.getName(customerId)}
-        caption={joinCaption(formatRelativeDay(getDay(at, business.timezone), today), formatNoteTitle(services))}
-        badge={content ? NOTE_STATUS_BADGES.signed : { label: 'Not signed', hue: 'orange' }}
-        onPress={() => openScreen('Chart', { customerId })}
+      <VisitRow
+        customerId={customerId}
+        at={at}
+        services={services}
+        badge={content ? NOTE_STATUS_BADGES.signed : UNSIGNED_BADGE}
+        onPress={() => (content ? openScreen('Chart', { customerId }) : openScreen('VisitNote', noteAddress))}
       />
     );
   }
@@ -58,7 +57,7 @@ export default function TreatmentRegisterScreen() {
   return (
     <Screen
       title="Treatment register"
-      subtitle={joinCaption(member.name, rows && formatCount(rows.length, 'treatment'))}
+      subtitle={joinCaption(formatDayRange(range), rows && formatCount(rows.length, 'treatment'))}
       isScrollable={false}
       isNarrow
       footer={
@@ -71,9 +70,12 @@ export default function TreatmentRegisterScreen() {
         />
       }
     >
-      <Button label={formatDayRange(range)} icon="calendar" variant="secondary" isCompact onPress={rangeSheet.open} />
-      <RecordList query={{ ...registerQuery, data: rows }} renderRow={renderRow} empty={NO_TREATMENTS_STATE} />
-      {rangeSheet.isOpen && <DayRangeSheet range={range} onChange={setRange} onClose={rangeSheet.close} />}
+      <PeriodChips period={period} />
+      <RecordList
+        query={{ ...registerQuery, data: rows && reverse(rows) }}
+        renderRow={renderRow}
+        empty={NO_TREATMENTS_STATE}
+      />
     </Screen>
   );
 }

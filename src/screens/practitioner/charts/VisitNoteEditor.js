@@ -24,7 +24,7 @@ function confirmSigning() {
   });
 }
 
-export default function VisitNoteEditor({ note, noteAddress, previousNote, chart, customerName, onSigned }) {
+export default function VisitNoteEditor({ note, noteAddress, previousNote, chart, customerName, onChanged }) {
   const { goBack } = useAppNavigation();
   const discardNote = useCommand('discardVisitNote', { successMessage: 'Draft discarded' });
   const form = useCommandForm({
@@ -33,7 +33,7 @@ export default function VisitNoteEditor({ note, noteAddress, previousNote, chart
     initialValues: { ...noteAddress, content: note.content },
     confirmSubmit: confirmSigning,
     successMessage: 'Note signed',
-    onSaved: onSigned,
+    onSaved: onChanged,
   });
   const autosave = useDraftAutosave(form);
 
@@ -65,7 +65,7 @@ export default function VisitNoteEditor({ note, noteAddress, previousNote, chart
         isNarrow
         footer={footer}
       >
-        <MedicalHistoryCard chart={chart} />
+        <MedicalHistoryCard customerId={note.customerId} chart={chart} isEditable onChanged={onChanged} />
         {previousNote ? <PreviousNoteButton previousNote={previousNote} /> : null}
         <VisitNoteFields visitDay={note.day} />
         <Button

@@ -26,7 +26,7 @@ export default function VisitNoteScreen({ customerId, appointmentId, id }) {
           previousNote={previousNote}
           chart={chart}
           customerName={customerName}
-          onSigned={noteQuery.retry}
+          onChanged={noteQuery.retry}
         />
       );
     }

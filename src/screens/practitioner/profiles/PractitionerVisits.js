@@ -35,11 +35,13 @@ export default function PractitionerVisits({ staffId }) {
       <ChipGroup label="Visits" options={toOptions(PERIODS)} value={period} onChange={setPeriod} />
       <PagedListCard
         query={visitsQuery}
-        renderRow={(appointment) => (
+        renderRow={({ id, customerId, start, items, status }) => (
           <VisitRow
-            appointment={appointment}
-            badge={APPOINTMENT_STATUS_DISPLAY[appointment.status]}
-            onPress={() => openScreen('Appointment', { id: appointment.id })}
+            customerId={customerId}
+            at={start}
+            services={items}
+            badge={APPOINTMENT_STATUS_DISPLAY[status]}
+            onPress={() => openScreen('Appointment', { id })}
           />
         )}
         empty={{

@@ -1,22 +1,24 @@
 import { joinCaption } from '@bluebell/functions/domain/text';
 import { formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/timeText';
+import { getDay } from '@bluebell/functions/domain/time/zonedTime';
 import ListRow from '../../../components/ListRow';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useSalon from '../../../hooks/useSalon';
-import { formatServiceNames } from '../../common/calendar/appointmentText';
+import { formatNoteTitle } from '../../../utils/clinicalText';
 
-/** An appointment by customer, time and services. `rowProps` go to the ListRow. */
-export default function VisitRow({ appointment, ...rowProps }) {
+/** An appointment or a note, by its customer, instant and services. */
+export default function VisitRow({ customerId, at, services, badge, onPress }) {
   const { business, today } = useSalon();
-  const customerName = useCustomerDirectory().getName(appointment.customerId);
-  const startText = `${formatRelativeDay(appointment.day, today)} ${formatTime(appointment.start, business.timezone)}`;
+  const customerName = useCustomerDirectory().getName(customerId);
+  const timeText = `${formatRelativeDay(getDay(at, business.timezone), today)} ${formatTime(at, business.timezone)}`;
 
   return (
     <ListRow
       avatarName={customerName}
       title={customerName}
-      caption={joinCaption(startText, formatServiceNames(appointment.items))}
-      {...rowProps}
+      caption={joinCaption(timeText, formatNoteTitle(services))}
+      badge={badge}
+      onPress={onPress}
     />
   );
 }
