@@ -6,13 +6,21 @@ import Icon from './Icon';
 import Row from './Row';
 import Touchable from './Touchable';
 
+// These tints are nearly the page's color, so they need an outline.
+const OUTLINED_HUES = ['blue', 'grey'];
+
 /** A tinted line of advice or warning. `action` is `{ label, onPress }` and any other Touchable props. */
 export default function Notice({ message, hue = 'yellow', icon = 'alert-circle', action, style }) {
   const { label: actionLabel, ...actionProps } = action || {};
   return (
     <Row
       role={hue === 'red' ? 'alert' : 'status'}
-      style={[styles.notice, { backgroundColor: palette.hues[hue].tint }, style]}
+      style={[
+        styles.notice,
+        { backgroundColor: palette.hues[hue].tint },
+        OUTLINED_HUES.includes(hue) && styles.outlined,
+        style,
+      ]}
     >
       <Icon name={icon} size={18} color={hue} />
       <AppText variant="strong" color={hue} style={styles.message}>
@@ -31,6 +39,7 @@ export default function Notice({ message, hue = 'yellow', icon = 'alert-circle',
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 14, borderRadius: RADIUS.field },
+  outlined: { borderWidth: 1, borderColor: palette.brandSoft },
   message: { flex: 1, paddingVertical: 10 },
   action: { paddingVertical: 14, paddingLeft: SPACE.sm },
   actionLabel: { textDecorationLine: 'underline' },

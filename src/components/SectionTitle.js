@@ -18,5 +18,5 @@ export default function SectionTitle({ title, action }) {
 const styles = StyleSheet.create({
   title: { flex: 1 },
   // Keeps the full touch target without making the title's line taller.
-  action: { marginVertical: -11 },
+  action: { marginVertical: -11, justifyContent: 'flex-end' },
 });

@@ -96,7 +96,7 @@ test('a likely duplicate is merged from the list', async ({ page, openApp, salon
   await salon.runCommand('saveCustomer', { name: 'Ortega, Mia', phone: '2025550141' });
   await openApp('/settings/duplicates');
 
-  await page.getByRole('button', { name: 'Name and phone' }).click();
+  await page.getByRole('button', { name: 'Same name and phone' }).click();
   await page.getByRole('button', { name: 'Merge', exact: true }).click();
 
   await expect(getVisibleText(page, 'No likely duplicates')).toBeVisible();

@@ -24,8 +24,8 @@ export default [
   {
     route: 'Duplicates',
     path: '/settings/duplicates',
-    readyText: 'Name and phone',
-    states: { merge: (page) => page.getByRole('button', { name: 'Name and phone' }).first().click() },
+    readyText: 'Same name and phone',
+    states: { merge: (page) => page.getByRole('button', { name: 'Same name and phone' }).first().click() },
   },
   { route: 'BookCheck', path: '/settings/book-check', readyText: 'What is checked', states: { done: runBookCheck } },
 ];

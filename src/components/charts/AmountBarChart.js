@@ -19,6 +19,7 @@ export default function AmountBarChart({ label, intervals, unit, series, ...char
   const { business } = useSalon();
   const [width, setWidth] = useState(0);
   const amounts = intervals.flatMap((interval) => series.map(({ yKey }) => interval[yKey]));
+  const hasBarLabels = amounts.length <= MAX_LABELED_BAR_COUNT;
   const data = intervals.map((interval, index) => ({ ...interval, index }));
 
   return (
@@ -35,7 +36,9 @@ export default function AmountBarChart({ label, intervals, unit, series, ...char
           barRadius={8}
           yTickCount={4}
           yDomain={[Math.min(0, ...amounts) * HEADROOM_RATIO, Math.max(0, ...amounts) * HEADROOM_RATIO]}
-          showValuesOnTopOfBars={amounts.length <= MAX_LABELED_BAR_COUNT}
+          showValuesOnTopOfBars={hasBarLabels}
+          showYAxisLabels={!hasBarLabels}
+          showHorizontalGridLines={!hasBarLabels}
           formatXLabel={(index) => formatAxisDay(intervals[index].fromDay, { unit, intervalCount: intervals.length })}
           formatYLabel={(amount) => formatCompactAmount(amount, business.currency)}
           {...chartProps}

@@ -22,6 +22,6 @@ export function createCashSlipDocument({ facts, sections, signers, ...page }) {
   const renderFact = ({ label, value }) => value && markup`<p><span class="muted">${label}:</span> ${value}</p>`;
   const renderSignature = (signer) =>
     markup`<p class="muted keep-together" style="max-width: 20em; margin-top: 4em; border-top: 0.5pt solid">${signer}</p>`;
-  const body = markup`${facts.map(renderFact)}${sections.map(renderSection)}${signers.map(renderSignature)}`;
+  const body = markup`<div style="margin-bottom: 1em">${facts.map(renderFact)}</div>${sections.map(renderSection)}${signers.map(renderSignature)}`;
   return createDocument({ ...page, body });
 }

@@ -2,6 +2,7 @@ import { buildStatement, getAccountBalance } from '@bluebell/functions/domain/ca
 import { formatSignedMoney } from '@bluebell/functions/domain/money/amountText';
 import { negate } from '@bluebell/functions/domain/money/arithmetic';
 import { ACCOUNTS } from '@bluebell/functions/domain/posting/accounts';
+import { countDaysBetween } from '@bluebell/functions/domain/time/days';
 import { formatDay, formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/timeText';
 import FigureRow from '../../../components/FigureRow';
 import MoneyCard from '../../../components/MoneyCard';
@@ -11,6 +12,10 @@ import useSalon from '../../../hooks/useSalon';
 import { LAST_CLOSING_QUERY } from '../../../services/queries/cashBook';
 
 const BALANCE_LABELS = { drawer: 'In the drawer', bank: 'In the bank', terminal: 'On the card terminal' };
+
+function describePastDay(day, today) {
+  return ['today', 'yesterday'][countDaysBetween(day, today)] ?? `on ${formatRelativeDay(day, today)}`;
+}
 
 /** Opening + in − out for `range`, under the closing balance. */
 export default function AccountStatement({ totals, account, range }) {
@@ -26,7 +31,7 @@ export default function AccountStatement({ totals, account, range }) {
     if (account === 'bank') return 'Transfers, deposits and card payouts';
     if (account === 'terminal') return 'Card payments not yet moved to the bank';
     if (!lastClosing) return 'Not counted yet';
-    return `Last counted: ${formatRelativeDay(lastClosing.day, today)} at ${formatTime(lastClosing.at, business.timezone)}`;
+    return `Last counted ${describePastDay(lastClosing.day, today)} at ${formatTime(lastClosing.at, business.timezone)}`;
   }
 
   const dayText = isPast ? `on ${formatDay(range.toDay)}` : 'now';

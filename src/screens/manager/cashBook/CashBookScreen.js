@@ -1,4 +1,4 @@
-import { formatDayRange } from '@bluebell/functions/domain/time/timeText';
+import { formatDay, formatDayRange } from '@bluebell/functions/domain/time/timeText';
 import { useState } from 'react';
 import ChipGroup from '../../../components/ChipGroup';
 import Screen from '../../../components/frame/Screen';
@@ -36,7 +36,7 @@ export default function CashBookScreen({ fromDay, toDay, category = null, counts
   return (
     <Screen
       title="Cash book"
-      subtitle={formatDayRange(range)}
+      subtitle={isSingleDay ? formatDay(range.toDay, 'EEEE d MMMM yyyy') : formatDayRange(range)}
       actions={
         <>
           <CashBookExportButton selection={selection} totals={totalsQuery.data} />

@@ -11,7 +11,6 @@ import FormScreen from '../../../components/form/FormScreen';
 import Labeled from '../../../components/form/Labeled';
 import Grid from '../../../components/Grid';
 import OptionSheet from '../../../components/overlay/OptionSheet';
-import { ACCOUNT_LABELS } from '../../../constants/moneyLabels';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useProducts } from '../../../hooks/useCatalog';
 import useCommandForm from '../../../hooks/useCommandForm';
@@ -21,7 +20,7 @@ import useSalon from '../../../hooks/useSalon';
 import { toOptions } from '../../../utils/options';
 import DeliveryLineFields from './DeliveryLineFields';
 
-const ACCOUNT_OPTIONS = [{ value: null, label: 'No expense' }, ...toOptions(ACCOUNT_LABELS, ['drawer', 'bank'])];
+const ACCOUNT_OPTIONS = [{ value: null, label: 'No' }, ...toOptions({ drawer: 'From drawer', bank: 'From bank' })];
 
 const createLine = (productId) => ({ productId, qty: null, totalCost: null });
 
@@ -67,7 +66,7 @@ export default function DeliveryFormScreen({ productId }) {
           <Field name="supplier" label="Supplier" autoCapitalize="words" />
           <Field
             name="account"
-            label="Paid from"
+            label="Record as an expense"
             hint={account ? 'The total goes into the cash book as an expense.' : 'The cash book is not changed.'}
             as={ChipGroup}
             options={ACCOUNT_OPTIONS}

@@ -71,7 +71,7 @@ export default function StockHistoryScreen() {
   }
 
   return (
-    <Screen title="Deliveries and counts" isScrollable={false}>
+    <Screen title="Deliveries and counts" isNarrow isScrollable={false}>
       <ChipGroup label="History" options={toOptions(SECTIONS)} value={section} onChange={setSection} />
       <RecordList
         query={query}

@@ -2,8 +2,11 @@ import { joinCaption } from '@bluebell/functions/domain/text';
 import { sumBy } from 'remeda';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
+import Grid from '../../../components/Grid';
 import MoneyCard from '../../../components/MoneyCard';
+import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
+import useIsWide from '../../../hooks/useIsWide';
 import useSalon from '../../../hooks/useSalon';
 
 const sumStockValue = (products) => sumBy(products, (product) => product.stockValue);
@@ -11,19 +14,26 @@ const sumStockValue = (products) => sumBy(products, (product) => product.stockVa
 export default function StockSummary({ products }) {
   const { formatMoney } = useSalon();
   const { openScreen } = useAppNavigation();
+  const isWide = useIsWide();
+  const ButtonGroup = isWide ? Stack : ButtonRow;
   const formatKindValue = (kind) => formatMoney(sumStockValue(products.filter((product) => product.kind === kind)));
 
   return (
-    <>
+    <Grid>
       <MoneyCard
         label="Stock value"
         value={formatMoney(sumStockValue(products))}
         caption={joinCaption(`${formatKindValue('retail')} retail`, `${formatKindValue('consumable')} consumables`)}
       />
-      <ButtonRow>
-        <Button label="Receive stock" isWrite onPress={() => openScreen('DeliveryForm')} />
+      <ButtonGroup>
+        <Button
+          label="Receive stock"
+          variant={isWide ? 'secondary' : 'primary'}
+          isWrite
+          onPress={() => openScreen('DeliveryForm')}
+        />
         <Button label="Count stock" variant="secondary" isWrite onPress={() => openScreen('StockCountForm')} />
-      </ButtonRow>
-    </>
+      </ButtonGroup>
+    </Grid>
   );
 }

@@ -24,6 +24,7 @@ export default function ActivityRow({ entry }) {
       icon={icon}
       hue={hue}
       title={entry.summary}
+      maxTitleLines={6}
       caption={entry.reason ? `${byline}\n“${entry.reason}”` : byline}
       onPress={route && (() => openScreen(route.name, route.params))}
     />

@@ -8,6 +8,7 @@ import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import RecordList from '../../../components/RecordList';
 import Row from '../../../components/Row';
+import SectionTitle from '../../../components/SectionTitle';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useCatalog';
 import usePagedQuery from '../../../hooks/usePagedQuery';
@@ -60,6 +61,7 @@ export default function CampaignsScreen() {
           />
         </ListCard>
       )}
+      {campaignsQuery.data?.length > 0 && <SectionTitle title="Your campaigns" />}
     </>
   );
 

@@ -1,6 +1,7 @@
 import { formatCount, joinCaption } from '@bluebell/functions/domain/text';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import DeleteRecordButton from '../../../components/DeleteRecordButton';
 import Screen from '../../../components/frame/Screen';
 import Grid from '../../../components/Grid';
 import IconButton from '../../../components/IconButton';
@@ -10,7 +11,6 @@ import useCommandQuery from '../../../hooks/useCommandQuery';
 import { askConfirmation } from '../../../store/feedback';
 import AudienceSummary from './AudienceSummary';
 import CampaignPreview from './CampaignPreview';
-import DeleteDraftButton from './DeleteDraftButton';
 import DraftWarnings from './DraftWarnings';
 import QuietHoursNotice from './QuietHoursNotice';
 import SendTestButton from './SendTestButton';
@@ -18,7 +18,7 @@ import useAudience from './useAudience';
 import useSendCampaign from './useSendCampaign';
 
 export default function DraftReview({ campaign, title, subtitle }) {
-  const { openScreen } = useAppNavigation();
+  const { goBack, openScreen } = useAppNavigation();
   const audienceQuery = useAudience(campaign);
   const { data: messaging } = useCommandQuery('getMessagingStatus', {});
   const sendCampaign = useSendCampaign(campaign.id);
@@ -73,7 +73,15 @@ export default function DraftReview({ campaign, title, subtitle }) {
           <CampaignPreview campaign={campaign} customerName={sampleName} messaging={messaging}>
             <SendTestButton campaign={campaign} />
           </CampaignPreview>
-          <DeleteDraftButton id={campaign.id} />
+          <DeleteRecordButton
+            command="deleteCampaign"
+            id={campaign.id}
+            label="Delete draft"
+            message="Nobody has received it. Its text is lost for good."
+            confirmLabel="Delete"
+            successMessage="Draft deleted"
+            onDeleted={goBack}
+          />
         </Stack>
       </Grid>
     </Screen>

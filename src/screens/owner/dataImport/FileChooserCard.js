@@ -3,7 +3,6 @@ import { MAX_FILE_BYTES, MAX_ROW_COUNT_BY_KIND, MEGABYTE } from '@bluebell/funct
 import { formatCount } from '@bluebell/functions/domain/text';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
 import ChipGroup from '../../../components/ChipGroup';
 import ListRow from '../../../components/ListRow';
@@ -29,14 +28,12 @@ export default function FileChooserCard({ kind, onChangeKind, onPick }) {
         onChange={onChangeKind}
       />
       <ListRow icon={icon} hue={hue} title={label} caption={hint} />
-      <ButtonRow>
-        <Button label="Choose file" icon="document-attach" isWrite onPress={chooseFile.run} />
-        <Button label="Template" icon="download" variant="secondary" onPress={shareTemplate.run} />
-      </ButtonRow>
-      <AppText variant="caption" color="secondary">
+      <Button label="Choose file" icon="document-attach" isWrite onPress={chooseFile.run} />
+      <AppText variant="caption" color="secondary" align="center">
         CSV or XLSX, up to {formatCount(MAX_ROW_COUNT_BY_KIND[kind], 'row')} and {MAX_FILE_BYTES / MEGABYTE} MB. You
         check a preview before anything is saved.
       </AppText>
+      <Button label="Download a template" icon="download" variant="link" onPress={shareTemplate.run} />
     </Card>
   );
 }

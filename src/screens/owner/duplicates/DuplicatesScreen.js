@@ -3,6 +3,7 @@ import { formatPhone } from '@bluebell/functions/domain/phone';
 import { formatCount, joinCaption } from '@bluebell/functions/domain/text';
 import { useMemo, useState } from 'react';
 import { unique } from 'remeda';
+import Button from '../../../components/Button';
 import Screen from '../../../components/frame/Screen';
 import ListRow from '../../../components/ListRow';
 import RecordList from '../../../components/RecordList';
@@ -17,9 +18,9 @@ const EMPTY_STATE = {
   message: 'No two customers share a name or a phone. You can still merge any two yourself.',
 };
 
-function getMatchBadge({ hasSameName, hasSamePhone }) {
-  if (hasSameName && hasSamePhone) return { label: 'Name and phone', hue: 'red' };
-  return hasSamePhone ? { label: 'Same phone', hue: 'orange' } : { label: 'Same name', hue: 'grey' };
+function describeMatch({ hasSameName, hasSamePhone }) {
+  if (hasSameName && hasSamePhone) return 'Same name and phone';
+  return hasSamePhone ? 'Same phone' : 'Same name';
 }
 
 export default function DuplicatesScreen() {
@@ -30,12 +31,13 @@ export default function DuplicatesScreen() {
 
   function renderPair(pair) {
     const entries = [pair.first, pair.second];
+    const phones = unique(entries.map((entry) => formatPhone(entry.phone, business.country)));
     return (
       <ListRow
         avatarName={pair.first.name}
-        title={unique(entries.map((entry) => entry.name)).join(' and ')}
-        caption={joinCaption(...unique(entries.map((entry) => formatPhone(entry.phone, business.country))))}
-        badge={getMatchBadge(pair)}
+        title={unique(entries.map((entry) => entry.name)).join(' / ')}
+        maxTitleLines={4}
+        caption={joinCaption(describeMatch(pair), ...phones)}
         isWrite
         onPress={() => setMergeValues({ keptId: pair.first.id, duplicateId: pair.second.id })}
       />
@@ -48,11 +50,14 @@ export default function DuplicatesScreen() {
       isScrollable={false}
       title="Duplicate customers"
       subtitle={directory.data && `${formatCount(pairs.length, 'pair')} to look at`}
-      addAction={{
-        label: 'Merge any two',
-        icon: 'git-merge',
-        onPress: () => setMergeValues({ keptId: null, duplicateId: null }),
-      }}
+      footer={
+        <Button
+          label="Merge any two"
+          variant="secondary"
+          isWrite
+          onPress={() => setMergeValues({ keptId: null, duplicateId: null })}
+        />
+      }
     >
       <RecordList query={directory} records={pairs} renderRow={renderPair} empty={EMPTY_STATE} />
       {mergeValues && <MergeSheet initialValues={mergeValues} onClose={() => setMergeValues(null)} />}

@@ -4,7 +4,7 @@ import { SPACE } from '../../../constants/layout';
 import useDisclosure from '../../../hooks/useDisclosure';
 import BreakdownRows from './BreakdownRows';
 
-const MAX_VISIBLE_ROW_COUNT = 6;
+const MAX_VISIBLE_ROW_COUNT = 5;
 
 export default function BreakdownCard({ title, rows, onOpen }) {
   const sheet = useDisclosure();

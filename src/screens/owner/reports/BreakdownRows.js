@@ -9,18 +9,19 @@ import Stack from '../../../components/Stack';
 import Touchable from '../../../components/Touchable';
 import { SPACE, TOUCH_TARGET } from '../../../constants/layout';
 import useSalon from '../../../hooks/useSalon';
-import { describeChange } from './changeText';
+import { describeCardPaid, describeChange } from './reportText';
 
 /** Amounts with bars in proportion to the largest. A row may have `qty`, `cardPaid` and `previousAmount`. */
 export default function BreakdownRows({ rows, onOpen }) {
-  const { formatMoney } = useSalon();
+  const { business, formatMoney } = useSalon();
   const largestAmount = Math.max(1, ...rows.map((row) => row.amount));
 
   function renderRow({ id, label, amount, qty, cardPaid, previousAmount, route }) {
+    const hasComparison = previousAmount !== undefined && (amount !== 0 || previousAmount !== 0);
     const caption = joinCaption(
       qty && `${formatQuantity(qty)} sold`,
-      cardPaid && `Plus ${formatMoney(cardPaid)} from courses and prepaid`,
-      previousAmount && describeChange(getPercentChange(amount, previousAmount), formatMoney(previousAmount)),
+      cardPaid && describeCardPaid({ amount, cardPaid }, business),
+      hasComparison && describeChange(getPercentChange(amount, previousAmount), formatMoney(previousAmount)),
     );
     return (
       <Touchable key={id} onPress={() => onOpen(route)} style={styles.row}>
@@ -37,7 +38,7 @@ export default function BreakdownRows({ rows, onOpen }) {
     );
   }
 
-  return <Stack gap={SPACE.sm}>{rows.map(renderRow)}</Stack>;
+  return <Stack>{rows.map(renderRow)}</Stack>;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,9 @@ import { sumBy } from 'remeda';
 import { CHART_THEME } from '../../../components/charts/chartTheme';
 import palette from '../../../constants/palette';
 
-const SIZE = 170;
+const WIDTH = 280;
+const HEIGHT = 200;
+const LEGEND = { reservedHeight: 30 };
 
 export default function CustomerMixChart({ figures: { newCustomerCount, returningCustomerCount } }) {
   // Voiding a sale from before the range can make a count negative.
@@ -24,10 +26,10 @@ export default function CustomerMixChart({ figures: { newCustomerCount, returnin
         valueKey="count"
         labelKey="label"
         colorKey="color"
-        width={SIZE}
-        height={SIZE}
+        width={WIDTH}
+        height={HEIGHT}
         theme={CHART_THEME}
-        legend={false}
+        legend={LEGEND}
         centerLabel={summary}
       />
     </View>
@@ -35,5 +37,5 @@ export default function CustomerMixChart({ figures: { newCustomerCount, returnin
 }
 
 const styles = StyleSheet.create({
-  frame: { height: SIZE, alignItems: 'center' },
+  frame: { alignItems: 'center' },
 });

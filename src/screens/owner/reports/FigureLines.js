@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Divider from '../../../components/Divider';
 import ListRow from '../../../components/ListRow';
 import useSalon from '../../../hooks/useSalon';
-import { describeChange } from './changeText';
+import { describeChange } from './reportText';
 
 export default function FigureLines({ lines, onOpen }) {
   const { formatMoney } = useSalon();

@@ -20,7 +20,12 @@ const getAmount = (record) => record.amount;
 /** For each figure, the ledger records that it sums, and what each adds: `getAmount` in money, or its `countField`. */
 const SOURCE_BY_FIGURE = {
   received: { title: 'Money received', ledger: 'payments', where: ['method', 'in', MONEY_METHODS], getAmount },
-  cardPaid: { title: 'Paid by cards', ledger: 'payments', where: ['method', 'in', ['course', 'prepaid']], getAmount },
+  cardPaid: {
+    title: 'Paid by courses and prepaid',
+    ledger: 'payments',
+    where: ['method', 'in', ['course', 'prepaid']],
+    getAmount,
+  },
   debtCollected: { title: 'Debts collected', ledger: 'payments', where: ['purpose', '==', 'collection'], getAmount },
   tips: { title: 'Tips', ledger: 'payments', where: ['purpose', '==', 'tip'], getAmount },
   writtenOff: {

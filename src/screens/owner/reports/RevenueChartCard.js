@@ -10,6 +10,7 @@ import palette from '../../../constants/palette';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useSalon from '../../../hooks/useSalon';
 import BreakdownRows from './BreakdownRows';
+import { describeCardPaid } from './reportText';
 
 const SERIES = [{ yKey: 'revenue', label: 'Revenue' }];
 
@@ -20,7 +21,7 @@ function toRow({ fromDay, toDay, revenue, cardPaid }) {
 
 /** Tapping a bar selects it; the row under the chart opens the selected bar's invoices. */
 export default function RevenueChartCard({ report: { intervals, unit }, onOpen }) {
-  const { formatMoney } = useSalon();
+  const { business, formatMoney } = useSalon();
   const sheet = useDisclosure();
   const [tappedIndex, setTappedIndex] = useState(null);
   const lastSaleIndex = intervals.findLastIndex(({ revenue, cardPaid }) => revenue !== 0 || cardPaid !== 0);
@@ -52,7 +53,6 @@ export default function RevenueChartCard({ report: { intervals, unit }, onOpen }
           unit={unit}
           series={SERIES}
           renderBar={renderBar}
-          showHorizontalGridLines={false}
           selectionAnimation={false}
           interaction={{ mode: 'tap', onSelect: ({ dataIndex }) => setTappedIndex(dataIndex) }}
         />
@@ -60,11 +60,7 @@ export default function RevenueChartCard({ report: { intervals, unit }, onOpen }
       <ListRow
         icon="receipt"
         title={selectedRow.label}
-        caption={
-          selectedRow.cardPaid === 0
-            ? 'Open the invoices'
-            : `Plus ${formatMoney(selectedRow.cardPaid)} from courses and prepaid`
-        }
+        caption={selectedRow.cardPaid === 0 ? 'Open the invoices' : describeCardPaid(selectedRow, business)}
         value={formatMoney(selectedRow.amount)}
         onPress={() => onOpen(selectedRow.route)}
       />

@@ -10,7 +10,7 @@ import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useSalon from '../../../hooks/useSalon';
-import { describeRevenueChange } from './changeText';
+import { describeRevenueChange } from './reportText';
 import FigureLines from './FigureLines';
 
 export default function RevenueSummary({ report, preset, debt, onOpen }) {

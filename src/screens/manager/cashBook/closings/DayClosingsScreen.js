@@ -17,16 +17,13 @@ export default function DayClosingsScreen() {
   const closingsQuery = usePagedQuery(DAY_CLOSINGS_QUERY);
 
   function renderClosing(closing) {
+    const byline = joinCaption(formatTime(closing.at, business.timezone), getAuthorName(closing));
     return (
       <ListRow
         icon="lock-closed"
         hue="green"
         title={formatRelativeDay(closing.day, today)}
-        caption={joinCaption(
-          formatTime(closing.at, business.timezone),
-          getAuthorName(closing),
-          closing.banked > 0 && `${formatMoney(closing.banked)} banked`,
-        )}
+        caption={closing.banked > 0 ? `${byline}\n${formatMoney(closing.banked)} to the bank` : byline}
         value={formatMoney(closing.counted)}
         badge={describeDifference(closing.difference, business)}
         onPress={() => openScreen('DayClosing', { id: closing.id })}

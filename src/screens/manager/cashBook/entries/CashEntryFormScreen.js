@@ -26,7 +26,7 @@ export default function CashEntryFormScreen({ account = 'drawer' }) {
       submit={{ label: 'Save entry' }}
     >
       <Card>
-        <EntryFields dayField={<EntryDayField />} />
+        <EntryFields dayField={<EntryDayField />} autoFocus />
       </Card>
     </FormScreen>
   );

@@ -1,3 +1,5 @@
+import { formatMoney } from '@bluebell/functions/domain/money/amountText';
+
 const PREVIOUS_PERIOD_NAMES = {
   today: 'yesterday',
   yesterday: 'the day before',
@@ -19,6 +21,13 @@ export function describeRevenueChange(percentChange, preset) {
 
 /** "Up 9% from $120.00". `previousText` is the earlier figure, formatted. */
 export function describeChange(percentChange, previousText) {
-  if (!percentChange) return `Was ${previousText}`;
+  if (percentChange === null) return `Was ${previousText}`;
+  if (percentChange === 0) return 'About the same as before';
   return `${percentChange > 0 ? 'Up' : 'Down'} ${Math.abs(percentChange)}% from ${previousText}`;
+}
+
+/** What cards paid beside a revenue `amount`. When they paid everything, it also says why the revenue is zero. */
+export function describeCardPaid({ amount, cardPaid }, business) {
+  const text = `Plus ${formatMoney(cardPaid, business)} from courses and prepaid`;
+  return amount === 0 ? `${text}, counted when sold` : text;
 }
