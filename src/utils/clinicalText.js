@@ -13,7 +13,8 @@ export function formatNoteTitle(services) {
 }
 
 export function formatNoteSignature({ name, licenceNumber, at }, timezone) {
-  return joinCaption(`Signed by ${name}`, licenceNumber && `licence ${licenceNumber}`, formatDateTime(at, timezone));
+  const signerText = joinCaption(`Signed by ${name}`, licenceNumber && `licence ${licenceNumber}`);
+  return `${signerText}\n${formatDateTime(at, timezone)}`;
 }
 
 export function formatAmendmentHeading({ authorName, at }, timezone) {
@@ -21,5 +22,6 @@ export function formatAmendmentHeading({ authorName, at }, timezone) {
 }
 
 export function formatConsentSignature({ signerName, witnessName, at }, timezone) {
-  return joinCaption(`Signed by ${signerName}`, `taken by ${witnessName}`, formatDateTime(at, timezone));
+  const signerText = joinCaption(`Signed by ${signerName}`, `taken by ${witnessName}`);
+  return `${signerText}\n${formatDateTime(at, timezone)}`;
 }

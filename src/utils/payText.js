@@ -15,6 +15,10 @@ export function getPayLineTitle({ kind, reversesId }) {
   return reversesId ? `${PAY_LINE_LABELS[kind]} taken back` : PAY_LINE_LABELS[kind];
 }
 
+export function shouldShowTips(payslip, business) {
+  return business.acceptsTips || payslip.tips !== 0;
+}
+
 export function formatPayRate({ payBasis, baseRate }, business) {
   if (baseRate === 0) return 'No base pay';
   return `${formatMoney(baseRate, business)} ${payBasis === 'hourly' ? 'an hour' : 'a month'}`;

@@ -87,6 +87,15 @@ test('a negative month is pointed out before paying, and carries forward', async
   await expect(page.getByRole('button', { name: 'Pay ₫7,800,000' })).toBeVisible();
 });
 
+test('a payslip steps to the previous month', async ({ page, openApp, salon }) => {
+  await addPayAdjustment(salon, { month: addMonths(getMonth(salon.today), -1), kind: 'bonus', amount: 100_000 });
+  await openApp(getPayslipPath(salon));
+
+  await page.getByRole('button', { name: 'Previous month' }).click();
+
+  await expect(getVisibleText(page, '+₫100,000')).toBeVisible();
+});
+
 test('a wrong bonus is taken back with an opposite line', async ({ page, openApp, salon }) => {
   await addPayAdjustment(salon, { month: getMonth(salon.today), kind: 'bonus', amount: 100_000 });
   await openApp(getPayslipPath(salon));

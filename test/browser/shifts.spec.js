@@ -1,4 +1,4 @@
-import { addDays } from '../../functions/domain/time/days.js';
+import { addDays, getMonth } from '../../functions/domain/time/days.js';
 import { getInstant } from '../../functions/domain/time/zonedTime.js';
 import { getVisibleText } from './appDriver.js';
 import { expect, test } from './fixtures.js';
@@ -30,6 +30,16 @@ test('the owner corrects a flagged shift from the Dashboard, and the original st
 
   await expect(getVisibleText(page, /Was .*, from 9:00 · Forgot to clock out/)).toBeVisible();
   await expect(getVisibleText(page, '8 h 30 min')).toBeVisible();
+});
+
+test('Payroll leads to the flagged shift that blocks a payment', async ({ page, openApp, salon }) => {
+  await addYesterdayShift(salon, { alias: 'practitioner', startHour: 9 });
+  await openApp(`/payroll?month=${getMonth(addDays(salon.today, -1))}`);
+
+  await page.getByRole('button', { name: 'Review 1 shift' }).click();
+  await page.getByRole('button', { name: 'Flagged' }).click();
+
+  await expect(page.getByRole('button', { name: 'Correct' })).toBeVisible();
 });
 
 test.describe('the shift table', () => {

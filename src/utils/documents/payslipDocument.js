@@ -3,7 +3,7 @@ import { formatMoney } from '@bluebell/functions/domain/money/amountText';
 import { formatDateTime, formatMonth } from '@bluebell/functions/domain/time/timeText';
 import { formatWorkedTime } from '@bluebell/functions/domain/timekeeping/shifts';
 import { ACCOUNT_LABELS } from '../../constants/moneyLabels';
-import { describeBasePay, getPayLineTitle } from '../payText';
+import { describeBasePay, getPayLineTitle, shouldShowTips } from '../payText';
 import { createDocument } from './documentPage';
 import { renderTable } from './documentTable';
 
@@ -31,7 +31,8 @@ export function createPayslipDocument({ business, name, payslip }) {
   const payableTable = renderTable({
     columns: COLUMNS,
     rows: [
-      toRow('Tips', payslip.tips),
+      toRow('Earnings', payslip.total),
+      ...(shouldShowTips(payslip, business) ? [toRow('Tips', payslip.tips)] : []),
       ...payslip.lines.map((line) => toRow(getPayLineTitle(line), line.amount, line.reason)),
     ],
     totalRow: toRow('Payable', payslip.payable),
@@ -46,7 +47,7 @@ export function createPayslipDocument({ business, name, payslip }) {
       <p>Hours worked: ${formatWorkedTime(payslip.workedMs)}</p>
       <h2>Earnings</h2>
       ${earningsTable}
-      <h2>Tips and adjustments</h2>
+      <h2>Payment</h2>
       ${payableTable}`,
   });
 }

@@ -6,27 +6,34 @@ import { formatNoteTitle } from '../clinicalText';
 import { createDocument } from './documentPage';
 import { renderTable } from './documentTable';
 
-const COLUMNS = ['Date', 'Customer', 'Treatment', 'Product and lot', 'Adverse events'].map((title) => ({ title }));
+const COLUMNS = ['Visit', 'Treatment', 'Product and lot'].map((title) => ({ title }));
 
 function renderLines(lines) {
-  return lines.filter(Boolean).map((line) => markup`<p style="min-width: 7em">${line}</p>`);
+  return lines.filter(Boolean).map((line) => markup`<p style="min-width: 10em">${line}</p>`);
 }
 
 function listTreatmentLines({ content, amendments }) {
   if (!content) return ['No signed note'];
-  const amendmentLines = amendments.map(({ text }) => `Amended: ${text}`);
-  return [content.diagnosis, content.procedure, joinCaption(content.site, content.dose), ...amendmentLines];
+  return [
+    content.diagnosis,
+    content.procedure,
+    joinCaption(content.site, content.dose),
+    content.adverseEvents && `Adverse events: ${content.adverseEvents}`,
+    ...amendments.map(({ text }) => `Amended: ${text}`),
+  ];
 }
 
 export function createTreatmentRegisterDocument({ business, doctor, range, rows, getCustomerName }) {
   function toCells(row) {
     const { at, customerId, services, content } = row;
     return [
-      [formatDay(getDay(at, business.timezone), 'd MMM yyyy'), formatTime(at, business.timezone)],
-      [getCustomerName(customerId)],
+      [
+        markup`<strong>${getCustomerName(customerId)}</strong>`,
+        formatDay(getDay(at, business.timezone), 'd MMM yyyy'),
+        formatTime(at, business.timezone),
+      ],
       [markup`<strong>${formatNoteTitle(services)}</strong>`, ...listTreatmentLines(row)],
       [content?.product, content?.lot],
-      [content?.adverseEvents],
     ].map(renderLines);
   }
 

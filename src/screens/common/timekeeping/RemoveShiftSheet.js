@@ -9,7 +9,7 @@ export default function RemoveShiftSheet({ shift, onClose }) {
       command="removeTimeEntry"
       schema={idWithReasonSchema}
       id={shift.id}
-      placeholder="Such as clocked in by mistake"
+      placeholder="Such as a clock-in by mistake"
       submitLabel="Remove shift"
       successMessage="Shift removed"
       onClose={onClose}

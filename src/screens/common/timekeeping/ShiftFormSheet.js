@@ -54,7 +54,7 @@ export default function ShiftFormSheet({ shift, staffId, onClose }) {
           value={formatShiftDuration(draft)}
         />
       )}
-      <Field name="reason" label="Reason" placeholder="Such as forgot to clock out" />
+      <Field name="reason" label="Reason" placeholder="Such as a missed clock-out" />
     </FormSheet>
   );
 }

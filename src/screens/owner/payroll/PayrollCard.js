@@ -4,6 +4,7 @@ import { formatWorkedTime } from '@bluebell/functions/domain/timekeeping/shifts'
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Badge from '../../../components/Badge';
+import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
 import Fact from '../../../components/Fact';
@@ -17,24 +18,26 @@ import { formatPayRate } from '../../../utils/payText';
 import BreakdownSheet, { getFigureBreakdown } from '../../practitioner/earnings/BreakdownSheet';
 import MarkPaidButton from './MarkPaidButton';
 
-/** Returns null when the payslip can be paid. */
-function getStatusBadge(payslip) {
-  const { paidAt, payable, flaggedShiftCount } = payslip;
-  if (paidAt) return { label: payable < 0 ? 'Carried forward' : 'Paid', hue: 'green' };
-  if (flaggedShiftCount > 0) return { label: formatCount(flaggedShiftCount, 'flagged shift'), hue: 'red' };
-  return isEmptyPayslip(payslip) ? { label: 'Nothing to pay', hue: 'grey' } : null;
-}
-
 export default function PayrollCard({ payslip, onChanged }) {
   const { business, formatMoney } = useSalon();
   const { openScreen } = useAppNavigation();
   const [breakdown, setBreakdown] = useState(null);
-  const { staffId, month, name } = payslip;
-  const statusBadge = getStatusBadge(payslip);
+  const { staffId, month, name, paidAt, payable, flaggedShiftCount } = payslip;
+  const showFigure = (kind) => setBreakdown(getFigureBreakdown(payslip, kind));
+
+  function renderStatus() {
+    if (paidAt) return <Badge label={payable < 0 ? 'Carried forward' : 'Paid'} hue="green" />;
+    if (flaggedShiftCount > 0) {
+      const label = `Review ${formatCount(flaggedShiftCount, 'shift')}`;
+      return <Button label={label} icon="flag" variant="danger" isCompact onPress={() => showFigure('shifts')} />;
+    }
+    if (isEmptyPayslip(payslip)) return <Badge label="Nothing to pay" hue="grey" />;
+    return <MarkPaidButton payslip={payslip} onChanged={onChanged} variant="secondary" isCompact />;
+  }
 
   function renderFigure(kind, label, value) {
     return (
-      <Touchable onPress={() => setBreakdown(getFigureBreakdown(payslip, kind))} style={styles.figure}>
+      <Touchable onPress={() => showFigure(kind)} style={styles.figure}>
         <Fact label={label} value={value} color="accent" />
       </Touchable>
     );
@@ -57,12 +60,8 @@ export default function PayrollCard({ payslip, onChanged }) {
       </Row>
       <Divider />
       <Row justify="space-between" wrap style={styles.footer}>
-        <Fact label="Payable" value={formatMoney(payslip.payable)} />
-        {statusBadge ? (
-          <Badge {...statusBadge} />
-        ) : (
-          <MarkPaidButton payslip={payslip} onChanged={onChanged} variant="secondary" isCompact />
-        )}
+        <Fact label="Payable" value={formatMoney(payable)} />
+        {renderStatus()}
       </Row>
       {breakdown && <BreakdownSheet breakdown={breakdown} onClose={() => setBreakdown(null)} />}
     </Card>

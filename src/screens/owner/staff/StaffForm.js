@@ -68,7 +68,7 @@ export default function StaffForm({ member = NEW_MEMBER, payRates = null }) {
   return (
     <FormScreen
       title={member.id ? 'Edit staff member' : 'New staff member'}
-      subtitle="Only the name is needed"
+      subtitle={member.id ? member.name : 'Only the name is needed'}
       form={form}
       submit={{ label: 'Save staff member' }}
     >

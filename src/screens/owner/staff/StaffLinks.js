@@ -18,7 +18,7 @@ export default function StaffLinks({ member }) {
           icon="medkit"
           hue="purple"
           title="Practitioner profile"
-          caption="Qualifications, services and visits"
+          caption={isDoctor ? 'Licence, services and visits' : 'Qualifications, services and visits'}
           onPress={() => openScreen('Practitioner', { staffId })}
         />
       )}

@@ -22,7 +22,7 @@ export default function AppointmentClinicalCard({ appointment }) {
   const consentServices = (services.data ?? []).filter(
     (service) => serviceIds.includes(service.id) && (requiresConsent(service) || hasConsent(appointment, service.id)),
   );
-  const attendedCaption = isOwnVisit ? 'Tap to open' : 'Kept in the chart';
+  const attendedCaption = isOwnVisit && visitNoteStatus !== 'signed' ? 'Write and sign it' : 'Kept in the chart';
   const openNote = () => openScreen('VisitNote', { customerId, appointmentId });
   const chartAction = hasPermission('readCharts') && {
     label: 'Open chart',

@@ -7,6 +7,7 @@ import palette from '../../../constants/palette';
 export default function SignatureImage({ label, path, isInvalid = false }) {
   return (
     <View role="img" aria-label={label} accessible style={[styles.frame, isInvalid && styles.invalid]}>
+      <View style={styles.baseline} />
       <Svg width="100%" height="100%" viewBox={`0 0 ${SIGNATURE_SIZE.width} ${SIGNATURE_SIZE.height}`}>
         {path ? (
           <Path
@@ -32,6 +33,14 @@ const styles = StyleSheet.create({
     borderColor: palette.fieldEdge,
     borderRadius: RADIUS.field,
     backgroundColor: palette.inset,
+  },
+  baseline: {
+    position: 'absolute',
+    left: '8%',
+    right: '8%',
+    bottom: '22%',
+    height: 1,
+    backgroundColor: palette.brandSoft,
   },
   invalid: { borderColor: palette.danger },
 });

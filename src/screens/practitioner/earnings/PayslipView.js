@@ -10,7 +10,7 @@ import MoneyCard from '../../../components/MoneyCard';
 import Notice from '../../../components/Notice';
 import { ACCOUNT_LABELS } from '../../../constants/moneyLabels';
 import useSalon from '../../../hooks/useSalon';
-import { describeBasePay, getPayLineTitle } from '../../../utils/payText';
+import { describeBasePay, getPayLineTitle, shouldShowTips } from '../../../utils/payText';
 import BreakdownSheet, { getFigureBreakdown, getLineBreakdown } from './BreakdownSheet';
 
 const ICON_BY_LINE_KIND = { bonus: 'star', deduction: 'remove-circle', advance: 'cash' };
@@ -75,11 +75,11 @@ export default function PayslipView({ payslip, getLineAction }) {
       <ListCard title="How it adds up">
         <ListRow
           icon="wallet"
-          title="Total"
+          title="Total earned"
           caption={`${describeBasePay(payslip, business)}, plus commission`}
           value={formatMoney(total)}
         />
-        {(tips !== 0 || business.acceptsTips) && (
+        {shouldShowTips(payslip, business) && (
           <ListRow
             icon="heart"
             hue="pink"

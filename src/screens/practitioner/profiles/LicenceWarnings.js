@@ -14,7 +14,7 @@ export default function LicenceWarnings() {
   );
 
   return doctors.map((doctor) => {
-    const notice = getLicenceNotice(doctor, today);
+    const notice = getLicenceNotice(doctor, { viewerId: member.id, today });
     const action = { label: 'View', onPress: () => openScreen('Practitioner', { staffId: doctor.id }) };
     return notice && <Notice key={doctor.id} {...notice} action={action} />;
   });

@@ -27,7 +27,7 @@ export default function PractitionerDetail({ practitioner }) {
   const services = useServices();
 
   const isOwnProfile = practitioner.id === member.id;
-  const licenceNotice = practitioner.isDoctor && getLicenceNotice(practitioner, today);
+  const licenceNotice = practitioner.isDoctor && getLicenceNotice(practitioner, { viewerId: member.id, today });
   const openForm = () => openScreen('PractitionerForm', { staffId: practitioner.id });
 
   return (

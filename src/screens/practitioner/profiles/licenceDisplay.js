@@ -13,11 +13,13 @@ export function getLicenceBadge(licence, today) {
 }
 
 /** Returns the props of a Notice about `doctor`'s licence, or null when it needs no attention. */
-export function getLicenceNotice({ name, licence }, today) {
+export function getLicenceNotice({ id, name, licence }, { viewerId, today }) {
   const status = getLicenceStatus(licence, today);
   if (status === 'valid') return null;
-  const message = licence
-    ? `The licence of ${name} ${formatLicenceExpiry(licence, today)}.`
-    : `${name} needs a licence on file to take clinical services.`;
+
+  const subject = id === viewerId ? 'Your licence' : `The licence of ${name}`;
+  const problem = `${subject} ${licence ? formatLicenceExpiry(licence, today) : 'is not on file'}.`;
+  const isBlocking = status === 'missing' || status === 'expired';
+  const message = isBlocking ? `${problem} Clinical services need a valid one.` : problem;
   return { message, hue: BADGE_BY_STATUS[status].hue, icon: 'ribbon' };
 }

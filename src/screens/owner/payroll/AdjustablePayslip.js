@@ -1,22 +1,16 @@
-import { formatMonth } from '@bluebell/functions/domain/time/timeText';
 import { useState } from 'react';
 import Button from '../../../components/Button';
-import Screen from '../../../components/frame/Screen';
-import { useStaff } from '../../../hooks/useCatalog';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useWriteBlockReason from '../../../hooks/useWriteBlockReason';
-import PayslipPrintButtons from '../../practitioner/earnings/PayslipPrintButtons';
 import PayslipView from '../../practitioner/earnings/PayslipView';
 import AdjustmentSheet from './AdjustmentSheet';
-import MarkPaidButton from './MarkPaidButton';
 import ReverseAdjustmentSheet from './ReverseAdjustmentSheet';
 
 function isReversible(line, lines) {
   return !line.sourceMonth && !line.reversesId && !lines.some((other) => other.reversesId === line.id);
 }
 
-export default function PayslipDetail({ payslip, onChanged }) {
-  const staff = useStaff();
+export default function AdjustablePayslip({ payslip, onChanged }) {
   const isWriteBlocked = useWriteBlockReason() !== null;
   const adjustmentSheet = useDisclosure();
   const [lineToReverse, setLineToReverse] = useState(null);
@@ -34,15 +28,7 @@ export default function PayslipDetail({ payslip, onChanged }) {
   }
 
   return (
-    <Screen
-      title={staff.byId[payslip.staffId]?.name}
-      subtitle={`Payslip for ${formatMonth(payslip.month)}`}
-      isNarrow
-      actions={<PayslipPrintButtons payslip={payslip} />}
-      footer={
-        isUnpaid && <MarkPaidButton payslip={payslip} disabled={payslip.flaggedShiftCount > 0} onChanged={onChanged} />
-      }
-    >
+    <>
       <PayslipView payslip={payslip} getLineAction={getLineAction} />
       {isUnpaid && (
         <Button
@@ -59,6 +45,6 @@ export default function PayslipDetail({ payslip, onChanged }) {
       {lineToReverse && (
         <ReverseAdjustmentSheet line={lineToReverse} onSaved={handleSaved} onClose={() => setLineToReverse(null)} />
       )}
-    </Screen>
+    </>
   );
 }
