@@ -35,6 +35,8 @@ async function runExpo({ lan }, onExit) {
     env: {
       ...CLI_ENVIRONMENT,
       EXPO_UNSTABLE_HEADLESS: process.stdin.isTTY ? undefined : '1',
+      // Builds one bundle, so that the first navigation does not wait for a second build.
+      EXPO_NO_METRO_LAZY: '1',
       // Expo binds to "localhost", which may otherwise resolve to the IPv6 loopback address only.
       NODE_OPTIONS: '--dns-result-order=ipv4first',
     },

@@ -2,7 +2,7 @@ import { MAX_TRIALS_PER_USER, planNewBusiness } from '../domain/business/newBusi
 import { createBusinessSchema } from '../domain/business/schemas.js';
 import { parseInput, Refusal } from '../domain/refusal.js';
 import { switchBusiness } from './switchBusiness.js';
-import { getAccountRef, getVerifiedUser, hashEmail } from './users.js';
+import { assertUserExists, getAccountRef, getVerifiedUser, hashEmail } from './users.js';
 
 async function assertTrialAvailable(db, transaction, trialHolder) {
   const trialsQuery = db.collection('businesses').where('trialHolder', '==', trialHolder).limit(MAX_TRIALS_PER_USER);
@@ -15,6 +15,8 @@ export async function createBusiness(dependencies, { auth, data }) {
   const { db, getNow } = dependencies;
   const user = getVerifiedUser(auth);
   const { key = null, ...input } = parseInput(createBusinessSchema, data);
+  await assertUserExists(dependencies.auth, user.uid);
+
   const accountRef = getAccountRef(db, user.uid);
   // Trials are counted by address, so deleting the account and signing up again does not reset the count.
   const trialHolder = hashEmail(user.email);

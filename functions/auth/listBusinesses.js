@@ -1,5 +1,7 @@
 import { sortBy } from 'remeda';
 import { canRestoreBusiness, getErasureTime } from '../domain/business/deletion.js';
+import { emptyInputSchema } from '../domain/fieldSchemas.js';
+import { parseInput } from '../domain/refusal.js';
 import { loadInvitations, loadMemberships } from './memberships.js';
 import { getVerifiedUser } from './users.js';
 
@@ -16,8 +18,10 @@ function toSummaries(memberships) {
 }
 
 /** Lists where the caller works, who has invited them, and the deleted businesses that they can restore. */
-export async function listBusinesses({ db, getNow }, { auth }) {
+export async function listBusinesses({ db, getNow }, { auth, data }) {
   const { uid, email } = getVerifiedUser(auth);
+  parseInput(emptyInputSchema, data ?? {});
+
   const [memberships, invitations] = await Promise.all([loadMemberships(db, uid), loadInvitations(db, email)]);
   const activeMemberships = memberships.filter(({ member }) => member.active);
   const joinedBusinessIds = activeMemberships.map(({ business }) => business.id);

@@ -16,6 +16,12 @@ export function getVerifiedUser(auth) {
   return { uid: auth.uid, email: auth.token.email };
 }
 
+/** An ID token outlives its deleted account by up to an hour, and nothing new may be bound to that uid. */
+export async function assertUserExists(adminAuth, uid) {
+  const { users } = await adminAuth.getUsers([{ uid }]);
+  if (users.length === 0) throw new Refusal('unauthenticated');
+}
+
 /** Call only once the caller has proved that they read the mail of `email`. */
 export async function findOrCreateUser(adminAuth, email) {
   const [existingUser] = (await adminAuth.getUsers([{ email }])).users;

@@ -1,7 +1,6 @@
-// Countries, currencies and time zones. The tables are large, so screens load this module through useRegions.
 import { isCountryCode } from '@bluebell/functions/domain/business/schemas';
 import { isCurrencyCode, listCurrencies } from '@bluebell/functions/domain/money/currency';
-import { joinCaption } from '@bluebell/functions/domain/text';
+import { joinCaption, normalizeSearchText } from '@bluebell/functions/domain/text';
 import { getAllCountries, getAllTimezones } from 'countries-and-timezones';
 import currencyByCountry from 'country-to-currency';
 import { getCalendars, getLocales } from 'expo-localization';
@@ -14,7 +13,7 @@ const countriesByCode = getAllCountries();
 const timezonesByName = getAllTimezones({ deprecated: true });
 const geographicZones = Object.values(timezonesByName).filter(({ name }) => GEOGRAPHIC_ZONE_NAME.test(name));
 
-const sortByLabel = (options) => sortBy(options, (option) => option.label);
+const sortByLabel = (options) => sortBy(options, (option) => normalizeSearchText(option.label));
 
 function toTimezoneOption({ name, countries, utcOffsetStr }) {
   const city = name.split('/').at(-1).replaceAll('_', ' ');

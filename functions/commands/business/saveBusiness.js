@@ -1,8 +1,8 @@
-import { isEmpty } from 'remeda';
+import { hasSubObject, isEmpty } from 'remeda';
+import { getDayFields } from '../../domain/appointments/appointmentRecord.js';
 import { describeBusinessChanges, planBusinessChanges } from '../../domain/business/businessChanges.js';
 import { saveBusinessSchema } from '../../domain/business/schemas.js';
 import { Refusal } from '../../domain/refusal.js';
-import { getDay } from '../../domain/time/zonedTime.js';
 import { logActivity } from '../../pipeline/logActivity.js';
 
 const MONEY_COLLECTIONS = ['invoices', 'cashEntries', 'cards', 'stockMoves', 'payAdjustments'];
@@ -16,8 +16,8 @@ async function assertNoMoneyRecorded(store) {
 async function updateAppointmentDays({ store, now }, timezone) {
   const appointments = await store.query({ collection: 'appointments', where: [['start', '>=', now]] });
   for (const appointment of appointments) {
-    const day = getDay(appointment.start, timezone);
-    if (day !== appointment.day) store.update('appointments', appointment.id, { day });
+    const dayFields = getDayFields(appointment, timezone);
+    if (!hasSubObject(appointment, dayFields)) store.update('appointments', appointment.id, dayFields);
   }
 }
 

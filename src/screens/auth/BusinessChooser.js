@@ -2,7 +2,6 @@ import Button from '../../components/Button';
 import ListCard from '../../components/ListCard';
 import QueryView from '../../components/QueryView';
 import useDisclosure from '../../hooks/useDisclosure';
-import useRegions from '../../hooks/useRegions';
 import BusinessRow from './BusinessRow';
 import DeletedBusinessRow from './DeletedBusinessRow';
 import NewBusinessSheet from './NewBusinessSheet';
@@ -10,7 +9,6 @@ import ReceivedInvitationCard from './ReceivedInvitationCard';
 
 /** `query` is the result of useBusinessList. */
 export default function BusinessChooser({ query }) {
-  const regionsQuery = useRegions();
   const newBusinessSheet = useDisclosure();
 
   const renderLists = ({ businesses, invitations, deletedBusinesses }) => (
@@ -39,11 +37,7 @@ export default function BusinessChooser({ query }) {
   return (
     <>
       <QueryView query={query}>{renderLists}</QueryView>
-      {newBusinessSheet.isOpen && (
-        <QueryView query={regionsQuery}>
-          {(regions) => <NewBusinessSheet regions={regions} onClose={newBusinessSheet.close} />}
-        </QueryView>
-      )}
+      {newBusinessSheet.isOpen && <NewBusinessSheet onClose={newBusinessSheet.close} />}
     </>
   );
 }

@@ -11,7 +11,7 @@ export default function CodeField(inputProps) {
     <Field
       name="code"
       label="Six-digit code"
-      hint={`It works for ${CODE_LIFETIME_MINUTES} minutes. If it has not come, look in your spam folder.`}
+      hint={`It works for ${CODE_LIFETIME_MINUTES} minutes. Not there? Check your spam.`}
       icon="keypad"
       inputMode="numeric"
       autoComplete="one-time-code"

@@ -4,12 +4,12 @@ import SubmitButton from '../../components/form/SubmitButton';
 import NewBusinessFields from './NewBusinessFields';
 import useNewBusinessForm from './useNewBusinessForm';
 
-export default function FirstBusinessForm({ regions }) {
-  const form = useNewBusinessForm(regions);
+export default function FirstBusinessForm() {
+  const form = useNewBusinessForm();
   return (
     <FormikProvider value={form}>
       <Card>
-        <NewBusinessFields regions={regions} />
+        <NewBusinessFields />
         <SubmitButton label="Create business" isWrite={false} />
       </Card>
     </FormikProvider>

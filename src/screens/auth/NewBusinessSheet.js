@@ -2,8 +2,8 @@ import FormSheet from '../../components/form/FormSheet';
 import NewBusinessFields from './NewBusinessFields';
 import useNewBusinessForm, { TRIAL_OFFER_TEXT } from './useNewBusinessForm';
 
-export default function NewBusinessSheet({ regions, onClose }) {
-  const form = useNewBusinessForm(regions);
+export default function NewBusinessSheet({ onClose }) {
+  const form = useNewBusinessForm();
   return (
     <FormSheet
       title="New business"
@@ -12,7 +12,7 @@ export default function NewBusinessSheet({ regions, onClose }) {
       submit={{ label: 'Create business', isAllowedWhenReadOnly: true }}
       onClose={onClose}
     >
-      <NewBusinessFields regions={regions} />
+      <NewBusinessFields />
     </FormSheet>
   );
 }

@@ -23,7 +23,7 @@ export default function SignInScreen() {
   }
 
   return (
-    <AuthPage title="Sign in or sign up" subtitle={`No password needed. A new business gets ${TRIAL_DAYS} days free.`}>
+    <AuthPage title="Sign in or sign up" subtitle={`No password needed. Try it free for ${TRIAL_DAYS} days.`}>
       <SignInEmailForm
         initialEmail={email}
         onCodeSent={(enteredEmail) => setProgress({ email: enteredEmail, isCodeSent: true })}

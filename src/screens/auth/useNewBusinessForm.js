@@ -5,18 +5,18 @@ import useForm from '../../hooks/useForm';
 import useSalon from '../../hooks/useSalon';
 import { createBusiness } from '../../services/account';
 import { createCommandKey } from '../../services/callables';
+import { getDeviceRegion } from '../../services/regions';
 
 export const TRIAL_OFFER_TEXT = `Free for ${TRIAL_DAYS} days, with no card needed.`;
 
-/** `regions` is the data of useRegions. */
-export default function useNewBusinessForm(regions) {
+export default function useNewBusinessForm() {
   const { member } = useSalon();
   const [initialValues] = useState(() => ({
     key: createCommandKey(),
     name: '',
     type: 'spa',
     ownerName: member?.name ?? '',
-    ...regions.getDeviceRegion(),
+    ...getDeviceRegion(),
   }));
   return useForm({ schema: createBusinessSchema, initialValues, onSubmit: createBusiness });
 }

@@ -1,4 +1,4 @@
-import { createAuthClient } from '../../support/authClient.js';
+import { createAuthClient, NEW_BUSINESS } from '../../support/authClient.js';
 import { addStaff } from '../../support/staffBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 
@@ -82,4 +82,26 @@ test('allows the only owner of a deleted business', async () => {
   await client.callHandler('deleteBusiness', { code: await client.requestDeletionCode('delete_business', auth) }, auth);
 
   await expect(deleteAccount(auth)).resolves.toEqual({});
+});
+
+describe('the unexpired token of a deleted account', () => {
+  let auth;
+  beforeEach(async () => {
+    auth = await client.signIn();
+    await deleteAccount(auth);
+  });
+
+  test('cannot create a business', async () => {
+    await expect(client.callHandler('createBusiness', NEW_BUSINESS, auth)).rejects.toMatchObject({
+      reason: 'unauthenticated',
+    });
+  });
+
+  test('cannot accept an invitation', async () => {
+    await addStaff(salon, { email: auth.token.email });
+
+    await expect(client.callHandler('switchBusiness', { businessId: salon.id }, auth)).rejects.toMatchObject({
+      reason: 'unauthenticated',
+    });
+  });
 });

@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../../functions/domain/time/durations.js';
+import { addAppointment } from '../../support/appointmentBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 
 let salon;
@@ -93,12 +94,15 @@ test('logs only the fields that changed', async () => {
 });
 
 test('moves an upcoming appointment to its day in a new time zone', async () => {
-  const appointment = { start: Date.parse('2027-03-05T02:00:00Z'), day: '2027-03-05' };
-  const { id } = await salon.ref.collection('appointments').add(appointment);
+  const { id, start } = await addAppointment(salon, { start: Date.parse('2027-03-05T02:00:00Z') });
 
   await saveBusiness({ timezone: 'America/New_York' });
 
-  expect(await salon.getRecord('appointments', id)).toMatchObject({ start: appointment.start, day: '2027-03-04' });
+  expect(await salon.getRecord('appointments', id)).toMatchObject({
+    start,
+    day: '2027-03-04',
+    occupiedDays: ['2027-03-04'],
+  });
 });
 
 describe('once money has been recorded', () => {

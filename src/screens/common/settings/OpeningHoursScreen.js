@@ -32,8 +32,8 @@ export default function OpeningHoursScreen() {
       form={form}
       submit={SAVE_SETTINGS_BUTTON}
     >
-      <OpeningHoursCard />
       <ClosedDatesCard />
+      <OpeningHoursCard />
     </FormScreen>
   );
 }

@@ -39,24 +39,15 @@ export default function ActivityLogScreen() {
   const query = usePagedQuery(buildActivityQuery({ fromInstant, toInstant, action, staffId }));
 
   const staffOptions = [{ value: null, label: 'Everyone' }, ...toRecordOptions(staff.data)];
-  const filters = (
-    <>
+
+  return (
+    <Screen title="Activity log" subtitle={formatDayRange(period.range)} isScrollable={false} isNarrow>
       <PeriodChips period={period} />
       <Grid columns={2}>
         <SelectInput label="Kind of activity" options={ACTION_OPTIONS} value={action} onChange={setAction} />
         <SelectInput label="Done by" options={staffOptions} value={staffId} onChange={setStaffId} />
       </Grid>
-    </>
-  );
-
-  return (
-    <Screen title="Activity log" subtitle={formatDayRange(period.range)} isScrollable={false} isNarrow>
-      <RecordList
-        query={query}
-        header={filters}
-        renderRow={(entry) => <ActivityRow entry={entry} />}
-        empty={EMPTY_STATE}
-      />
+      <RecordList query={query} renderRow={(entry) => <ActivityRow entry={entry} />} empty={EMPTY_STATE} />
     </Screen>
   );
 }
