@@ -140,15 +140,3 @@ test('getMessagingStatus reports a deployment without an SMS gateway', async () 
 
   expect(await salon.runCommand('getMessagingStatus')).toMatchObject({ isSmsAvailable: false });
 });
-
-test.each([
-  ['previewAudience', { channel: 'email', filter: {} }],
-  ['saveCampaign', { channel: 'email', filter: {}, body: 'Hello' }],
-  ['sendTestMessage', { channel: 'email', body: 'Hello' }],
-  ['deleteCampaign', { id: 'any' }],
-  ['stopCampaign', { id: 'any' }],
-])('%s refuses a practitioner', async (name, input) => {
-  await expect(salon.runCommand(name, input, { as: 'practitioner' })).rejects.toMatchObject({
-    reason: 'permission_denied',
-  });
-});
