@@ -9,17 +9,21 @@ import Touchable from './Touchable';
 // Three ten-digit amounts fit a phone only in the smaller type.
 const MAX_LARGE_VALUE_LENGTH = 10;
 
-/** Two to four figures side by side: `[{ label, value, color, onPress }]`. Falsy entries are skipped. */
+/**
+ * Two to four figures side by side: `[{ label, value, color, onPress }]`. Falsy entries are skipped.
+ * A figure too wide for its share wraps the row, so that an amount never breaks between digits.
+ */
 export default function FigureRow({ figures }) {
   const visibleFigures = figures.filter(Boolean);
   const isWide = useIsWide();
   const hasLongValue = !isWide && visibleFigures.some(({ value }) => String(value).length > MAX_LARGE_VALUE_LENGTH);
+  const minWidth = `${Math.floor(99 / visibleFigures.length)}%`;
   return (
     <View style={styles.card}>
       {visibleFigures.map(({ label, value, color, onPress }, index) => {
         const Cell = onPress ? Touchable : View;
         return (
-          <Cell key={label} onPress={onPress} style={[styles.cell, index > 0 && styles.dividedCell]}>
+          <Cell key={label} onPress={onPress} style={[styles.cell, { minWidth }, index > 0 && styles.dividedCell]}>
             <AppText variant={hasLongValue ? 'label' : 'section'} color={color} align="center">
               {value}
             </AppText>
@@ -34,7 +38,7 @@ export default function FigureRow({ figures }) {
 }
 
 const styles = StyleSheet.create({
-  card: { ...CARD_SURFACE, flexDirection: 'row', paddingVertical: SPACE.md },
-  cell: { flex: 1, minHeight: 44, justifyContent: 'center', gap: 2, paddingHorizontal: 2 },
+  card: { ...CARD_SURFACE, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm, paddingVertical: SPACE.md },
+  cell: { flexGrow: 1, maxWidth: '100%', minHeight: 44, justifyContent: 'center', gap: 2, paddingHorizontal: 2 },
   dividedCell: { borderLeftWidth: 1, borderLeftColor: palette.divider },
 });

@@ -6,21 +6,17 @@ import Icon from './Icon';
 import Row from './Row';
 import Touchable from './Touchable';
 
-// These tints are nearly the page's color, so they need an outline.
-const OUTLINED_HUES = ['blue', 'grey'];
+// The blue and gray tints are nearly the page's color, so a notice needs an outline.
+const OUTLINE_ALPHA_HEX = '33';
 
 /** A tinted line of advice or warning. `action` is `{ label, onPress }` and any other Touchable props. */
 export default function Notice({ message, hue = 'yellow', icon = 'alert-circle', action, style }) {
   const { label: actionLabel, ...actionProps } = action || {};
+  const { color, tint } = palette.hues[hue];
   return (
     <Row
       role={hue === 'red' ? 'alert' : 'status'}
-      style={[
-        styles.notice,
-        { backgroundColor: palette.hues[hue].tint },
-        OUTLINED_HUES.includes(hue) && styles.outlined,
-        style,
-      ]}
+      style={[styles.notice, { backgroundColor: tint, borderColor: color + OUTLINE_ALPHA_HEX }, style]}
     >
       <Icon name={icon} size={18} color={hue} />
       <AppText variant="strong" color={hue} style={styles.message}>
@@ -38,8 +34,7 @@ export default function Notice({ message, hue = 'yellow', icon = 'alert-circle',
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: 14, borderRadius: RADIUS.field },
-  outlined: { borderWidth: 1, borderColor: palette.brandSoft },
+  notice: { paddingHorizontal: 14, borderWidth: 1, borderRadius: RADIUS.field },
   message: { flex: 1, paddingVertical: 10 },
   action: { paddingVertical: 14, paddingLeft: SPACE.sm },
   actionLabel: { textDecorationLine: 'underline' },

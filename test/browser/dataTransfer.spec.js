@@ -1,13 +1,13 @@
 import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
-import { chooseImportFile } from '../screens/dataTransfer.js';
+import { chooseImportFile, uploadImportFile } from '../screens/dataTransfer.js';
 import { importFile, US_BUSINESS } from '../support/importBuilders.js';
 import { getVisibleText } from './appDriver.js';
 import { expect, test } from './fixtures.js';
 
 test.use({ businessFields: US_BUSINESS });
 
-async function downloadBy(page, buttonName) {
+async function downloadFile(page, buttonName) {
   const downloadPromise = page.waitForEvent('download', { timeout: 60_000 });
   await page.getByRole('button', { name: buttonName }).click();
   return readFile(await (await downloadPromise).path());
@@ -47,6 +47,15 @@ test('Back returns from the preview to the choice of a file', async ({ page, ope
   await expect(page.getByRole('button', { name: 'Choose file' })).toBeVisible();
 });
 
+test('a file that cannot be read says how to save it', async ({ page, openApp }) => {
+  await openApp('/settings/import');
+
+  await uploadImportFile(page, { name: 'clients.xls', mimeType: 'application/vnd.ms-excel', buffer: Buffer.from('x') });
+
+  await expect(getVisibleText(page, 'Save it as CSV or XLSX')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Choose another file' })).toBeVisible();
+});
+
 test('changing a column updates the preview', async ({ page, openApp }) => {
   await openApp('/settings/import');
   await chooseImportFile(page, 'customers-split-names.csv');
@@ -64,7 +73,7 @@ test('the rows that were left out download with their problem', async ({ page, o
   await page.getByRole('radio', { name: 'Products' }).click();
   await chooseImportFile(page, 'products.csv');
 
-  const content = await downloadBy(page, 'Download the rows left out');
+  const content = await downloadFile(page, 'Download the rows left out');
 
   expect(String(content)).toContain('3,Price: “variable” is not an amount in your currency,Salt scrub,00732');
 });
@@ -86,7 +95,7 @@ test('the whole business exports after the trial has ended', async ({ page, open
   await salon.ref.update({ trialEndsAt: salon.clock.now });
   await openApp('/settings/export');
 
-  const files = unzipSync(await downloadBy(page, 'Export everything'));
+  const files = unzipSync(await downloadFile(page, 'Export everything'));
 
   expect(Object.keys(files)).toEqual(expect.arrayContaining(['customers.csv', 'cards.csv', 'records/staff.csv']));
 });

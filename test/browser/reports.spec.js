@@ -80,6 +80,7 @@ test.describe('with two days of sales', () => {
       'Money received': 'Invoice 6 · Transfer ₫140,000',
       'New Was': 'Linh Tran Yesterday · Invoice 1',
       'Returning Was': 'Linh Tran Today · Invoice 5',
+      'Unused card value': /Linh Tran.* of \d+ left/,
     };
 
     for (const [figure, record] of Object.entries(recordByFigure)) {

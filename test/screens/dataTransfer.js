@@ -1,7 +1,13 @@
-export async function chooseImportFile(page, fileName) {
+/** `file` is a path, or `{ name, mimeType, buffer }`. */
+export async function uploadImportFile(page, file) {
   const chooserPromise = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose file' }).click();
-  await (await chooserPromise).setFiles(`test/fixtures/imports/${fileName}`);
+  await (await chooserPromise).setFiles(file);
+}
+
+/** Uploads the sample file called `fileName`, and waits for its preview. */
+export async function chooseImportFile(page, fileName) {
+  await uploadImportFile(page, `test/fixtures/imports/${fileName}`);
   await page.getByRole('heading', { name: 'Columns' }).waitFor({ timeout: 60_000 });
 }
 

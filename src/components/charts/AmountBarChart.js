@@ -23,7 +23,10 @@ export default function AmountBarChart({ label, intervals, unit, series, ...char
   const data = intervals.map((interval, index) => ({ ...interval, index }));
 
   return (
-    <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      style={[styles.frame, hasBarLabels && styles.withoutAxis]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <BarChart
           accessibilityLabel={label}
@@ -50,4 +53,6 @@ export default function AmountBarChart({ label, intervals, unit, series, ...char
 
 const styles = StyleSheet.create({
   frame: { height: HEIGHT, marginHorizontal: -SPACE.sm },
+  // chart-kit reserves the width of the y-axis labels even when they are hidden.
+  withoutAxis: { marginLeft: -SPACE.xl },
 });

@@ -2,8 +2,8 @@ import { Platform } from 'react-native';
 import palette from '../../constants/palette';
 
 export const CHART_THEME = {
-  background: palette.card,
-  plotBackground: palette.card,
+  background: 'transparent',
+  plotBackground: 'transparent',
   grid: palette.cardEdge,
   axis: palette.cardEdge,
   text: palette.text,

@@ -72,7 +72,7 @@ export default function DeliveryFormScreen({ productId }) {
             options={ACCOUNT_OPTIONS}
           />
         </Grid>
-        <Field name="note" label="Note" placeholder="Such as the supplier’s invoice number" />
+        <Field name="note" label="Note" placeholder="The supplier’s invoice number…" />
       </Card>
       {productSheet.isOpen && (
         <OptionSheet

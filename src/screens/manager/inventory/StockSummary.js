@@ -19,7 +19,7 @@ export default function StockSummary({ products }) {
   const formatKindValue = (kind) => formatMoney(sumStockValue(products.filter((product) => product.kind === kind)));
 
   return (
-    <Grid>
+    <Grid columns={isWide ? 2 : 1}>
       <MoneyCard
         label="Stock value"
         value={formatMoney(sumStockValue(products))}
