@@ -6,8 +6,8 @@ import { launchApp, loadFixture } from './phoneApp';
 let launchOptionsByCase;
 let consoleError;
 
-beforeAll(() => {
-  launchOptionsByCase = loadFixture('screenCases');
+beforeAll(async () => {
+  launchOptionsByCase = await loadFixture('screenCases');
 });
 beforeEach(() => {
   consoleError = jest.spyOn(console, 'error').mockClear();
