@@ -23,7 +23,7 @@ export function createInProcessDependencies(now) {
     auth,
     getNow: () => clock.now,
     senders: { email: createRecordingSender('email', sentMessages), sms: createRecordingSender('sms', sentMessages) },
-    enqueueTask: async (name, data, options = {}) => void queuedTasks.push({ name, data, ...options }),
+    enqueueTask: async (name, data) => void queuedTasks.push({ name, data }),
     settings: SERVER_SETTINGS,
   };
   return { dependencies, clock, sentMessages, queuedTasks };

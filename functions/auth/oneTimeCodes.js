@@ -1,6 +1,6 @@
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
 import { CODE_LENGTH, planCodeAttempt, planCodeRequest } from '../domain/auth/codeState.js';
-import { buildCodeEmail } from '../domain/auth/emails.js';
+import { composeCodeEmail } from '../domain/auth/emails.js';
 import { Refusal } from '../domain/refusal.js';
 import { DAY_MS } from '../domain/time/durations.js';
 import { hashEmail } from './users.js';
@@ -34,8 +34,8 @@ export async function sendCode({ db, getNow, senders }, { email, purpose }) {
     state: planCodeRequest({ storedState, hashedCode, now: getNow() }),
   }));
 
-  const { subject, body } = buildCodeEmail({ code, purpose });
-  const { error } = await senders.email.send(email, body, { subject });
+  const { subject, text } = composeCodeEmail({ code, purpose });
+  const { error } = await senders.email.send(email, text, { subject });
   if (error === 'rejected') throw new Refusal('email_rejected', { field: 'email' });
   if (error === 'unavailable') throw new Refusal('code_not_sent');
 }

@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { Refusal } from './refusal.js';
 
 /** Returns the E.164 form of `text` as dialled from `country`, or null when it is not a possible number. */
@@ -22,4 +22,9 @@ export function formatPhone(phone, country) {
   if (!phoneNumber) return phone;
   const nationalText = phoneNumber.formatNational();
   return parsePhone(nationalText, country) === phoneNumber.number ? nationalText : phoneNumber.formatInternational();
+}
+
+/** A business's country decides how its phone numbers are parsed, so it must have a numbering plan. */
+export function isCountryCode(code) {
+  return isSupportedCountry(code);
 }

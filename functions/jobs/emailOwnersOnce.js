@@ -12,10 +12,10 @@ function claimNotice({ db, getNow }, businessId, noticeId) {
 }
 
 /**
- * Sends each owner the `{ subject, body }` of `buildEmail(owner)`, at most once per `noticeKey`.
+ * Sends each owner the `{ subject, text }` of `composeEmail(owner)`, at most once per `noticeKey`.
  * When the mail server is unavailable the claim is released, so that the next run retries.
  */
-export async function emailOwnersOnce(dependencies, business, { noticeKey, buildEmail }) {
+export async function emailOwnersOnce(dependencies, business, { noticeKey, composeEmail }) {
   const { db, senders } = dependencies;
   const owners = (await buildOwnersQuery(db, business.id).get()).docs.map(toRecord);
 
@@ -23,8 +23,8 @@ export async function emailOwnersOnce(dependencies, business, { noticeKey, build
     const noticeId = `${noticeKey}_${owner.id}`;
     if (!(await claimNotice(dependencies, business.id, noticeId))) continue;
 
-    const { subject, body } = buildEmail(owner);
-    const { error } = await senders.email.send(owner.email, body, { subject });
+    const { subject, text } = composeEmail(owner);
+    const { error } = await senders.email.send(owner.email, text, { subject });
     if (error === 'unavailable') {
       await runBusinessTransaction(db, business.id, (store) => store.delete('expiryNotices', noticeId));
     }

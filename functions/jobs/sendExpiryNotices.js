@@ -1,5 +1,5 @@
 import { getCurrentPeriod, getNoticeThreshold } from '../domain/subscription/countdown.js';
-import { buildExpiryEmail } from '../domain/subscription/expiryEmail.js';
+import { composeExpiryEmail } from '../domain/subscription/expiryEmail.js';
 import { DAY_MS } from '../domain/time/durations.js';
 import { emailOwnersOnce } from './emailOwnersOnce.js';
 
@@ -15,6 +15,6 @@ export async function sendExpiryNotices(dependencies, business) {
 
   await emailOwnersOnce(dependencies, business, {
     noticeKey: `${endsAt}_${threshold}`,
-    buildEmail: (owner) => buildExpiryEmail({ business, owner, now, appUrl: dependencies.settings.appUrl }),
+    composeEmail: (owner) => composeExpiryEmail({ business, owner, now, appUrl: dependencies.settings.appUrl }),
   });
 }

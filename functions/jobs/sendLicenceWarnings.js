@@ -1,4 +1,4 @@
-import { buildLicenceEmail } from '../domain/clinical/licenceEmail.js';
+import { composeLicenceEmail } from '../domain/clinical/licenceEmail.js';
 import { FIRST_WARNING_DAYS, getLicenceStatus } from '../domain/clinical/licenceStatus.js';
 import { addDays } from '../domain/time/days.js';
 import { getDay } from '../domain/time/zonedTime.js';
@@ -29,7 +29,8 @@ export async function sendLicenceWarnings(dependencies, business) {
   for (const { doctor, licence } of expiringLicences) {
     await emailOwnersOnce(dependencies, business, {
       noticeKey: `licence_${doctor.id}_${licence.expiresAt}_${getLicenceStatus(licence, today)}`,
-      buildEmail: (owner) => buildLicenceEmail({ business, owner, doctor, licence, today, appUrl: settings.appUrl }),
+      composeEmail: (owner) =>
+        composeLicenceEmail({ business, owner, doctor, licence, today, appUrl: settings.appUrl }),
     });
   }
 }

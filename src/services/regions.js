@@ -1,5 +1,5 @@
-import { isCountryCode } from '@bluebell/functions/domain/business/schemas';
 import { isCurrencyCode, listCurrencies } from '@bluebell/functions/domain/money/currency';
+import { isCountryCode } from '@bluebell/functions/domain/phone';
 import { joinCaption, normalizeSearchText } from '@bluebell/functions/domain/text';
 import { getAllCountries, getAllTimezones } from 'countries-and-timezones';
 import currencyByCountry from 'country-to-currency';

@@ -1,6 +1,6 @@
-import { sendInvitation } from '../../auth/invitations.js';
 import { idInputSchema } from '../../domain/fieldSchemas.js';
 import { Refusal } from '../../domain/refusal.js';
+import { sendInvitation } from './sendInvitation.js';
 
 export default {
   schema: idInputSchema,

@@ -1,4 +1,3 @@
-import { sendInvitation } from '../../auth/invitations.js';
 import { listMonthsWithChangedTerms } from '../../domain/payroll/basePay.js';
 import { hasPayChanged, planPayRates } from '../../domain/staff/payRates.js';
 import { saveStaffSchema } from '../../domain/staff/schemas.js';
@@ -8,6 +7,7 @@ import { getMonth } from '../../domain/time/days.js';
 import { logActivity } from '../../pipeline/logActivity.js';
 import { recordLateBasePay } from '../payroll/recordLateBasePay.js';
 import { listStaff } from './listStaff.js';
+import { sendInvitation } from './sendInvitation.js';
 
 async function planSave({ store, business, input, today, now }) {
   const id = input.id ?? store.createId();

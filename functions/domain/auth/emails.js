@@ -16,22 +16,22 @@ const TEXT_BY_PURPOSE = {
   },
 };
 
-export function buildCodeEmail({ code, purpose }) {
+export function composeCodeEmail({ code, purpose }) {
   const { subject, instruction } = TEXT_BY_PURPOSE[purpose];
   const paragraphs = [
     instruction,
     code,
     `It works once, for ${CODE_LIFETIME_MINUTES} minutes. Never share it. If you did not ask for it, ignore this e-mail.`,
   ];
-  return { subject, body: paragraphs.join('\n\n') };
+  return { subject, text: paragraphs.join('\n\n') };
 }
 
-export function buildInvitationEmail({ business, inviter, member, appUrl }) {
+export function composeInvitationEmail({ business, inviter, member, appUrl }) {
   const paragraphs = [
     `Hello ${member.name},`,
     `${inviter.name} has invited you to join ${business.name} on Bluebell.`,
     `Open Bluebell and sign in with ${member.email}. We will e-mail you a code, and you can then accept or decline.`,
     appUrl,
   ];
-  return { subject: `Join ${business.name} on Bluebell`, body: paragraphs.join('\n\n') };
+  return { subject: `Join ${business.name} on Bluebell`, text: paragraphs.join('\n\n') };
 }

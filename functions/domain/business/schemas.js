@@ -1,4 +1,3 @@
-import { isSupportedCountry } from 'libphonenumber-js/min';
 import { fromKeys, unique } from 'remeda';
 import { z } from 'zod';
 import {
@@ -16,6 +15,7 @@ import {
 } from '../fieldSchemas.js';
 import { channelSchema } from '../messages/schemas.js';
 import { isCurrencyCode } from '../money/currency.js';
+import { isCountryCode } from '../phone.js';
 import { WEEKDAYS } from '../time/days.js';
 import { isTimezone } from '../time/zonedTime.js';
 
@@ -23,11 +23,6 @@ const MAX_ADDRESS_LENGTH = 300;
 const MAX_RECEIPT_FOOTER_LENGTH = 500;
 const MAX_CLOSED_DAYS = 1000;
 const MAX_REMINDER_HOURS = 7 * 24;
-
-/** A business's country decides how its phone numbers are parsed, so it must have a numbering plan. */
-export function isCountryCode(code) {
-  return isSupportedCountry(code);
-}
 
 function createChoiceSchema(isValid, message) {
   return z.string(message).refine(isValid, message);

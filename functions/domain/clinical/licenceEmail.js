@@ -1,7 +1,7 @@
 import { formatDay } from '../time/timeText.js';
 import { formatLicenceExpiry } from './licenceStatus.js';
 
-export function buildLicenceEmail({ business, owner, doctor, licence, today, appUrl }) {
+export function composeLicenceEmail({ business, owner, doctor, licence, today, appUrl }) {
   const paragraphs = [
     `Hello ${owner.name},`,
     `The licence of ${doctor.name} (${licence.number}, ${licence.issuer}) is valid through ${formatDay(licence.expiresAt)}. After that day, clinical services cannot be booked with, completed by or sold under them.`,
@@ -10,6 +10,6 @@ export function buildLicenceEmail({ business, owner, doctor, licence, today, app
   ];
   return {
     subject: `${business.name}: the licence of ${doctor.name} ${formatLicenceExpiry(licence, today)}`,
-    body: paragraphs.join('\n\n'),
+    text: paragraphs.join('\n\n'),
   };
 }

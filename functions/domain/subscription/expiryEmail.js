@@ -2,7 +2,7 @@ import { formatDateTime } from '../time/timeText.js';
 import { formatExpiryHeadline, getCurrentPeriod } from './countdown.js';
 import { isReadOnly } from './status.js';
 
-export function buildExpiryEmail({ business, owner, now, appUrl }) {
+export function composeExpiryEmail({ business, owner, now, appUrl }) {
   const headline = formatExpiryHeadline(business, now);
   const consequence = isReadOnly(business, now)
     ? `${business.name} is now read-only on Bluebell.`
@@ -13,5 +13,5 @@ export function buildExpiryEmail({ business, owner, now, appUrl }) {
     'Nothing is deleted: you can still read, print and export everything. To take bookings and payments, open Settings and choose Subscription.',
     appUrl,
   ];
-  return { subject: `${business.name}: ${headline}`, body: paragraphs.join('\n\n') };
+  return { subject: `${business.name}: ${headline}`, text: paragraphs.join('\n\n') };
 }

@@ -1,5 +1,5 @@
-import { reserveMessages } from '../delivery/sendQuota.js';
-import { buildInvitationEmail } from '../domain/auth/emails.js';
+import { reserveMessages } from '../../delivery/sendQuota.js';
+import { composeInvitationEmail } from '../../domain/auth/emails.js';
 
 /**
  * Mails `member.email` after the commit, and adds `isInvitationSent` to the command's result. The invitation itself
@@ -11,8 +11,8 @@ export async function sendInvitation(context, member) {
 
   afterCommit(async () => {
     const { senders, settings } = dependencies;
-    const { subject, body } = buildInvitationEmail({ business, inviter: caller, member, appUrl: settings.appUrl });
-    const { ok } = await senders.email.send(member.email, body, { subject, replyTo: business.email });
+    const { subject, text } = composeInvitationEmail({ business, inviter: caller, member, appUrl: settings.appUrl });
+    const { ok } = await senders.email.send(member.email, text, { subject, replyTo: business.email });
     return { isInvitationSent: ok };
   });
 }
