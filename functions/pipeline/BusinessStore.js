@@ -29,8 +29,13 @@ class BusinessStore {
   constructor(businessRef, transaction) {
     this.#businessRef = businessRef;
     this.#transaction = transaction;
-    const loadRecords = async (refs) => (await transaction.getAll(...refs)).map(toRecord);
+    const loadRecords = async (refs) => (await this.#getTransaction().getAll(...refs)).map(toRecord);
     this.#loader = new DataLoader(loadRecords, { cacheKeyFn: (ref) => ref.path });
+  }
+
+  #getTransaction() {
+    if (!this.#transaction) throw new Error(`Read after the transaction ended: businessId=${this.#businessRef.id}`);
+    return this.#transaction;
   }
 
   #getRef(collection, id) {
@@ -77,14 +82,14 @@ class BusinessStore {
 
   /** Runs a query descriptor (see `buildQuery`) against committed data. */
   async query(descriptor) {
-    const { docs } = await this.#transaction.get(buildQuery(this.#businessRef, descriptor));
+    const { docs } = await this.#getTransaction().get(buildQuery(this.#businessRef, descriptor));
     return docs.map(toRecord);
   }
 
   /** Resolves to `{ count, ...sums }` for a query descriptor with `sumFields`, without loading its documents. */
   async aggregate({ sumFields = [], ...descriptor }) {
     const fields = { count: AggregateField.count(), ...fromKeys(sumFields, (field) => AggregateField.sum(field)) };
-    return (await this.#transaction.get(buildQuery(this.#businessRef, descriptor).aggregate(fields))).data();
+    return (await this.#getTransaction().get(buildQuery(this.#businessRef, descriptor).aggregate(fields))).data();
   }
 
   /** Returns the new document's id, which is `record.id` if set. The commit fails if the document exists. */
@@ -128,6 +133,14 @@ class BusinessStore {
     this.#writes.push((writer) => writer.update(this.#businessRef, fields));
   }
 
+  /**
+   * Rejects later reads. When one branch of a `Promise.all` refuses, the others continue, and the SDK would open a
+   * new transaction for their next read, which holds its locks until it times out.
+   */
+  close() {
+    this.#transaction = null;
+  }
+
   get hasWrites() {
     return this.#writes.length > 0;
   }
@@ -147,9 +160,13 @@ export function runBusinessTransaction(db, businessId, operation) {
   return db.runTransaction(
     async (transaction) => {
       const store = new BusinessStore(getBusinessRef(db, businessId), transaction);
-      const result = await operation(store);
-      store.flushWrites(transaction);
-      return result;
+      try {
+        const result = await operation(store);
+        store.flushWrites(transaction);
+        return result;
+      } finally {
+        store.close();
+      }
     },
     { maxAttempts: MAX_TRANSACTION_ATTEMPTS },
   );
