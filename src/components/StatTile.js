@@ -11,7 +11,7 @@ export default function StatTile({ icon, hue = 'blue', value, label, onPress }) 
   return (
     <Touchable onPress={onPress} style={[styles.tile, { borderTopColor: palette.hues[hue].color }]}>
       <IconBadge icon={icon} hue={hue} />
-      <Stack gap={0} fill>
+      <Stack gap={0} style={styles.figure}>
         <AppText variant="title">{value ?? '–'}</AppText>
         <AppText variant="caption" color="secondary">
           {label}
@@ -26,9 +26,13 @@ const styles = StyleSheet.create({
     ...CARD_SURFACE,
     flexGrow: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE.md,
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
     padding: SPACE.md,
     borderTopWidth: 3,
   },
+  // In a narrow tile the figure wraps below the icon, so that its label never breaks inside a word.
+  figure: { minWidth: 76, maxWidth: '100%' },
 });

@@ -1,6 +1,8 @@
 import { Pressable, StyleSheet } from 'react-native';
 import useWriteBlockReason from '../hooks/useWriteBlockReason';
 
+const CHECKABLE_ROLES = ['radio', 'checkbox'];
+
 /**
  * The base of everything that can be tapped. `isWrite` marks a control that leads to a change: it is disabled
  * while offline, and while read-only unless `isAllowedWhenReadOnly`.
@@ -16,12 +18,21 @@ export default function Touchable({
   const blockReason = useWriteBlockReason({ isAllowedWhenReadOnly });
   const isBlocked = isWrite && blockReason !== null;
   const isDisabled = Boolean(disabled) || isBlocked;
+
+  // In a browser, Pressable answers Space only for buttons.
+  function handleKeyDown(event) {
+    if (event.key !== ' ' || isDisabled) return;
+    event.preventDefault();
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
       disabled={isDisabled}
       accessibilityHint={isBlocked ? blockReason : undefined}
       onPress={() => onPress()}
+      onKeyDown={CHECKABLE_ROLES.includes(pressableProps.role) ? handleKeyDown : undefined}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
       {...pressableProps}
     />

@@ -1,10 +1,6 @@
-export const PAYMENT_METHOD_DISPLAY = {
-  cash: { label: 'Cash', icon: 'cash' },
-  card: { label: 'Card', icon: 'card' },
-  transfer: { label: 'Transfer', icon: 'swap-horizontal' },
-  prepaid: { label: 'Prepaid', icon: 'wallet' },
-  course: { label: 'Course session', icon: 'albums' },
-  account: { label: 'On account', icon: 'time' },
-};
+import { MONEY_METHODS } from '@bluebell/functions/domain/posting/accounts';
+import { METHOD_LABELS } from '@bluebell/functions/domain/receipts/methodLabels';
+
+export const MONEY_METHOD_OPTIONS = MONEY_METHODS.map((method) => ({ value: method, label: METHOD_LABELS[method] }));
 
 export const ACCOUNT_LABELS = { drawer: 'Drawer', bank: 'Bank', terminal: 'Card terminal' };

@@ -12,6 +12,7 @@ import { ROUTES_BY_NAME } from './routes';
 import SidebarItem from './SidebarItem';
 import useMenu from './useMenu';
 
+const isPinned = ({ name }) => name === 'Settings';
 const getFirstPathSegment = ({ name }) => ROUTES_BY_NAME[name].path.split('/')[0];
 
 /** The item under whose path the topmost screen lies, or else the tab from which the stack was opened. */
@@ -24,7 +25,8 @@ function findActiveName([tabsRoute, ...stackRoutes], items) {
 export default function Sidebar({ state, navigation }) {
   const insets = useSafeAreaInsets();
   const { tabs, sections } = useMenu();
-  const activeName = findActiveName(state.routes, [...tabs, ...sections.flatMap((section) => section.items)]);
+  const menuItems = sections.flatMap((section) => section.items);
+  const activeName = findActiveName(state.routes, [...tabs, ...menuItems]);
 
   // Each item starts a new stack, so that screens do not pile up over a working day.
   function openItem(name) {
@@ -54,10 +56,11 @@ export default function Sidebar({ state, navigation }) {
             <AppText variant="overline" color="muted" style={styles.sectionTitle}>
               {section.title}
             </AppText>
-            {section.items.map(renderItem)}
+            {section.items.filter((item) => !isPinned(item)).map(renderItem)}
           </Fragment>
         ))}
       </ScrollView>
+      <View style={styles.pinnedItems}>{menuItems.filter(isPinned).map(renderItem)}</View>
     </View>
   );
 }
@@ -71,5 +74,6 @@ const styles = StyleSheet.create({
   },
   brand: { paddingHorizontal: SPACE.xl, paddingTop: 20, paddingBottom: SPACE.md },
   items: { paddingHorizontal: 14, paddingBottom: SPACE.lg },
+  pinnedItems: { paddingHorizontal: 14, paddingVertical: SPACE.xs, borderTopWidth: 1, borderTopColor: palette.divider },
   sectionTitle: { paddingHorizontal: SPACE.md, paddingTop: 14, paddingBottom: SPACE.xs },
 });

@@ -22,11 +22,16 @@ export function getTemplateGroup(template) {
   return template.gift ? 'gift' : template.kind;
 }
 
+/** Returns `{ icon, hue }`. `service` is undefined until the catalog has loaded. */
+export function getServiceSymbol(service) {
+  if (!service) return DEFAULT_SERVICE_SYMBOL;
+  if (service.isClinical) return CLINICAL_SYMBOL;
+  const rule = SERVICE_SYMBOL_RULES.find(({ pattern }) => pattern.test(service.category || service.name));
+  return rule?.symbol ?? DEFAULT_SERVICE_SYMBOL;
+}
+
 /** Returns `{ icon, hue }` for a catalog item. `kind` is that of a cart line. */
 export function getItemSymbol(kind, item) {
   if (kind === 'product') return PRODUCT_SYMBOL;
-  if (kind === 'card') return TEMPLATE_GROUPS[getTemplateGroup(item)].symbol;
-  if (item.isClinical) return CLINICAL_SYMBOL;
-  const rule = SERVICE_SYMBOL_RULES.find(({ pattern }) => pattern.test(item.category || item.name));
-  return rule?.symbol ?? DEFAULT_SERVICE_SYMBOL;
+  return kind === 'card' ? TEMPLATE_GROUPS[getTemplateGroup(item)].symbol : getServiceSymbol(item);
 }

@@ -1,6 +1,6 @@
 import { addDays } from '../../functions/domain/time/days.js';
 import { formatDay } from '../../functions/domain/time/timeText.js';
-import { addCourseTemplate, addService } from '../support/catalogueBuilders.js';
+import { addCourseTemplate, addPrepaidTemplate, addService } from '../support/catalogueBuilders.js';
 import { addImportedCard, refundInvoice } from '../support/invoiceBuilders.js';
 import { checkOut, createServiceLine, sellCard } from '../support/saleBuilders.js';
 import { getVisibleText } from './appDriver.js';
@@ -85,4 +85,13 @@ test.describe('a refunded card', () => {
 
     await expect(page.getByRole('button', { name: 'Linh Tran Ten massages' })).toBeVisible();
   });
+});
+
+test('a gift voucher’s balance is found by its code', async ({ page, openApp, salon }) => {
+  const giftCard = await sellCard(salon, await addPrepaidTemplate(salon, { gift: true, creditValue: 200_000 }));
+  await openApp('/offers/sold-cards?status=expired');
+
+  await page.getByLabel('Gift voucher code').fill(giftCard.code.toLowerCase());
+
+  await expect(page.getByRole('button', { name: giftCard.code })).toContainText('₫200,000');
 });

@@ -58,6 +58,15 @@ test('a checked-in visit is completed and checked out, and the till is then empt
   await expect(getCart(page)).toContainText('The cart is empty');
 });
 
+test('the empty till offers today’s visit that is not billed yet', async ({ page, openApp, salon }) => {
+  const visit = await addVisit(salon);
+  await openApp('/checkout', { as: 'manager' });
+
+  await getCart(page).getByRole('button', { name: 'Linh Tran' }).click();
+
+  expect(await chargeCart(page, salon)).toMatchObject({ customerId, appointmentIds: [visit.id] });
+});
+
 test('a voucher with no uses left is rejected as "limit reached"', async ({ page, openApp, salon }) => {
   await addVoucher(salon, { code: 'ONCE', maxUses: 1 });
   await checkOut(salon, { lines: [createServiceLine(service)], voucherCode: 'ONCE' });

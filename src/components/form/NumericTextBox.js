@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import FilteredTextBox from './FilteredTextBox';
 
-// The minus is let through so that it is refused, rather than dropped unnoticed.
-const NUMBER_CHARACTER = /[\d.,\s'’-]/;
+// A minus sign is let through so that it is refused, rather than dropped unnoticed.
+const NUMBER_CHARACTER = /[\d.,\s'’−-]/;
 
 /** Keeps the text as typed while reporting its number: null when blank, NaN when `parse` rejects it. */
 export default function NumericTextBox({ value = null, onChange, parse, format, ...textBoxProps }) {

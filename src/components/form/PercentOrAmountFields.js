@@ -3,9 +3,7 @@ import ChipGroup from '../ChipGroup';
 import Grid from '../Grid';
 import AmountInput from './AmountInput';
 import Field from './Field';
-import NumberInput from './NumberInput';
-
-const PERCENT_INPUT_PROPS = { as: NumberInput, decimals: 3, suffix: '%' };
+import PercentInput from './PercentInput';
 
 /** The form value `valueName` is a percentage when `typeName` is `percent`, and money when it is `amountType`. */
 export default function PercentOrAmountFields({ typeName, amountType, valueName, label, hint }) {
@@ -20,11 +18,11 @@ export default function PercentOrAmountFields({ typeName, amountType, valueName,
     if (type !== values[typeName]) setValues({ ...values, [typeName]: type, [valueName]: null });
   }
 
-  const inputProps = values[typeName] === 'percent' ? PERCENT_INPUT_PROPS : { as: AmountInput };
+  const ValueInput = values[typeName] === 'percent' ? PercentInput : AmountInput;
   return (
     <Grid>
       <Field name={typeName} label="Type" as={ChipGroup} options={typeOptions} onChange={changeType} />
-      <Field name={valueName} label={label} hint={hint} {...inputProps} />
+      <Field name={valueName} label={label} hint={hint} as={ValueInput} />
     </Grid>
   );
 }

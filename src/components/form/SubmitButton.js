@@ -6,7 +6,9 @@ import Notice from '../Notice';
 
 function getFormMessage(form) {
   const hasErrors = (form.submitCount > 0 && !isEmpty(form.errors)) || form.status?.refusedValues === form.values;
-  return hasErrors ? (getVisibleError(form, FORM_ERROR_KEY) ?? 'Check the fields marked in red.') : null;
+  if (!hasErrors) return null;
+  const hasSeveralFields = Object.keys(form.values).length > 1;
+  return getVisibleError(form, FORM_ERROR_KEY) ?? (hasSeveralFields ? 'Check the fields marked in red.' : null);
 }
 
 /** The form's main button, under any error that belongs to no field. */

@@ -1,10 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
+import { useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, MAX_NARROW_CONTENT_WIDTH, SPACE } from '../../constants/layout';
 import palette, { IS_DARK } from '../../constants/palette';
 import useIsScreenVisible from '../../hooks/useIsScreenVisible';
 import useIsWide from '../../hooks/useIsWide';
+import { focusScreen } from '../../services/keyboardFocus';
 import Button from '../Button';
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from '../FloatingButton';
 import Stack from '../Stack';
@@ -34,6 +36,11 @@ export default function Screen({
   const isVisible = useIsScreenVisible();
   const insets = useSafeAreaInsets();
 
+  const headerRef = useRef(null);
+  useEffect(() => {
+    if (isVisible) focusScreen(headerRef.current);
+  }, [isVisible]);
+
   const columnStyle = [styles.column, isWide && styles.wideColumn, isNarrow && styles.narrowColumn];
   const isBandFullBleed = isTab && !isWide;
   const hasFloatingButton = Boolean(addAction) && !isWide;
@@ -50,7 +57,10 @@ export default function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isVisible && <StatusBar style={isBandFullBleed || IS_DARK ? 'light' : 'dark'} />}
-      <View style={!isBandFullBleed && [columnStyle, { paddingTop: insets.top + (isWide ? 20 : SPACE.md) }]}>
+      <View
+        ref={headerRef}
+        style={!isBandFullBleed && [columnStyle, { paddingTop: insets.top + (isWide ? 20 : SPACE.md) }]}
+      >
         <Header title={title} subtitle={subtitle} actions={headerActions}>
           {headerContent}
         </Header>

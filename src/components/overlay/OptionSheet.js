@@ -28,12 +28,17 @@ export default function OptionSheet({
   const [searchText, setSearchText] = useState('');
   const isSearchable = options.length > MAX_UNSEARCHED_OPTION_COUNT || options.length === 0;
 
+  const matches = filterBySearchText(options, searchText, (option) => `${option.label} ${option.caption ?? ''}`);
+  const unselectedIcon = isMultiple ? <Icon name="ellipse" size={24} color="muted" /> : null;
+
+  function selectOption(value) {
+    if (!isMultiple) onClose();
+    onSelect(value);
+  }
+
   function renderOption({ value, label, detail, ...rowProps }) {
     const isSelected = selectedValues.includes(value);
-    function handlePress() {
-      if (!isMultiple) onClose();
-      onSelect(value);
-    }
+
     return (
       <ListRow
         key={String(value)}
@@ -41,8 +46,8 @@ export default function OptionSheet({
         aria-checked={isSelected}
         title={label}
         value={detail}
-        trailing={isSelected ? <Icon name="checkmark-circle" size={24} color="accent" isFilled /> : null}
-        onPress={handlePress}
+        trailing={isSelected ? <Icon name="checkmark-circle" size={24} color="accent" isFilled /> : unselectedIcon}
+        onPress={() => selectOption(value)}
         {...rowProps}
       />
     );
@@ -57,9 +62,15 @@ export default function OptionSheet({
     >
       {isSearchable ? (
         <>
-          <SearchInput label="Search" value={searchText} onChange={setSearchText} autoFocus={isWide} />
+          <SearchInput
+            label="Search"
+            value={searchText}
+            onChange={setSearchText}
+            onSubmitEditing={() => matches.length === 1 && selectOption(matches[0].value)}
+            autoFocus={isWide}
+          />
           <SheetList
-            items={filterBySearchText(options, searchText, (option) => `${option.label} ${option.caption ?? ''}`)}
+            items={matches}
             getKey={(option) => String(option.value)}
             renderRow={renderOption}
             emptyMessage={searchText ? 'Nothing matches that search.' : emptyMessage}

@@ -1,9 +1,11 @@
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../../constants/layout';
 import palette from '../../constants/palette';
 import useIsScreenVisible from '../../hooks/useIsScreenVisible';
 import useIsWide from '../../hooks/useIsWide';
+import { captureFocus } from '../../services/keyboardFocus';
 import AppText from '../AppText';
 import GestureRoot from '../frame/GestureRoot';
 import IconButton from '../IconButton';
@@ -20,6 +22,10 @@ export default function Sheet({ title, subtitle, onClose, footer, isScrollable =
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const isScreenVisible = useIsScreenVisible();
+  // Captured during the first render, because Modal looks for the opener only after `autoFocus` has moved the focus.
+  const [restoreFocus] = useState(captureFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
+
   const panelStyle = [
     styles.panel,
     isWide && styles.widePanel,
@@ -65,7 +71,8 @@ export default function Sheet({ title, subtitle, onClose, footer, isScrollable =
               </Stack>
             ) : null}
           </SlideIn>
-          <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+          {/* Any tabIndex, even -1, would let the focus trap stop on this hidden backdrop. */}
+          <Pressable aria-hidden tabIndex={null} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
         </KeyboardAvoidingView>
         <FeedbackHost />
       </GestureRoot>

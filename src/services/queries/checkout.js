@@ -2,6 +2,10 @@ import { MAX_PARKED_CARTS } from '@bluebell/functions/domain/sale/schemas';
 
 const MAX_UNBILLED_VISIT_COUNT = 30;
 const MAX_PROMOTION_COUNT = 30;
+const UNBILLED_CONDITIONS = [
+  ['status', '==', 'completed'],
+  ['invoiceId', '==', null],
+];
 
 export const PARKED_CARTS_QUERY = {
   collection: 'parkedCarts',
@@ -30,12 +34,16 @@ export function buildGiftCardsQuery(codes) {
 export function buildUnbilledVisitsQuery(customerId) {
   return {
     collection: 'appointments',
-    where: [
-      ['customerId', '==', customerId],
-      ['status', '==', 'completed'],
-      ['invoiceId', '==', null],
-    ],
+    where: [['customerId', '==', customerId], ...UNBILLED_CONDITIONS],
     orderBy: [['start', 'desc']],
+    limit: MAX_UNBILLED_VISIT_COUNT,
+  };
+}
+
+export function buildUnbilledDayVisitsQuery(day) {
+  return {
+    collection: 'appointments',
+    where: [['day', '==', day], ...UNBILLED_CONDITIONS],
     limit: MAX_UNBILLED_VISIT_COUNT,
   };
 }

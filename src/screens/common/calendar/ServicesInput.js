@@ -10,6 +10,7 @@ import OptionSheet from '../../../components/overlay/OptionSheet';
 import Row from '../../../components/Row';
 import { useServices } from '../../../hooks/useCatalog';
 import useSalon from '../../../hooks/useSalon';
+import { getServiceSymbol } from '../../../utils/catalogDisplay';
 
 function formatServiceCaption(service) {
   return joinCaption(formatDuration(service.durationMin), service.category, service.isClinical && 'Doctor only');
@@ -28,7 +29,7 @@ export default function ServicesInput({ label, value, onChange, error, sheet, bo
     label: service.name,
     caption: formatServiceCaption(service),
     detail: formatMoney(service.price),
-    icon: 'flower',
+    ...getServiceSymbol(service),
   }));
 
   function renderService(service, index) {
@@ -36,7 +37,7 @@ export default function ServicesInput({ label, value, onChange, error, sheet, bo
     return (
       <ListRow
         key={index}
-        icon="flower"
+        {...getServiceSymbol(service)}
         title={service.name}
         caption={formatServiceCaption(service)}
         value={formatMoney(service.price)}

@@ -9,6 +9,7 @@ import Notice from '../../../components/Notice';
 import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useSalon from '../../../hooks/useSalon';
+import CallButton from './CallButton';
 import CustomerHistory from './CustomerHistory';
 import CustomerSummary from './CustomerSummary';
 
@@ -23,14 +24,17 @@ export default function CustomerDetail({ customer }) {
       title={customer.name}
       subtitle={joinCaption(formatPhone(customer.phone, business.country), `since ${firstYear}`)}
       actions={
-        canEdit && (
-          <IconButton
-            icon="create"
-            label="Edit customer"
-            isWrite
-            onPress={() => openScreen('CustomerForm', { id: customer.id })}
-          />
-        )
+        <>
+          {customer.phone ? <CallButton phone={customer.phone} /> : null}
+          {canEdit && (
+            <IconButton
+              icon="create"
+              label="Edit customer"
+              isWrite
+              onPress={() => openScreen('CustomerForm', { id: customer.id })}
+            />
+          )}
+        </>
       }
     >
       {customer.alert ? <Notice message={customer.alert} /> : null}

@@ -37,9 +37,6 @@ export default function CustomerSummary({ customer }) {
         {canSeeMoney && !hasDebt && (
           <Button label="New sale" variant="secondary" isWrite onPress={() => openForCustomer('Checkout')} />
         )}
-        {hasPermission('readCharts') && (
-          <Button label="Open chart" icon="medkit" variant="secondary" onPress={() => openForCustomer('Chart')} />
-        )}
       </ButtonRow>
       {canSeeMoney && <CustomerCards customerId={customer.id} />}
     </>

@@ -4,10 +4,11 @@ import ListRow from '../../../components/ListRow';
 import PagedListCard from '../../../components/PagedListCard';
 import { APPOINTMENT_STATUS_DISPLAY } from '../../../constants/appointmentStatuses';
 import useAppNavigation from '../../../hooks/useAppNavigation';
-import { useStaff } from '../../../hooks/useCatalog';
+import { useServices, useStaff } from '../../../hooks/useCatalog';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import useSalon from '../../../hooks/useSalon';
 import { buildCustomerVisitsQuery } from '../../../services/queries/customers';
+import { getServiceSymbol } from '../../../utils/catalogDisplay';
 
 const PAGE_SIZE = 15;
 
@@ -15,6 +16,7 @@ export default function CustomerVisits({ customerId }) {
   const { business, member, today, hasPermission } = useSalon();
   const { openScreen } = useAppNavigation();
   const staff = useStaff();
+  const services = useServices();
   const staffId = hasPermission('manageAllAppointments') ? null : member.id;
   const visitsQuery = usePagedQuery(buildCustomerVisitsQuery({ customerId, staffId }), PAGE_SIZE);
 
@@ -22,7 +24,7 @@ export default function CustomerVisits({ customerId }) {
     const startText = `${formatRelativeDay(appointment.day, today)} ${formatTime(appointment.start, business.timezone)}`;
     return (
       <ListRow
-        icon="flower"
+        {...getServiceSymbol(services.byId[appointment.serviceIds[0]])}
         title={appointment.items.map((item) => item.name).join(', ')}
         caption={joinCaption(startText, staff.byId[appointment.staffId]?.name)}
         badge={APPOINTMENT_STATUS_DISPLAY[appointment.status]}

@@ -20,6 +20,7 @@ import UpNext from './UpNext';
 
 export default function DashboardScreen() {
   const { business, member, today, hasPermission } = useSalon();
+  const isPractitioner = member.role === 'practitioner';
   const staffId = hasPermission('manageAllAppointments') ? null : member.id;
   const appointmentsQuery = useLiveQuery(buildCalendarAppointmentsQuery({ days: [today], staffId }));
 
@@ -35,12 +36,12 @@ export default function DashboardScreen() {
       <Grid>
         <Stack>
           {hasPermission('manageBusiness') && <SetupChecklist />}
+          {isPractitioner && <ClockCard />}
           <UpNext query={appointmentsQuery} />
           <ClinicalReminders />
         </Stack>
         <Stack>
-          <ClockCard />
-          {member.role === 'practitioner' && <OwnMonthCard />}
+          {isPractitioner ? <OwnMonthCard /> : <ClockCard />}
           <ModuleTiles />
         </Stack>
       </Grid>

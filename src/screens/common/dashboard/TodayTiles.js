@@ -14,7 +14,6 @@ export default function TodayTiles({ appointments, extraTile }) {
 
   const canManageStock = hasPermission('manageStock');
   const countAppointments = (isCounted) => appointments?.filter(isCounted).length;
-  const openCalendar = () => openScreen('Calendar');
 
   return (
     <Grid columns={2} wideColumns={canManageStock ? 4 : 2}>
@@ -22,7 +21,7 @@ export default function TodayTiles({ appointments, extraTile }) {
         icon="calendar"
         label="Appointments"
         value={countAppointments(({ status }) => status !== 'cancelled')}
-        onPress={openCalendar}
+        onPress={() => openScreen('Calendar')}
       />
       <StatTile icon="time" hue="orange" label="Requests" value={requestCount} onPress={() => openScreen('Requests')} />
       {canManageStock && (
@@ -41,7 +40,7 @@ export default function TodayTiles({ appointments, extraTile }) {
           hue="green"
           label="To check out"
           value={countAppointments(({ status, invoiceId }) => status === 'completed' && !invoiceId)}
-          onPress={openCalendar}
+          onPress={() => openScreen('Checkout')}
         />
       )}
     </Grid>

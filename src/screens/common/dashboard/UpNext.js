@@ -8,10 +8,12 @@ import { APPOINTMENT_STATUS_DISPLAY } from '../../../constants/appointmentStatus
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useStaff } from '../../../hooks/useCatalog';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
+import useIsWide from '../../../hooks/useIsWide';
 import useNow from '../../../hooks/useNow';
 import useSalon from '../../../hooks/useSalon';
+import { formatServiceNames } from '../calendar/appointmentText';
 
-const FRONT_DESK_ROW_COUNT = 5;
+const FRONT_DESK_ROW_COUNTS = { phone: 3, wide: 6 };
 
 function isUpcoming({ status, end }, now) {
   return status === 'checked_in' || (['confirmed', 'requested'].includes(status) && end > now);
@@ -24,11 +26,11 @@ export default function UpNext({ query }) {
   const { getName } = useCustomerDirectory();
   const staff = useStaff();
   const now = useNow();
+  const frontDeskRowCount = FRONT_DESK_ROW_COUNTS[useIsWide() ? 'wide' : 'phone'];
   const isFrontDesk = hasPermission('manageAllAppointments');
 
   function renderRow(appointment) {
     const customerName = getName(appointment.customerId);
-    const serviceNames = appointment.items.map((item) => item.name).join(', ');
     return (
       <ListRow
         key={appointment.id}
@@ -36,7 +38,7 @@ export default function UpNext({ query }) {
         title={customerName}
         caption={joinCaption(
           formatTime(appointment.start, business.timezone),
-          serviceNames,
+          formatServiceNames(appointment.items),
           isFrontDesk && staff.byId[appointment.staffId]?.name,
         )}
         badge={APPOINTMENT_STATUS_DISPLAY[appointment.status]}
@@ -54,7 +56,7 @@ export default function UpNext({ query }) {
           title={isFrontDesk ? 'Up next' : 'Your next customer'}
           action={{ label: 'Calendar', onPress: () => openScreen('Calendar') }}
         >
-          {upcoming.slice(0, isFrontDesk ? FRONT_DESK_ROW_COUNT : 1).map(renderRow)}
+          {upcoming.slice(0, isFrontDesk ? frontDeskRowCount : 1).map(renderRow)}
           {upcoming.length === 0 && (
             <ListRow
               icon="calendar"

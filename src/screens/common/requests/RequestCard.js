@@ -16,6 +16,7 @@ import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import useSalon from '../../../hooks/useSalon';
 import { buildCustomerQuery } from '../../../services/queries/customers';
+import { formatServiceNames } from '../calendar/appointmentText';
 import RequestActions from './RequestActions';
 
 function describeCustomer({ phone, visitCount, noShowCount }, business) {
@@ -53,7 +54,7 @@ export default function RequestCard({ request }) {
           <Fact label="With" value={staff.byId[request.staffId]?.name} />
         </Stack>
       </Row>
-      <Fact label="For" value={request.items.map((item) => item.name).join(', ')} />
+      <Fact label="For" value={formatServiceNames(request.items)} />
       {request.note ? <AppText color="secondary">“{request.note}”</AppText> : null}
       <RequestActions request={request} customerName={customerName} />
     </Card>

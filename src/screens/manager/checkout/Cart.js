@@ -12,6 +12,7 @@ import CartTotals from './CartTotals';
 import ChargeButton from './ChargeButton';
 import PaymentDetails from './PaymentDetails';
 import PaymentModes from './PaymentModes';
+import UnbilledVisits from './UnbilledVisits';
 import useTill from './useTill';
 
 /**
@@ -37,6 +38,7 @@ export default function Cart({ onAddItem }) {
         <CartCustomer />
         {hasLines && <CartLines onAddItem={onAddItem} />}
         <CartSuggestions />
+        {!hasLines && !cart.customerId && <UnbilledVisits />}
         {hasLines ? (
           <CartTotals />
         ) : (

@@ -1,3 +1,4 @@
+import { filterBySearchText } from '@bluebell/functions/domain/text';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import ChipGroup from '../../../components/ChipGroup';
@@ -37,9 +38,11 @@ export default function Catalog({ columnCount, onAdd, onScan }) {
 
   // Reads the event's text, because a scanner types faster than `searchText` updates.
   function handleSubmit({ nativeEvent: { text } }) {
-    const isNameSearch = entries.length > 0 && !findProductBySku(products, text);
-    if (isNameSearch || text.trim() === '') return;
-    onScan(text);
+    if (text.trim() === '') return;
+    const nameMatches = filterBySearchText(entries, text, ({ item }) => item.name);
+    if (findProductBySku(products, text) || entries.length === 0) onScan(text);
+    else if (nameMatches.length === 1) onAdd(nameMatches[0].kind, nameMatches[0].item);
+    else return;
     setSearchText('');
   }
 

@@ -1,18 +1,16 @@
-import { isMoneyMethod, MONEY_METHODS } from '@bluebell/functions/domain/posting/accounts';
+import { isMoneyMethod } from '@bluebell/functions/domain/posting/accounts';
 import AmountRow from '../../../components/AmountRow';
 import Card from '../../../components/Card';
 import ChipGroup from '../../../components/ChipGroup';
 import Labeled from '../../../components/form/Labeled';
-import { PAYMENT_METHOD_DISPLAY } from '../../../constants/moneyLabels';
+import { MONEY_METHOD_OPTIONS } from '../../../constants/moneyLabels';
 import useSalon from '../../../hooks/useSalon';
-import { toOptions } from '../../../utils/options';
 import CashPayment from './CashPayment';
 import PrepaidPayment from './PrepaidPayment';
 import SplitPayment from './SplitPayment';
 import useTill from './useTill';
 
 const FIELDS_BY_MODE = { cash: CashPayment, prepaid: PrepaidPayment, split: SplitPayment };
-const TIP_METHOD_OPTIONS = toOptions(PAYMENT_METHOD_DISPLAY, MONEY_METHODS);
 
 export default function PaymentDetails({ onChange }) {
   const { formatMoney } = useSalon();
@@ -29,7 +27,7 @@ export default function PaymentDetails({ onChange }) {
         <Labeled label={`The tip of ${formatMoney(tip.amount)} is paid on top by`}>
           <ChipGroup
             label="Tip paid by"
-            options={TIP_METHOD_OPTIONS}
+            options={MONEY_METHOD_OPTIONS}
             value={payment.tipMethod}
             onChange={(tipMethod) => onChange({ tipMethod })}
           />

@@ -1,15 +1,16 @@
 import { StyleSheet } from 'react-native';
-import { pick } from 'remeda';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import { RADIUS, SPACE } from '../../../constants/layout';
-import { PAYMENT_METHOD_DISPLAY } from '../../../constants/moneyLabels';
 import palette from '../../../constants/palette';
 
 const MODE_DISPLAY = {
-  ...pick(PAYMENT_METHOD_DISPLAY, ['cash', 'card', 'transfer', 'prepaid']),
+  cash: { label: 'Cash', icon: 'cash' },
+  card: { label: 'Card', icon: 'card' },
+  transfer: { label: 'Transfer', icon: 'swap-horizontal' },
+  prepaid: { label: 'Prepaid', icon: 'wallet' },
   split: { label: 'Split', icon: 'git-branch' },
 };
 

@@ -1,5 +1,4 @@
 import { sumAmounts } from '@bluebell/functions/domain/money/arithmetic';
-import { MONEY_METHODS } from '@bluebell/functions/domain/posting/accounts';
 import { joinCaption } from '@bluebell/functions/domain/text';
 import { listPrepaidCards } from '@bluebell/functions/domain/till/tender';
 import { useDispatch } from 'react-redux';
@@ -8,15 +7,14 @@ import Labeled from '../../../components/form/Labeled';
 import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
 import Stack from '../../../components/Stack';
-import { PAYMENT_METHOD_DISPLAY } from '../../../constants/moneyLabels';
+import { MONEY_METHOD_OPTIONS } from '../../../constants/moneyLabels';
 import useSalon from '../../../hooks/useSalon';
 import { cartActions } from '../../../store/cartSlice';
 import { TEMPLATE_GROUPS } from '../../../utils/catalogDisplay';
-import { toOptions } from '../../../utils/options';
 import GiftVoucherButton from './GiftVoucherButton';
 import useTill from './useTill';
 
-const REMAINDER_OPTIONS = [...toOptions(PAYMENT_METHOD_DISPLAY, MONEY_METHODS), { value: 'account', label: 'Debt' }];
+const REMAINDER_OPTIONS = [...MONEY_METHOD_OPTIONS, { value: 'account', label: 'Debt' }];
 
 export default function PrepaidPayment({ payment, onChange }) {
   const dispatch = useDispatch();

@@ -1,11 +1,9 @@
-import { MONEY_METHODS } from '@bluebell/functions/domain/posting/accounts';
 import { listPrepaidCards } from '@bluebell/functions/domain/till/tender';
 import { sumBy } from 'remeda';
 import Button from '../../../components/Button';
 import Row from '../../../components/Row';
-import { PAYMENT_METHOD_DISPLAY } from '../../../constants/moneyLabels';
+import { MONEY_METHOD_OPTIONS } from '../../../constants/moneyLabels';
 import useSalon from '../../../hooks/useSalon';
-import { toOptions } from '../../../utils/options';
 import GiftVoucherButton from './GiftVoucherButton';
 import SplitPaymentRow from './SplitPaymentRow';
 import useTill from './useTill';
@@ -14,7 +12,7 @@ export default function SplitPayment({ payment, onChange }) {
   const { formatMoney } = useSalon();
   const { facts, preview } = useTill();
   const sourceOptions = [
-    ...toOptions(PAYMENT_METHOD_DISPLAY, MONEY_METHODS),
+    ...MONEY_METHOD_OPTIONS,
     ...listPrepaidCards(facts).map(({ id, name, balance }) => ({
       value: id,
       label: `${name} · ${formatMoney(balance)}`,

@@ -7,7 +7,7 @@ import Field from '../../../components/form/Field';
 import PickerInput from '../../../components/form/PickerInput';
 import useSalon from '../../../hooks/useSalon';
 import MethodCorrectionSheet from './MethodCorrectionSheet';
-import { suggestOtherMethod } from './methodOptions';
+import { suggestOtherMethod } from './suggestOtherMethod';
 
 /** `moneyPayments` are the invoice's cash, card and transfer payments at checkout, tips included. */
 export default function CorrectPaymentMethodSheet({ invoiceId, moneyPayments, onClose }) {

@@ -1,8 +1,8 @@
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import PickerInput from '../../../components/form/PickerInput';
+import { MONEY_METHOD_OPTIONS } from '../../../constants/moneyLabels';
 import CorrectionPreview from './CorrectionPreview';
-import { MONEY_METHOD_OPTIONS } from './methodOptions';
 import useCorrectionForm from './useCorrectionForm';
 
 /** The form that a checkout payment and a debt collection share. `children` are any fields before `toMethod`. */

@@ -10,11 +10,11 @@ import PickerInput from '../../../components/form/PickerInput';
 import Grid from '../../../components/Grid';
 import IconButton from '../../../components/IconButton';
 import MoneyCard from '../../../components/MoneyCard';
+import { MONEY_METHOD_OPTIONS } from '../../../constants/moneyLabels';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCommandForm from '../../../hooks/useCommandForm';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useSalon from '../../../hooks/useSalon';
-import { MONEY_METHOD_OPTIONS } from '../corrections/methodOptions';
 import AllocationPreview from './AllocationPreview';
 
 export default function CollectDebtForm({ customerId, openInvoices }) {

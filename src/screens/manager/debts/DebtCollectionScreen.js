@@ -13,7 +13,7 @@ import useLiveQuery from '../../../hooks/useLiveQuery';
 import useSalon from '../../../hooks/useSalon';
 import { buildDebtCollectionQuery } from '../../../services/queries/debts';
 import MethodCorrectionSheet from '../corrections/MethodCorrectionSheet';
-import { suggestOtherMethod } from '../corrections/methodOptions';
+import { suggestOtherMethod } from '../corrections/suggestOtherMethod';
 import ReceiptView from '../receipts/ReceiptView';
 import useReceiptContext from '../receipts/useReceiptContext';
 

@@ -1,18 +1,16 @@
 import { joinCaption } from '@bluebell/functions/domain/text';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
-import { useStaff } from '../../../hooks/useCatalog';
+import { useServices, useStaff } from '../../../hooks/useCatalog';
 import useSalon from '../../../hooks/useSalon';
+import { getItemSymbol } from '../../../utils/catalogDisplay';
 
-const DISPLAY_BY_LINE_KIND = {
-  service: { icon: 'flower', hue: 'blue' },
-  product: { icon: 'cube', hue: 'orange' },
-  card: { icon: 'gift', hue: 'pink' },
-};
+const CARD_SYMBOL = { icon: 'gift', hue: 'pink' };
 
 export default function InvoiceLines({ lines }) {
   const { formatMoney } = useSalon();
   const staff = useStaff();
+  const services = useServices();
 
   function formatCaption(line) {
     return joinCaption(
@@ -31,7 +29,7 @@ export default function InvoiceLines({ lines }) {
       {lines.map((line, index) => (
         <ListRow
           key={index}
-          {...DISPLAY_BY_LINE_KIND[line.kind]}
+          {...(line.kind === 'card' ? CARD_SYMBOL : getItemSymbol(line.kind, services.byId[line.refId]))}
           title={line.name}
           caption={formatCaption(line)}
           value={formatMoney(line.subtotal)}

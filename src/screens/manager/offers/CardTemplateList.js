@@ -75,6 +75,13 @@ export default function CardTemplateList() {
               caption="Remind people to use what is left"
               onPress={() => openScreen('EndingCards')}
             />
+            <ListRow
+              icon="albums"
+              hue="green"
+              title="Cards in use"
+              caption="Look up what is left on a card or gift voucher"
+              onPress={() => openScreen('EndingCards', { status: 'active' })}
+            />
           </ListCard>
         </Grid>
       )}

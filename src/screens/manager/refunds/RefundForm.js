@@ -9,12 +9,12 @@ import Labeled from '../../../components/form/Labeled';
 import PickerInput from '../../../components/form/PickerInput';
 import Grid from '../../../components/Grid';
 import ListCard from '../../../components/ListCard';
+import { MONEY_METHOD_OPTIONS } from '../../../constants/moneyLabels';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import { getVisibleError } from '../../../hooks/useForm';
 import useSalon from '../../../hooks/useSalon';
 import CorrectionPreview from '../corrections/CorrectionPreview';
-import { MONEY_METHOD_OPTIONS } from '../corrections/methodOptions';
 import useCorrectionForm from '../corrections/useCorrectionForm';
 import RefundLineField from './RefundLineField';
 

@@ -1,11 +1,11 @@
 import { saveTimeOffSchema } from '@bluebell/functions/domain/schedules/schemas';
 import { omit } from 'remeda';
+import DeleteRecordButton from '../../../components/DeleteRecordButton';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import SwitchRow from '../../../components/form/SwitchRow';
 import useCommandForm from '../../../hooks/useCommandForm';
 import DayRangeFields from './DayRangeFields';
-import DeleteRecordButton from './DeleteRecordButton';
 import PeriodFields from './PeriodFields';
 
 const DEFAULT_PERIOD = { startMinute: 9 * 60, endMinute: 12 * 60 };

@@ -3,6 +3,7 @@ import { saveWaitlistEntrySchema } from '@bluebell/functions/domain/waitlist/sch
 import { omit } from 'remeda';
 import ChipGroup from '../../../components/ChipGroup';
 import CustomerInput from '../../../components/customers/CustomerInput';
+import DeleteRecordButton from '../../../components/DeleteRecordButton';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import SelectInput from '../../../components/form/SelectInput';
@@ -12,7 +13,6 @@ import useDisclosure from '../../../hooks/useDisclosure';
 import { toOptions, toRecordOptions } from '../../../utils/options';
 import ServicesInput from '../../common/calendar/ServicesInput';
 import DayRangeFields from '../schedules/DayRangeFields';
-import DeleteRecordButton from '../schedules/DeleteRecordButton';
 import { DAY_PART_LABELS } from './dayPartLabels';
 
 const NEW_ENTRY = { customerId: null, serviceIds: [], staffId: null, dayPart: 'any', note: '' };

@@ -1,11 +1,11 @@
 import { saveRoomSchema } from '@bluebell/functions/domain/schedules/schemas';
+import DeleteRecordButton from '../../../components/DeleteRecordButton';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import SelectInput from '../../../components/form/SelectInput';
 import { useServices } from '../../../hooks/useCatalog';
 import useCommandForm from '../../../hooks/useCommandForm';
 import { toRecordOptions } from '../../../utils/options';
-import DeleteRecordButton from '../../manager/schedules/DeleteRecordButton';
 
 /** `room` is `{ id?, name, serviceIds }`. */
 export default function RoomSheet({ room, onClose }) {

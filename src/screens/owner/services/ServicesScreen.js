@@ -11,7 +11,7 @@ import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useCatalog';
 import useSalon from '../../../hooks/useSalon';
 import useWriteBlockReason from '../../../hooks/useWriteBlockReason';
-import { ARCHIVED_BADGE, getItemSymbol } from '../../../utils/catalogDisplay';
+import { ARCHIVED_BADGE, getServiceSymbol } from '../../../utils/catalogDisplay';
 import { listCategoryOptions } from './serviceCategories';
 import ServiceSheet from './ServiceSheet';
 
@@ -47,7 +47,7 @@ export default function ServicesScreen() {
   };
   const renderService = (service) => (
     <ListRow
-      {...getItemSymbol('service', service)}
+      {...getServiceSymbol(service)}
       title={service.name}
       caption={joinCaption(service.category, formatDuration(service.durationMin))}
       value={formatMoney(service.price)}

@@ -15,8 +15,10 @@ import { SPACE } from '../../../../constants/layout';
 import useAppNavigation from '../../../../hooks/useAppNavigation';
 import { useNamedRecords, useStaff } from '../../../../hooks/useCatalog';
 import useCustomerDirectory from '../../../../hooks/useCustomerDirectory';
+import useLiveQuery from '../../../../hooks/useLiveQuery';
 import useSalon from '../../../../hooks/useSalon';
 import { ROOMS_QUERY } from '../../../../services/queries/calendar';
+import { buildCustomerQuery } from '../../../../services/queries/customers';
 
 export default function AppointmentSummary({ appointment }) {
   const { business } = useSalon();
@@ -24,6 +26,7 @@ export default function AppointmentSummary({ appointment }) {
   const { getEntry, getName } = useCustomerDirectory();
   const staff = useStaff();
   const { customerId, staffId, start, end, cleanupEnd, status, source, seriesId, roomBookings, note } = appointment;
+  const { data: customer } = useLiveQuery(buildCustomerQuery(customerId));
   const rooms = useNamedRecords(roomBookings.length > 0 && ROOMS_QUERY);
 
   const roomNames = unique(roomBookings.map(({ roomId }) => rooms.byId[roomId]?.name)).filter(Boolean);
@@ -46,6 +49,7 @@ export default function AppointmentSummary({ appointment }) {
           {bookingText ? <Fact label="Booking" value={bookingText} /> : null}
         </Grid>
         {note ? <Fact label="Note" value={note} /> : null}
+        {customer?.notes ? <Fact label="About the customer" value={customer.notes} /> : null}
       </Stack>
     </Card>
   );

@@ -1,21 +1,30 @@
 import { formatDay } from '@bluebell/functions/domain/time/timeText';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../../components/AppText';
+import Touchable from '../../../../components/Touchable';
 import { SPACE } from '../../../../constants/layout';
 import palette from '../../../../constants/palette';
+import useAppNavigation from '../../../../hooks/useAppNavigation';
 import useSalon from '../../../../hooks/useSalon';
+import { toDayParam } from '../routeParams';
 
 export default function DayHeader({ day, width, isAboveStaff }) {
-  const isToday = day === useSalon().today;
+  const { today } = useSalon();
+  const { openScreen } = useAppNavigation();
+  const isToday = day === today;
   return (
-    <View style={[styles.header, isAboveStaff && styles.aboveStaff, isToday && styles.today, { width }]}>
+    <Touchable
+      aria-label={`Show ${formatDay(day, 'EEEE d MMMM')}`}
+      onPress={() => openScreen('Calendar', { view: 'day', day: toDayParam(day, today) })}
+      style={[styles.header, isAboveStaff && styles.aboveStaff, isToday && styles.today, { width }]}
+    >
       <AppText variant="caption" color={isToday ? 'accent' : 'secondary'} allowFontScaling={false}>
         {formatDay(day, 'EEE')}
       </AppText>
       <AppText variant="rowTitle" color={isToday ? 'accent' : 'text'} allowFontScaling={false}>
         {formatDay(day, 'd')}
       </AppText>
-    </View>
+    </Touchable>
   );
 }
 

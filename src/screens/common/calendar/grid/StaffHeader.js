@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     padding: 2,
   },
   sideBySide: { flexDirection: 'row', gap: SPACE.sm },
-  belowDay: { justifyContent: 'flex-end' },
+  belowDay: { justifyContent: 'flex-end', pointerEvents: 'none' },
   name: { flexShrink: 1, maxWidth: '100%' },
 });

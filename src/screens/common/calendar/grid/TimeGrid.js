@@ -21,9 +21,11 @@ const MINUTES_ABOVE_FOCUS = 120;
 
 /** Only the columns near the viewport are mounted, so that thirty of them scroll smoothly. */
 function listMountedColumns(columns, columnWidth, { windowX, width }) {
+  // No scroll event arrives when the columns stop overflowing, so `windowX` can lie beyond them.
+  const visibleX = Math.min(windowX, columns.length * columnWidth - width);
   return columns
     .map((column, index) => ({ column, left: index * columnWidth }))
-    .filter(({ left }) => left + columnWidth > windowX - OVERSCAN_WIDTH && left < windowX + width + OVERSCAN_WIDTH);
+    .filter(({ left }) => left + columnWidth > visibleX - OVERSCAN_WIDTH && left < visibleX + width + OVERSCAN_WIDTH);
 }
 
 export default function TimeGrid({

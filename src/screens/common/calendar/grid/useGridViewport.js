@@ -46,8 +46,9 @@ export default function useGridViewport() {
 
   /** The directions, 1 for right and -1 for left, in which the columns can scroll no further. */
   function listReachedEdges(contentWidth) {
-    const { x } = offsetRef.current;
-    return [x < 1 && -1, x > contentWidth - size.width - 1 && 1].filter(Boolean);
+    const maxX = contentWidth - size.width;
+    const x = Math.min(offsetRef.current.x, maxX);
+    return [x < 1 && -1, x > maxX - 1 && 1].filter(Boolean);
   }
 
   /** Scrolls one step when `point`, in content coordinates, is near an edge of the viewport. */
