@@ -55,6 +55,8 @@ export const customerIdSchema = createIdSchema('Choose a customer');
 export const staffIdSchema = createIdSchema('Choose a staff member');
 export const serviceIdSchema = createIdSchema('Choose a service');
 export const productIdSchema = createIdSchema('Choose a product');
+// A key is a document id, which may not contain a slash, consist of dots, or start with two underscores.
+export const commandKeySchema = z.string().regex(/^(?!__|\.)[\w.:@+=-]{1,200}$/);
 
 export const accountSchema = z.enum(ACCOUNTS, 'Choose an account');
 export const flagSchema = allowBlank(z.boolean());

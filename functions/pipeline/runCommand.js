@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { COMMANDS } from '../commands/index.js';
+import { commandKeySchema } from '../domain/fieldSchemas.js';
 import { assertPermission } from '../domain/permissions.js';
 import { parseInput, Refusal } from '../domain/refusal.js';
 import { isReadOnly } from '../domain/subscription/status.js';
@@ -8,9 +9,11 @@ import { readBusinessSnapshot, runBusinessTransaction } from './BusinessStore.js
 import { getStoredResult, hashRequest, storeResult } from './idempotency.js';
 import { getStaffClaims, loadMembership } from './loadMembership.js';
 
-// A key is a document id, which may not contain a slash, consist of dots, or start with two underscores.
-const keySchema = z.string().regex(/^(?!__|\.)[\w.:@+=-]{1,200}$/);
-const requestSchema = z.strictObject({ name: z.string().max(100), key: keySchema, input: z.unknown().optional() });
+const requestSchema = z.strictObject({
+  name: z.string().max(100),
+  key: commandKeySchema,
+  input: z.unknown().optional(),
+});
 
 /** Caches the records that the input names, so that they share the round trip that loads the caller. */
 function prefetchRecords({ store, claims, command, input }) {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   allowBlank,
   amountSchema,
+  commandKeySchema,
   flagSchema,
   idSchema,
   positiveQuantitySchema,
@@ -92,4 +93,4 @@ export const voucherEntrySchema = z.strictObject({ voucherCode: voucherCodeSchem
 
 export const parkCartSchema = z.strictObject({ id: allowBlank(idSchema), ...cartFields });
 
-export const resolveCheckoutSchema = z.strictObject({ checkoutKey: idSchema });
+export const resolveCheckoutSchema = z.strictObject({ checkoutKey: commandKeySchema });
