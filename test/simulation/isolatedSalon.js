@@ -1,7 +1,6 @@
 import { Firestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { mapValues } from 'remeda';
-import { HOST, PORTS } from '../../dev/environment.js';
 import { createInProcessDependencies } from '../../dev/inProcessDependencies.js';
 import { planNewBusiness } from '../../functions/domain/business/newBusiness.js';
 import { getBusinessRef } from '../../functions/pipeline/BusinessStore.js';
@@ -46,10 +45,5 @@ export async function createIsolatedSalon({ profile, now }) {
     getBusiness: async () => toRecord(await ref.get()),
     getRecord: async (collection, id) => toRecord(await ref.collection(collection).doc(id).get()),
     listRecords: async (collection) => (await ref.collection(collection).get()).docs.map(toRecord),
-    async deleteProjectData() {
-      await db.terminate();
-      const url = `http://${HOST}:${PORTS.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-      await fetch(url, { method: 'DELETE' });
-    },
   };
 }

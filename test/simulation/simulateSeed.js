@@ -73,9 +73,10 @@ export async function simulateSeed({ seed, commandCount, checkInterval = command
       const violations = await listViolations(run);
       assert(violations.length === 0, violations.join('\n'));
     } while (countCommands(run) < commandCount);
-    await run.salon.deleteProjectData();
     return { ...summarizeRun(run), seed, violation: null };
   } catch (violation) {
     return { ...summarizeRun(run), seed, violation };
+  } finally {
+    await run.salon.dependencies.db.terminate();
   }
 }
