@@ -12,7 +12,14 @@ import Stack from './Stack';
  * A virtualized card of rows for a live or paged `query`. It scrolls itself, with `header` above the rows, so its
  * Screen sets `isScrollable={false}`. `records` replaces the query's data when filtered; `empty` holds EmptyState's props.
  */
-export default function RecordList({ query, records = query.data ?? [], renderRow, header, empty }) {
+export default function RecordList({
+  query,
+  records = query.data ?? [],
+  getKey = (record) => record.id,
+  renderRow,
+  header,
+  empty,
+}) {
   function renderItem({ item, index }) {
     return (
       <View style={[styles.row, index === 0 && styles.firstRow, index === records.length - 1 && styles.lastRow]}>
@@ -26,7 +33,7 @@ export default function RecordList({ query, records = query.data ?? [], renderRo
     <FlatList
       data={records}
       renderItem={renderItem}
-      keyExtractor={(record) => record.id}
+      keyExtractor={getKey}
       initialNumToRender={14}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

@@ -29,15 +29,24 @@ export function isPhoneSearch(searchText) {
   return PHONE_SEARCH_TEXT.test(searchText) && /\d/.test(searchText);
 }
 
-export function searchDirectory(entries, searchText) {
+function createMatcher(searchText) {
   if (isPhoneSearch(searchText)) {
     const digits = searchText.replace(/\D/g, '');
     // E.164 has neither the trunk prefix 0 nor the international prefix 00.
     const significantDigits = digits.replace(/^0{1,2}/, '');
-    return entries.filter((entry) => entry.phone?.includes(significantDigits));
+    return (entry) => entry.phone?.includes(significantDigits);
   }
   const terms = splitSearchTerms(searchText);
-  return terms.length === 0
-    ? entries
-    : entries.filter((entry) => terms.every((term) => entry.searchName.includes(term)));
+  return (entry) => terms.every((term) => entry.searchName.includes(term));
+}
+
+/** Stops scanning at the first `limit` matches. */
+export function searchDirectory(entries, searchText, limit = Infinity) {
+  const isMatch = createMatcher(searchText);
+  const matches = [];
+  for (const entry of entries) {
+    if (matches.length === limit) break;
+    if (isMatch(entry)) matches.push(entry);
+  }
+  return matches;
 }

@@ -28,3 +28,7 @@ test('lists everyone for a blank search', () => {
 test('unpacks a customer who has no phone', () => {
   expect(entries[2]).toMatchObject({ name: 'Kit Lane', phone: null });
 });
+
+test('returns only the first matches up to the limit', () => {
+  expect(searchDirectory(entries, '', 2)).toEqual(entries.slice(0, 2));
+});

@@ -1,6 +1,5 @@
-import { searchDirectory } from '@bluebell/functions/domain/customers/directory';
 import { useState } from 'react';
-import useCustomerDirectory from '../../hooks/useCustomerDirectory';
+import useCustomerSearch from '../../hooks/useCustomerSearch';
 import useDisclosure from '../../hooks/useDisclosure';
 import Button from '../Button';
 import Sheet from '../overlay/Sheet';
@@ -12,10 +11,10 @@ import QuickAddCustomerSheet from './QuickAddCustomerSheet';
 
 /** Finds or quick-adds a customer, then calls `onSelect(customerId)` and closes. */
 export default function CustomerPickerSheet({ title = 'Choose a customer', onSelect, onClose }) {
-  const directory = useCustomerDirectory();
   const quickAdd = useDisclosure();
   const [searchText, setSearchText] = useState('');
-  const matches = searchDirectory(directory.data ?? [], searchText);
+  const matchesQuery = useCustomerSearch(searchText);
+  const matches = matchesQuery.data ?? [];
 
   function selectCustomer(customerId) {
     onClose();
@@ -32,10 +31,12 @@ export default function CustomerPickerSheet({ title = 'Choose a customer', onSel
         onSubmitEditing={() => matches.length === 1 && selectCustomer(matches[0].id)}
         autoFocus
       />
-      <QueryView query={directory}>
+      <QueryView query={matchesQuery}>
         {() => (
           <SheetList
             items={matches}
+            getKey={(_customer, index) => index}
+            onEndReached={() => matchesQuery.hasMore && matchesQuery.loadMore()}
             renderRow={(customer) => <CustomerRow customer={customer} onPress={() => selectCustomer(customer.id)} />}
             emptyMessage="Nobody found. Add them as a new customer."
           />

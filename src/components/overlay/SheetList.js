@@ -11,18 +11,20 @@ const ROWS_PER_STEP = 30;
  * A list for a Sheet with `isScrollable={false}`, which renders more rows as it is scrolled. It is not a FlatList,
  * because on the web one that is opened from inside another FlatList does not scroll.
  */
-export default function SheetList({ items, getKey = (item) => item.id, renderRow, emptyMessage }) {
+export default function SheetList({ items, getKey = (item) => item.id, renderRow, emptyMessage, onEndReached }) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
-    if (isNearEnd && rowCount < items.length) setRowCount(rowCount + ROWS_PER_STEP);
+    if (!isNearEnd) return;
+    if (rowCount < items.length) setRowCount(rowCount + ROWS_PER_STEP);
+    if (rowCount + ROWS_PER_STEP >= items.length) onEndReached?.();
   }
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" onScroll={handleScroll} scrollEventThrottle={100}>
       {items.slice(0, rowCount).map((item, index) => (
-        <Fragment key={getKey(item)}>
+        <Fragment key={getKey(item, index)}>
           {index > 0 && <Divider />}
           {renderRow(item)}
         </Fragment>

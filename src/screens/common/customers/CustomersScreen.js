@@ -1,4 +1,3 @@
-import { searchDirectory } from '@bluebell/functions/domain/customers/directory';
 import { formatCount } from '@bluebell/functions/domain/text';
 import { useState } from 'react';
 import CustomerRow from '../../../components/customers/CustomerRow';
@@ -8,6 +7,7 @@ import RecordList from '../../../components/RecordList';
 import SearchInput from '../../../components/SearchInput';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
+import useCustomerSearch from '../../../hooks/useCustomerSearch';
 import useIsOffline from '../../../hooks/useIsOffline';
 
 const NO_MATCH_STATE = {
@@ -22,6 +22,7 @@ export default function CustomersScreen() {
   const directory = useCustomerDirectory();
   const isOffline = useIsOffline();
   const [searchText, setSearchText] = useState('');
+  const matchesQuery = useCustomerSearch(searchText);
 
   const openForm = () => openScreen('CustomerForm');
   const noCustomersState = {
@@ -44,8 +45,9 @@ export default function CustomersScreen() {
         <Notice message="Only some of your customers fit on this device for offline use." />
       )}
       <RecordList
-        query={directory}
-        records={searchDirectory(directory.data ?? [], searchText)}
+        query={matchesQuery}
+        // Keyed by index, so that a keystroke updates the rows instead of mounting new ones.
+        getKey={(_customer, index) => String(index)}
         renderRow={(customer) => (
           <CustomerRow customer={customer} onPress={() => openScreen('Customer', { id: customer.id })} />
         )}
