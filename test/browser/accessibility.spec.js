@@ -27,3 +27,25 @@ for (const [name, openStep] of Object.entries(OPEN_SIGN_IN_STEP_BY_NAME)) {
     expect(await listSeriousViolations(page)).toEqual([]);
   });
 }
+
+test.describe('a sheet opened by keyboard', () => {
+  const getOpener = (page) => page.getByRole('button', { name: 'Delete my account' });
+
+  test.beforeEach(async ({ page, demoSalon }) => {
+    await openSignedIn(page, demoSalon, { path: '/settings' });
+    await getOpener(page).press('Enter');
+    await page.getByRole('dialog').waitFor();
+  });
+
+  test('keeps the focus when tabbing past its last control', async ({ page }) => {
+    await page.getByRole('dialog').getByRole('button').last().press('Tab');
+
+    await expect(page.getByRole('dialog').getByRole('button', { name: 'Close' })).toBeFocused();
+  });
+
+  test('returns the focus to its opener', async ({ page }) => {
+    await page.keyboard.press('Escape');
+
+    await expect(getOpener(page)).toBeFocused();
+  });
+});

@@ -1,4 +1,5 @@
 import { listOutboxMessages } from '../../dev/customerClient.js';
+import { APP_URL } from '../../dev/environment.js';
 
 /** Waits for the code field, then fills it with the newest code that the outbox received for `email`. */
 export async function fillEmailedCode(page, email) {
@@ -14,10 +15,9 @@ export async function submitEmail(page, email) {
 }
 
 export async function signInByEmail(page, email) {
-  await page.goto('/');
+  await page.goto(APP_URL);
   await submitEmail(page, email);
   await fillEmailedCode(page, email);
-  await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
 export async function chooseOption(page, fieldLabel, searchText) {

@@ -44,13 +44,11 @@ test('a wrong code shows "code invalid", and a new code signs in', async ({ page
   await submitEmail(page, email);
 
   await page.getByLabel('Six-digit code').fill('000 000');
-  await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(getVisibleText(page, 'code invalid')).toBeVisible();
 
   await page.getByRole('button', { name: 'Send a new code' }).click();
   await expect(getVisibleText(page, 'We sent a new code')).toBeVisible();
   await fillEmailedCode(page, email);
-  await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByRole('heading', { name: 'Lotus Spa' })).toBeVisible();
 });
 
@@ -64,6 +62,19 @@ test('a server that does not answer shows a retry message and keeps the address'
 
   await expect(getVisibleText(page, 'Check the connection and try again')).toBeVisible();
   await expect(page.getByLabel('E-mail', { exact: true })).toHaveValue('linh@example.com');
+});
+
+test('checking for invitations reports none, and then finds a new one', async ({ page, salon }) => {
+  const email = createEmailAddress();
+  const checkButton = page.getByRole('button', { name: 'Check for invitations' });
+  await signInByEmail(page, email);
+  await checkButton.click();
+  await expect(getVisibleText(page, 'No invitation yet')).toBeVisible();
+
+  await addStaff(salon, { email });
+  await checkButton.click();
+
+  await expect(page.getByRole('heading', { name: 'You are invited' })).toBeVisible();
 });
 
 test.describe('an invited user', () => {

@@ -42,6 +42,15 @@ test('near the end of the trial, staff are told to ask the owner', async ({ page
   await expect(getVisibleText(page, 'Your free trial ends in 3 days. Ask the owner to subscribe.')).toBeVisible();
 });
 
+test('near the end of a subscription, the owner is told how to renew', async ({ page, openApp, salon }) => {
+  await salon.ref.update({ subscriptionStatus: 'active', subscriptionEndsAt: Date.now() + 2.5 * DAY_MS });
+  await openApp('/');
+
+  await page.getByRole('button', { name: 'Renew' }).click();
+
+  await expect(getVisibleText(page, 'open Subscriptions in your app store')).toBeVisible();
+});
+
 test.describe('on the Subscription screen after the trial', () => {
   test.beforeEach(async ({ openApp, salon }) => {
     await movePeriodEnd(salon.ref, Date.now() - DAY_MS);

@@ -117,7 +117,7 @@ test('an amendment shows under the signed note', async ({ page, openApp, salon }
   await page.getByLabel('Correction or addition').fill('Two passes, not one');
   await page.getByRole('button', { name: 'Sign amendment' }).click();
 
-  await expect(page.getByRole('main')).toContainText(/Laser, one pass.*Amended by Dana Diaz.*Two passes, not one/);
+  await expect(page.getByRole('main')).toContainText(/Laser, one pass.*Amended by Dana Diaz.*Two passes, not one/s);
 });
 
 test('a follow-up books in one tap', async ({ page, openApp, salon }) => {

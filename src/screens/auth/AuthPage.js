@@ -2,13 +2,12 @@ import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
-import BandHeader from '../../components/frame/BandHeader';
 import Stack from '../../components/Stack';
 import { SPACE } from '../../constants/layout';
 import palette from '../../constants/palette';
 import useIsWide from '../../hooks/useIsWide';
+import BrandBand from './BrandBand';
 import BrandPanel from './BrandPanel';
-import OnBrandIcon from './OnBrandIcon';
 
 /** The frame of the screens outside a business: under the blue band on a phone, beside the brand panel on the desk. */
 export default function AuthPage({ title, subtitle, children }) {
@@ -16,15 +15,7 @@ export default function AuthPage({ title, subtitle, children }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, isWide && styles.widePage]}>
       <StatusBar style={isWide ? 'auto' : 'light'} />
-      {isWide ? (
-        <BrandPanel />
-      ) : (
-        <BandHeader
-          title="Bluebell"
-          subtitle="For spas, salons and clinics"
-          actions={<OnBrandIcon name="notifications" isFilled />}
-        />
-      )}
+      {isWide ? <BrandPanel /> : <BrandBand />}
       <View role="main" style={styles.main}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={isWide && styles.centered}>
           <SafeAreaView edges={isWide ? ['top', 'bottom'] : ['bottom']} style={styles.column}>

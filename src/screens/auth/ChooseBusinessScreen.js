@@ -23,7 +23,7 @@ export default function ChooseBusinessScreen() {
   return (
     <AuthPage {...(businessList.data && headings)}>
       {hasNoBusiness ? <FirstBusinessForm /> : <BusinessChooser query={businessList} />}
-      <InvitationCheck onInvitationFound={businessList.retry} />
+      {businessList.data?.invitations.length === 0 && <InvitationCheck onFound={businessList.retry} />}
       <ButtonRow>
         <Button label="Sign out" variant="link" onPress={signOut} />
         <Button label="Delete my account" variant="link" onPress={deleteSheet.open} />

@@ -1,32 +1,36 @@
 import { useSelector } from 'react-redux';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import { listBusinesses } from '../../services/account';
 import { showToast } from '../../store/feedback';
 import { selectUser } from '../../store/sessionSlice';
 
-export default function InvitationCheck({ onInvitationFound }) {
+export default function InvitationCheck({ onFound }) {
   const { email } = useSelector(selectUser);
   const check = useAsyncAction(async () => {
     const { invitations } = await listBusinesses();
-    if (invitations.length > 0) onInvitationFound();
-    else showToast(`No invitation for ${email} yet`);
+    if (invitations.length > 0) onFound();
+    else showToast('No invitation yet');
   });
 
   return (
-    <>
-      <AppText variant="caption" color="secondary" align="center">
-        Joining a team? Ask its owner to invite {email}.
-      </AppText>
-      <Button
-        label="Check for invitations"
-        icon="refresh"
-        variant="secondary"
-        isCompact
-        isBusy={check.isBusy}
-        onPress={check.run}
+    <ListCard>
+      <ListRow
+        title="Joining a team?"
+        caption={`Ask its owner to invite ${email}.`}
+        trailing={
+          <Button
+            label="Check"
+            aria-label="Check for invitations"
+            variant="secondary"
+            isCompact
+            isBusy={check.isBusy}
+            onPress={check.run}
+          />
+        }
       />
-    </>
+    </ListCard>
   );
 }

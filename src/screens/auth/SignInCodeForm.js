@@ -1,3 +1,4 @@
+import { CODE_LENGTH } from '@bluebell/functions/domain/auth/codeState';
 import { FormikProvider } from 'formik';
 import { useEffect, useRef } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -21,6 +22,11 @@ export default function SignInCodeForm({ email, onBack }) {
       await signInWithToken(verificationRef.current.token);
     },
   });
+
+  const { values, submitForm } = form;
+  useEffect(() => {
+    if (values.code.length === CODE_LENGTH) submitForm();
+  }, [submitForm, values.code]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;

@@ -2,14 +2,13 @@ import Card from '../../../components/Card';
 import ChipGroup from '../../../components/ChipGroup';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
-import NumberInput from '../../../components/form/NumberInput';
+import PercentInput from '../../../components/form/PercentInput';
 import SwitchField from '../../../components/form/SwitchField';
 import Grid from '../../../components/Grid';
 import useSalon from '../../../hooks/useSalon';
 import useSettingsForm, { SAVE_SETTINGS_BUTTON } from './useSettingsForm';
 
 const BLANK_TAX = { serviceRate: null, productRate: null, isIncluded: true };
-const RATE_INPUT_PROPS = { as: NumberInput, decimals: 3, suffix: '%' };
 const INCLUSION_OPTIONS = [
   { value: true, label: 'Include tax' },
   { value: false, label: 'Exclude tax' },
@@ -37,8 +36,8 @@ export default function TaxAndTipsScreen() {
         {form.values.hasTax && (
           <>
             <Grid columns={2}>
-              <Field name="tax.serviceRate" label="Rate on services" hint="Courses too." {...RATE_INPUT_PROPS} />
-              <Field name="tax.productRate" label="Rate on products" {...RATE_INPUT_PROPS} />
+              <Field name="tax.serviceRate" label="Rate on services" hint="Courses too." as={PercentInput} />
+              <Field name="tax.productRate" label="Rate on products" as={PercentInput} />
             </Grid>
             <Field
               name="tax.isIncluded"

@@ -27,7 +27,7 @@ export function listBusinessLinks(business, now) {
       icon: 'storefront',
       hue: 'blue',
       title: 'Business profile',
-      caption: 'Name, address, receipt footer and region',
+      caption: 'Address, receipt footer and region',
     },
     {
       route: 'TaxAndTips',
@@ -55,7 +55,7 @@ export function listBookingLinks(business) {
       title: 'Opening hours',
       caption: describeOpeningHours(business),
     },
-    { route: 'Rooms', icon: 'bed', hue: 'purple', title: 'Rooms', caption: 'Spaces and equipment that services need' },
+    { route: 'Rooms', icon: 'bed', hue: 'purple', title: 'Rooms', caption: 'And machines that services need' },
     {
       route: 'OnlineBooking',
       icon: 'globe',

@@ -2,6 +2,7 @@ import { getSubscriptionStatus } from '@bluebell/functions/domain/subscription/s
 import { SECOND_MS } from '@bluebell/functions/domain/time/durations';
 import Screen from '../../../components/frame/Screen';
 import Grid from '../../../components/Grid';
+import Notice from '../../../components/Notice';
 import QueryView from '../../../components/QueryView';
 import Stack from '../../../components/Stack';
 import useAsyncResult from '../../../hooks/useAsyncResult';
@@ -14,6 +15,12 @@ import SubscribeByEmailCard from './SubscribeByEmailCard';
 import SubscriptionHistory from './SubscriptionHistory';
 import SubscriptionStatusCard from './SubscriptionStatusCard';
 
+const STORE_RENEWAL_NOTICE = {
+  hue: 'green',
+  icon: 'refresh',
+  message: 'To renew, change or cancel it, open Subscriptions in your app store.',
+};
+
 export default function SubscriptionScreen() {
   const { business } = useSalon();
   const { billing, SubscriptionFooter } = useInjected();
@@ -22,7 +29,7 @@ export default function SubscriptionScreen() {
 
   function renderOffer(billingStatus) {
     if (billingStatus.storeState === 'unavailable') return <SubscribeByEmailCard billingStatus={billingStatus} />;
-    if (billingStatus.subscriptionStatus === 'active') return null;
+    if (billingStatus.subscriptionStatus === 'active') return <Notice {...STORE_RENEWAL_NOTICE} />;
     return <PurchaseCard billingStatus={billingStatus} onFinished={statusQuery.retry} />;
   }
 

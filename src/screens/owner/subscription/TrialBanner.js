@@ -1,4 +1,8 @@
-import { formatExpiryHeadline, getNoticeThreshold } from '@bluebell/functions/domain/subscription/countdown';
+import {
+  formatExpiryHeadline,
+  getCurrentPeriod,
+  getNoticeThreshold,
+} from '@bluebell/functions/domain/subscription/countdown';
 import { SECOND_MS } from '@bluebell/functions/domain/time/durations';
 import Notice from '../../../components/Notice';
 import useAppNavigation from '../../../hooks/useAppNavigation';
@@ -6,9 +10,9 @@ import useNow from '../../../hooks/useNow';
 import useSalon from '../../../hooks/useSalon';
 
 const DISPLAY_BY_THRESHOLD = {
-  7: { hue: 'blue', icon: 'hourglass', advice: 'Subscribing early keeps the days you have left.' },
+  7: { hue: 'blue', icon: 'hourglass', advice: 'Paying early keeps the days you have left.' },
   3: { hue: 'orange', icon: 'alert-circle', advice: 'After that, Bluebell is read-only.' },
-  1: { hue: 'red', icon: 'warning', advice: 'Subscribe now, or bookings and checkout will stop.' },
+  1: { hue: 'red', icon: 'warning', advice: 'Bookings and checkout will stop.' },
   0: { hue: 'red', icon: 'hourglass', advice: 'You can still read, print and export everything.' },
 };
 
@@ -21,12 +25,13 @@ export default function TrialBanner() {
 
   const { advice, ...noticeProps } = DISPLAY_BY_THRESHOLD[threshold];
   const headline = formatExpiryHeadline(business, now);
+  const actionLabel = getCurrentPeriod(business).kind === 'trial' ? 'Subscribe' : 'Renew';
 
   // The read-only bar above this banner already tells each role what to do.
   if (isReadOnly) return <Notice {...noticeProps} message={`${headline}. ${advice}`} />;
   if (!hasPermission('manageBusiness'))
-    return <Notice {...noticeProps} message={`${headline}. Ask the owner to subscribe.`} />;
+    return <Notice {...noticeProps} message={`${headline}. Ask the owner to ${actionLabel.toLowerCase()}.`} />;
 
-  const action = { label: 'Subscribe', onPress: () => openScreen('Subscription') };
+  const action = { label: actionLabel, onPress: () => openScreen('Subscription') };
   return <Notice {...noticeProps} message={`${headline}. ${advice}`} action={action} />;
 }
