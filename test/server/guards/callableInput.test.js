@@ -1,12 +1,12 @@
 import { difference } from 'remeda';
+import { requestBooking } from '../../../functions/bookings/requestBooking.js';
 import { createFunctions } from '../../../functions/createFunctions.js';
 import { toSalonInstant } from '../../support/appointmentBuilders.js';
 import { createEmailAddress, NEW_BUSINESS } from '../../support/authClient.js';
-import { createCustomerCaller } from '../../support/bookingBuilders.js';
 import { addDraft, addSubscriber } from '../../support/campaignBuilders.js';
 import { addService } from '../../support/catalogueBuilders.js';
-import { createTestSalon } from '../../support/testSalon.js';
-import { createFunctionClient, isRefusal, runDry } from './dryRun.js';
+import { createAuthUsers, createTestSalon } from '../../support/testSalon.js';
+import { ACCEPTED, createFunctionClient, isRefusal, runDry } from './dryRun.js';
 import { listForeignIdInputs, listMalformedInputs, listUnexpectedOutcomes } from './mutations.js';
 import { addRemovedMember } from './populatedSalon.js';
 
@@ -54,11 +54,12 @@ function createCallableInputs({ businessId, campaignId, serviceId, staffId, book
 
 const CALLABLE_NAMES = Object.keys(createCallableInputs({}));
 
+/** The owner is also the customer who requested the booking, so that one caller can send every input. */
 async function createSalonWithInputs() {
   const salon = await createTestSalon({ address: '1 Lotus Street', onlineBooking: true });
   const [service, campaignId] = await Promise.all([addService(salon), addDraft(salon), addSubscriber(salon)]);
-  const request = { serviceIds: [service.id], start: toSalonInstant('12:00'), name: 'Noor' };
-  const { booking } = await createCustomerCaller(salon)('requestBooking', request);
+  const data = { businessId: salon.id, serviceIds: [service.id], start: toSalonInstant('12:00'), name: 'Noor' };
+  const { booking } = await requestBooking(salon.dependencies, { auth: salon.getAuth('owner'), data });
   const ids = { businessId: salon.id, serviceId: service.id, staffId: salon.staff.doctor.id };
   return { ...salon, inputs: createCallableInputs({ ...ids, campaignId, bookingId: booking.id }) };
 }
@@ -69,6 +70,7 @@ let client;
 beforeAll(async () => {
   [ownSalon, foreignSalon] = await Promise.all([createSalonWithInputs(), createSalonWithInputs()]);
   client = createFunctionClient(ownSalon);
+  await createAuthUsers(ownSalon);
   await addRemovedMember(ownSalon);
 });
 
@@ -85,6 +87,21 @@ test('every callable has an input', () => {
   const functionNames = Object.keys(createFunctions(ownSalon.dependencies));
 
   expect(difference(functionNames, CALLABLE_NAMES).sort()).toEqual(NON_CALLABLE_NAMES);
+});
+
+// No code has been sent and the business is not deleted. A dry run discards the business that createBusiness opens.
+const REASON_BY_WELL_FORMED_CALL = {
+  verifyCode: 'code_invalid',
+  deleteAccount: 'code_invalid',
+  deleteBusiness: 'code_invalid',
+  restoreBusiness: 'not_restorable',
+  createBusiness: 'not_a_member',
+};
+
+test.each(CALLABLE_NAMES)('the unchanged input of %s is well formed', async (name) => {
+  const { result } = await callAs(name, ownSalon.getAuth('owner'));
+
+  expect(result).toBe(REASON_BY_WELL_FORMED_CALL[name] ?? ACCEPTED);
 });
 
 test.each(CALLABLE_NAMES)('%s refuses malformed input and writes nothing', async (name) => {

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { switchBusiness } from '../../../functions/auth/switchBusiness.js';
 import { addAppointment, addCompletedAppointment, toSalonInstant } from '../../support/appointmentBuilders.js';
+import { createAuthClient, createEmailAddress } from '../../support/authClient.js';
 import { addDraft, addSubscriber } from '../../support/campaignBuilders.js';
 import { addCashEntry, addRecurringEntry } from '../../support/cashBookBuilders.js';
 import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogueBuilders.js';
@@ -83,7 +82,7 @@ async function addCashBook(salon, ids) {
 
 async function addTeam(salon) {
   return {
-    invitedMember: await addStaff(salon, { email: `${randomUUID()}@example.com` }),
+    invitedMember: await addStaff(salon, { email: createEmailAddress() }),
     shift: await addShift(salon, { clockIn: '2027-02-26T09:00+07:00', clockOut: '2027-02-26T17:00+07:00' }),
     openShift: (await recordClockEvent(salon, 'in', '2027-03-01T07:00+07:00')).id,
     payAdjustment: (await addPayAdjustment(salon)).id,
@@ -102,10 +101,10 @@ async function addImports(salon) {
 
 /** Adds `salon.staff.removedMember`, who had every permission until they were deactivated. */
 export async function addRemovedMember(salon) {
-  const fields = { name: 'Rita Reed', email: `${randomUUID()}@example.com`, role: 'owner', isDoctor: true };
+  const fields = { name: 'Rita Reed', email: createEmailAddress(), role: 'owner', isDoctor: true };
   const id = await addStaff(salon, fields);
-  const auth = { uid: randomUUID(), token: { email: fields.email, email_verified: true } };
-  await switchBusiness(salon.dependencies, { auth, data: { businessId: salon.id } });
+  const { callHandler, signIn } = createAuthClient(salon);
+  await callHandler('switchBusiness', { businessId: salon.id }, await signIn(fields.email));
   await salon.runCommand('saveStaff', { ...fields, id, active: false });
   salon.staff.removedMember = await salon.getRecord('staff', id);
 }
