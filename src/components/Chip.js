@@ -23,12 +23,13 @@ export default function Chip({ label, icon, isSelected = false, isDimmed = false
 const styles = StyleSheet.create({
   chip: {
     minHeight: TOUCH_TARGET,
+    minWidth: 52,
     maxWidth: 280,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: palette.skeleton,

@@ -15,14 +15,17 @@ test.beforeEach(async ({ salon }) => {
   service = await addService(salon, { name: 'Deep tissue', price: 500_000 });
 });
 
-test('a visit is booked by keyboard alone', async ({ page, openApp }) => {
+test('a visit is booked by keyboard alone', async ({ page, openApp, salon }) => {
+  // From eight services on, the picker has a search field.
+  for (let index = 1; index < 8; index += 1) await addService(salon, { name: `Facial ${index}` });
   await openApp('/calendar', { as: 'manager' });
 
   await pressWithKeyboard(page.getByRole('button', { name: 'New appointment' }));
   await pressWithKeyboard(page.getByRole('button', { name: 'Customer: Search or add' }));
   await expect(page.getByLabel('Search by name or phone')).toBeFocused();
   await page.keyboard.type('ana\n');
-  await pressWithKeyboard(page.getByRole('radio', { name: 'Deep tissue' }));
+  await expect(page.getByRole('dialog').getByLabel('Search', { exact: true })).toBeFocused();
+  await page.keyboard.type('deep\n');
   await pressWithKeyboard(page.getByRole('radio', { name: 'Priya Patel' }), 'Space');
   await pressWithKeyboard(page.getByRole('radio', { name: 'Evening' }));
   await pressWithKeyboard(page.getByRole('radio', { name: '19:00' }));

@@ -22,7 +22,10 @@ export default function CustomerDetail({ customer }) {
   return (
     <Screen
       title={customer.name}
-      subtitle={joinCaption(formatPhone(customer.phone, business.country), `since ${firstYear}`)}
+      subtitle={joinCaption(
+        formatPhone(customer.phone, business.country),
+        `${customer.phone ? 'since' : 'Customer since'} ${firstYear}`,
+      )}
       actions={
         <>
           {customer.phone ? <CallButton phone={customer.phone} /> : null}

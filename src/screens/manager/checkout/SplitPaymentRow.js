@@ -1,3 +1,4 @@
+import { isMoneyMethod } from '@bluebell/functions/domain/posting/accounts';
 import AmountInput from '../../../components/form/AmountInput';
 import Labeled from '../../../components/form/Labeled';
 import PickerInput from '../../../components/form/PickerInput';
@@ -7,8 +8,10 @@ import Stack from '../../../components/Stack';
 
 export default function SplitPaymentRow({ row, number, sourceOptions, onChange, onRemove }) {
   const error = Number.isNaN(row.amount) ? 'Enter a valid amount' : undefined;
+  // A card's name and balance do not fit in the picker.
+  const cardLabel = !isMoneyMethod(row.source) && sourceOptions.find(({ value }) => value === row.source).label;
   return (
-    <Labeled error={error}>
+    <Labeled hint={cardLabel} error={error}>
       <Row gap={6}>
         <Stack fill>
           <PickerInput

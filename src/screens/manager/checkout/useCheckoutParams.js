@@ -3,7 +3,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDispatch } from 'react-redux';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import { buildAppointmentQuery } from '../../../services/queries/calendar';
+import { buildUnbilledVisitsQuery } from '../../../services/queries/checkout';
 import { cartActions } from '../../../store/cartSlice';
+import { evictResult, getQueryKey } from '../../../store/queryCacheSlice';
 import useParkCart from './useParkCart';
 import { isVisitInCart, listVisitLines } from './visitLines';
 
@@ -22,7 +24,11 @@ export default function useCheckoutParams(params, cart) {
 
   const startSale = useEffectEvent(async () => {
     navigation.setParams({ appointmentId: undefined, customerId: undefined });
-    if (cart.customerId !== customerId && !(await parkCart())) return;
+    if (cart.customerId !== customerId) {
+      if (!(await parkCart())) return;
+      // A result cached during an earlier sale lacks this visit, which would be reported as unbillable.
+      dispatch(evictResult({ queryKey: getQueryKey(buildUnbilledVisitsQuery(customerId)) }));
+    }
     dispatch(cartActions.setCustomer(customerId));
     if (appointment && !isVisitInCart(appointment, cart)) dispatch(cartActions.addLines(listVisitLines(appointment)));
   });

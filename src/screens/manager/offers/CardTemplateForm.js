@@ -1,6 +1,6 @@
 import { CARD_TEMPLATE_DEFAULTS } from '@bluebell/functions/domain/offers/offerRecords';
 import { saveCardTemplateSchema } from '@bluebell/functions/domain/offers/schemas';
-import { pick } from 'remeda';
+import { capitalize, pick } from 'remeda';
 import Card from '../../../components/Card';
 import AmountInput from '../../../components/form/AmountInput';
 import Field from '../../../components/form/Field';
@@ -39,7 +39,7 @@ export default function CardTemplateForm({ template }) {
     command: 'saveCardTemplate',
     schema: saveCardTemplateSchema,
     initialValues: pick(template, Object.keys(saveCardTemplateSchema.shape)),
-    successMessage: `The ${noun} is saved`,
+    successMessage: `${capitalize(noun)} saved`,
     onSaved: goBack,
   });
 

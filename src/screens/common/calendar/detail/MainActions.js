@@ -5,6 +5,7 @@ import Stack from '../../../../components/Stack';
 import { SPACE } from '../../../../constants/layout';
 import useAppNavigation from '../../../../hooks/useAppNavigation';
 import useSalon from '../../../../hooks/useSalon';
+import { hideToast } from '../../../../store/feedback';
 
 const FORWARD_LABELS = { confirmed: 'Confirm', checked_in: 'Check in', completed: 'Complete' };
 
@@ -19,7 +20,10 @@ export default function MainActions({ appointment, isBusy, setStatus }) {
 
   const openCheckout = () => openScreen('Checkout', { appointmentId: id });
   async function completeAndCheckOut() {
-    if (await setStatus('completed')) openCheckout();
+    if (!(await setStatus('completed'))) return;
+    // The status toast would cover the till's Charge button.
+    hideToast();
+    openCheckout();
   }
 
   if (nextStatus === 'completed' && canSell) {
