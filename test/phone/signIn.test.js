@@ -18,7 +18,6 @@ test('a new user signs in with a pasted code, creates a business and sees 15 day
   const codeField = await screen.findByLabelText('Six-digit code');
   const [message] = await listOutboxMessages(email);
   await user.paste(codeField, /\d{6}/.exec(message.text)[0]);
-  await user.press(screen.getByRole('button', { name: 'Sign in' }));
 
   await user.paste(await screen.findByLabelText('Business name'), 'Sen Spa');
   await user.paste(screen.getByLabelText('Your name'), 'Đặng Thị Mẫu');
