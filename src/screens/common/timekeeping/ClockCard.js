@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
@@ -20,14 +21,16 @@ export default function ClockCard() {
 
   return (
     <Card>
-      <Row gap={SPACE.md}>
-        <IconBadge icon="time" hue={isClockedIn ? 'green' : 'orange'} size={48} />
-        <Stack gap={0} fill>
-          {isClockedIn ? <RunningTime since={clockedInAt} /> : <AppText variant="section">{idleTitle}</AppText>}
-          <AppText variant="caption" color="secondary">
-            {isClockedIn ? `Clocked in since ${formatClockTime(clockedInAt, today, business.timezone)}` : idleCaption}
-          </AppText>
-        </Stack>
+      <Row gap={SPACE.md} justify="flex-end" wrap>
+        <Row gap={SPACE.md} style={styles.status}>
+          <IconBadge icon="time" hue={isClockedIn ? 'green' : 'orange'} size={48} />
+          <Stack gap={0} style={styles.status}>
+            {isClockedIn ? <RunningTime since={clockedInAt} /> : <AppText variant="section">{idleTitle}</AppText>}
+            <AppText variant="caption" color="secondary">
+              {isClockedIn ? `Clocked in since ${formatClockTime(clockedInAt, today, business.timezone)}` : idleCaption}
+            </AppText>
+          </Stack>
+        </Row>
         {/* Not `isWrite`: clocking works offline, and an open shift can be closed while read-only. */}
         <Button
           label={isClockedIn ? 'Clock out' : 'Clock in'}
@@ -41,3 +44,8 @@ export default function ClockCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps its content's width, so that large text wraps the button instead of breaking the running time.
+  status: { flexGrow: 1, flexShrink: 1 },
+});

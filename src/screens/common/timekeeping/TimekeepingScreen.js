@@ -40,6 +40,8 @@ export default function TimekeepingScreen({ staffId: initialStaffId = null }) {
   const canManage = hasPermission('manageShifts');
   const staffId = canManage ? selectedStaffId : member.id;
   const { query, columns, shifts } = useShiftTable({ range, staffId });
+  const showsNames = isWide || !staffId;
+  const sortableColumns = columns.filter((column) => showsNames || column.id !== 'person');
   const flaggedCount = shifts.filter((shift) => isFlaggedShift(shift, now)).length;
   const totals = [
     { label: 'Total hours', value: formatWorkedTime(sumWorkedMs(shifts, range, business.timezone)) },
@@ -49,7 +51,7 @@ export default function TimekeepingScreen({ staffId: initialStaffId = null }) {
 
   function renderShift(shift) {
     if (isWide) return <ShiftTableRow shift={shift} now={now} />;
-    return <ShiftRow shift={shift} name={staffId ? null : shift.name} now={now} />;
+    return <ShiftRow shift={shift} name={showsNames ? shift.name : null} now={now} />;
   }
 
   const header = (
@@ -61,7 +63,7 @@ export default function TimekeepingScreen({ staffId: initialStaffId = null }) {
         <Notice message="Only the latest shifts are shown and totalled. Choose fewer days, or one person." />
       )}
       {shifts.length > 0 && <FigureRow figures={totals} />}
-      {shifts.length > 0 && <ShiftTableHeader columns={columns} />}
+      {shifts.length > 0 && <ShiftTableHeader columns={sortableColumns} />}
     </>
   );
 
