@@ -54,5 +54,5 @@ export default function AmountBarChart({ label, intervals, unit, series, ...char
 const styles = StyleSheet.create({
   frame: { height: HEIGHT, marginHorizontal: -SPACE.sm },
   // chart-kit reserves the width of the y-axis labels even when they are hidden.
-  withoutAxis: { marginLeft: -SPACE.xl },
+  withoutAxis: { marginLeft: -36 },
 });
