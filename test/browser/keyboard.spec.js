@@ -47,6 +47,7 @@ test('a visit is checked out, with an added service, by keyboard alone', async (
   await pressWithKeyboard(page.getByRole('main').getByRole('button', { name: 'Checkout' }));
   await tabTo(page.getByLabel('Search by name or SKU'));
   await page.keyboard.type('facial\n');
+  await expect(page.getByLabel('Search by name or SKU')).toHaveValue('');
   await pressWithKeyboard(page.getByRole('radio', { name: 'Card', exact: true }), 'Space');
   await expect(getChargeButton(page)).toBeEnabled();
   await pressWithKeyboard(getChargeButton(page));

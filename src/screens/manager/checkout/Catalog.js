@@ -36,19 +36,27 @@ export default function Catalog({ columnCount, onAdd, onScan }) {
     setSearchText('');
   }
 
+  function addEntry({ kind, item }) {
+    onAdd(kind, item);
+    setSearchText('');
+  }
+
+  function scanSku(sku) {
+    onScan(sku);
+    setSearchText('');
+  }
+
   // Reads the event's text, because a scanner types faster than `searchText` updates.
   function handleSubmit({ nativeEvent: { text } }) {
     if (text.trim() === '') return;
     const nameMatches = filterBySearchText(entries, text, ({ item }) => item.name);
-    if (findProductBySku(products, text) || entries.length === 0) onScan(text);
-    else if (nameMatches.length === 1) onAdd(nameMatches[0].kind, nameMatches[0].item);
-    else return;
-    setSearchText('');
+    if (findProductBySku(products, text) || entries.length === 0) scanSku(text);
+    else if (nameMatches.length === 1) addEntry(nameMatches[0]);
   }
 
   const renderEntry = ({ item: entry }) => (
     <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-      <CatalogTile entry={entry} onPress={() => onAdd(entry.kind, entry.item)} />
+      <CatalogTile entry={entry} onPress={() => addEntry(entry)} />
     </View>
   );
 

@@ -5,7 +5,7 @@ import SearchInput from '../../../components/SearchInput';
 
 const MAX_NUMBER_LENGTH = 9;
 const STATUS_OPTIONS = [
-  { value: undefined, label: 'All' },
+  { value: undefined, label: 'Any status' },
   { value: 'paid', label: 'Settled' },
   { value: 'partial', label: 'Owing' },
   { value: 'void', label: 'Void' },

@@ -79,7 +79,7 @@ export default function CardTemplateList() {
               icon="albums"
               hue="green"
               title="Cards in use"
-              caption="Look up what is left on a card or gift voucher"
+              caption="Check a card or a gift voucher"
               onPress={() => openScreen('EndingCards', { status: 'active' })}
             />
           </ListCard>
