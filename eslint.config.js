@@ -19,6 +19,7 @@ const importZones = [
   ...APP_LAYERS.slice(1).map((target, index) => ({ target, from: APP_LAYERS.slice(0, index + 1) })),
   { target: RELEASE_CODE, from: ['./dev', './test', './bench'] },
   { target: './functions', from: './src' },
+  { target: './test/simulation/model', from: './functions' },
   { target: ['./src', './functions/domain'], from: './functions', except: ['./domain'] },
 ];
 

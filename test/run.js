@@ -17,7 +17,6 @@ await runScript(async (onExit) => {
   await assertPortsFree(['app']);
   await startBackend({ onExit });
   await runProgram('jest', '--selectProjects', 'domain', 'server');
-  // After the server tests, some of which run the daily job over every business with a future clock.
   await createDemoSalon();
   await runProgram('jest', '--selectProjects', 'ios', 'android');
   await runProgram('playwright', 'test');

@@ -7,6 +7,7 @@ import { getChromiumOptions } from '../../dev/stack/chromium.js';
 import { runScript } from '../../dev/stack/runScript.js';
 import { buildWebApp, serveWebApp } from '../../dev/stack/webBuild.js';
 import { openSignedIn, waitForScreen } from '../browser/appDriver.js';
+import { OPEN_SIGN_IN_STEP_BY_NAME } from '../browser/signInSteps.js';
 import { PHONE_VIEWPORT } from '../browser/viewports.js';
 import { getCasePath, SCREEN_CASES } from '../screens/index.js';
 import { CREATE_SALON_BY_NAME } from './salons.js';
@@ -77,9 +78,13 @@ await runScript(async (onExit) => {
   const browser = await chromium.launch(getChromiumOptions());
   onExit(() => browser.close());
 
+  const namePattern = new RegExp(options.only);
+  for (const [name, openStep] of Object.entries(OPEN_SIGN_IN_STEP_BY_NAME)) {
+    if (namePattern.test(name)) await capturePage(browser, `screenshots/sign-in/${name}`, openStep);
+  }
   for (const salonName of options.salons.split(',')) {
     const salon = await CREATE_SALON_BY_NAME[salonName](demoSalon);
-    for (const screenCase of SCREEN_CASES.filter(({ name }) => new RegExp(options.only).test(name))) {
+    for (const screenCase of SCREEN_CASES.filter(({ name }) => namePattern.test(name))) {
       await captureCase(browser, { salonName, salon, demoSalon }, screenCase);
     }
     console.log(`Wrote screenshots/${salonName}/`);

@@ -12,7 +12,7 @@ function createCustomerInput(name, index) {
     name,
     phone: `(201) 555-01${toTwoDigits(index + 10)}`,
     email: index % 6 === 5 ? null : `${normalizeSearchText(name).replaceAll(' ', '.')}@example.com`,
-    birthday: `${1970 + index}-${toTwoDigits((index % 12) + 1)}-${toTwoDigits((index % 27) + 1)}`,
+    birthday: `${1974 + index}-${toTwoDigits((index % 12) + 1)}-${toTwoDigits(((index + 18) % 27) + 1)}`,
     notes: index === 0 ? 'Prefers firm pressure and a quiet room. Green tea afterwards.' : '',
     marketingOptIn: index % 4 !== 3,
   };
