@@ -21,8 +21,11 @@ export function countActiveQueryReads(_dispatch, getState, { listeners }) {
   return countReads(listActiveEntries(getState(), listeners).map((entry) => entry.data));
 }
 
-export function evictIdleQueries(dispatch, _getState, { idleQueryKeys }) {
-  idleQueryKeys.forEach((queryKey) => dispatch(evictResult({ queryKey })));
+export function evictIdleQueries(dispatch, getState, { listeners, idleQueryKeys }) {
+  const activeKeys = [...listeners.values()].map(({ queryKey }) => queryKey);
+  for (const queryKey of Object.keys(getState().queryCache)) {
+    if (!activeKeys.includes(queryKey)) dispatch(evictResult({ queryKey }));
+  }
   idleQueryKeys.clear();
 }
 
