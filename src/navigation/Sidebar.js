@@ -33,7 +33,7 @@ export default function Sidebar({ state, navigation }) {
     if (isTab(name)) navigation.dispatch(StackActions.popTo(TABS_ROUTE_NAME, { screen: name }));
     else
       navigation.dispatch((currentState) =>
-        CommonActions.reset({ index: 1, routes: [currentState.routes[0], { name }] }),
+        CommonActions.reset({ ...currentState, index: 1, routes: [currentState.routes[0], { name }] }),
       );
   }
 
