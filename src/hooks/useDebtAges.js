@@ -1,5 +1,5 @@
 import { listDebtAgeBuckets } from '@bluebell/functions/domain/debts/debtAges';
-import useAsyncResult from './useAsyncResult';
+import useCachedAsyncResult from './useCachedAsyncResult';
 import useFetchers from './useFetchers';
 import useSalon from './useSalon';
 
@@ -13,5 +13,5 @@ export default function useDebtAges() {
     return { label, amount: debt, count };
   }
 
-  return useAsyncResult(today, () => Promise.all(listDebtAgeBuckets(today).map(fetchBucket)));
+  return useCachedAsyncResult(`debtAges/${today}`, () => Promise.all(listDebtAgeBuckets(today).map(fetchBucket)));
 }

@@ -1,5 +1,5 @@
 import { sumBy } from 'remeda';
-import useAsyncResult from '../../../hooks/useAsyncResult';
+import useCachedAsyncResult from '../../../hooks/useCachedAsyncResult';
 import { useProducts } from '../../../hooks/useCatalog';
 import useDebtAges from '../../../hooks/useDebtAges';
 import useFetchers from '../../../hooks/useFetchers';
@@ -10,7 +10,7 @@ import { combineQueries } from '../../../utils/combineQueries';
 function useUnusedCardValue() {
   const { today } = useSalon();
   const { fetchQuery } = useFetchers();
-  return useAsyncResult(today, async () => {
+  return useCachedAsyncResult(`unusedCardValue/${today}`, async () => {
     const [active, lapsed] = await Promise.all(
       [ACTIVE_CARD_VALUE_QUERY, buildLapsedCardValueQuery(today)].map(fetchQuery),
     );
