@@ -14,17 +14,15 @@ export default function BookCheckScreen() {
   const { results, status, error, startCheck, resumeCheck } = useBookCheck();
   const resultsWithFindings = results.filter((result) => result.findingCount > 0);
 
-  const footer = (
-    <Button
-      label={BUTTON_LABELS[status]}
-      isBusy={status === 'running'}
-      disabled={isOffline}
-      onPress={status === 'failed' ? resumeCheck : startCheck}
-    />
-  );
   return (
-    <Screen isNarrow title="Check my books" subtitle="Every total, against its records" footer={footer}>
+    <Screen isNarrow title="Check my books" subtitle="Every total, against its records">
       <BookCheckSummary results={results} status={status} error={error} />
+      <Button
+        label={BUTTON_LABELS[status]}
+        isBusy={status === 'running'}
+        disabled={isOffline}
+        onPress={status === 'failed' ? resumeCheck : startCheck}
+      />
       {resultsWithFindings.map((result) => (
         <FindingsCard key={result.check} result={result} />
       ))}
