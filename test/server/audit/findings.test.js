@@ -1,3 +1,4 @@
+import { INITIAL_RESULTS, runBookCheck } from '../../../functions/domain/audit/bookCheck.js';
 import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogueBuilders.js';
 import { listBookFindings } from '../../support/bookCheck.js';
 import { addProduct } from '../../support/inventoryBuilders.js';
@@ -52,7 +53,11 @@ async function getRefToCorrupt(collection, fields) {
 }
 
 async function listFindings(check) {
-  return (await salon.runCommand('checkBooks', { check })).findings;
+  const [{ findings }] = await runBookCheck({
+    fetchPage: (input) => salon.runCommand('checkBooks', input),
+    startResults: INITIAL_RESULTS.filter((result) => result.check === check),
+  });
+  return findings;
 }
 
 test('books that only commands have written have no findings', async () => {
