@@ -54,6 +54,7 @@ export default defineConfig([
       'import/namespace': 'off',
       'import/default': 'error',
       'no-nested-ternary': 'error',
+      curly: ['error', 'multi-line'],
       'no-shadow': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',

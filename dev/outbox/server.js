@@ -10,8 +10,9 @@ import { renderOutboxPage } from './page.js';
 function createSmtpServer(messages) {
   async function receiveMail(stream, session) {
     const { subject, text = '' } = await simpleParser(stream);
-    for (const { address } of session.envelope.rcptTo)
+    for (const { address } of session.envelope.rcptTo) {
       messages.push({ channel: 'email', to: address, subject, text: text.trimEnd() });
+    }
   }
   return new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],

@@ -16,11 +16,12 @@ import { parseFile } from './parseFile.js';
 async function matchExisting(store, kind, rows) {
   const loadCustomers = async () => (await store.query({ collection: 'customerDirectory' })).flatMap(unpackShard);
   if (kind === 'customers') return dropExistingRows(kind, rows, await loadCustomers());
-  if (kind === 'cards')
+  if (kind === 'cards') {
     return linkCardRows(rows, {
       customers: await loadCustomers(),
       services: await store.query({ collection: 'services' }),
     });
+  }
   return dropExistingRows(kind, rows, await store.query({ collection: kind, where: [['active', '==', true]] }));
 }
 

@@ -33,31 +33,33 @@ export default function ListRow({
     <>
       {avatarName ? <Avatar name={avatarName} hue={hue} /> : null}
       {icon ? <IconBadge icon={icon} hue={hue} /> : null}
-      <Stack gap={1} fill>
-        <AppText variant="rowTitle" numberOfLines={maxTitleLines}>
-          {title}
-        </AppText>
-        {caption ? (
-          <AppText variant="caption" color="secondary">
-            {caption}
+      <View style={styles.texts}>
+        <Stack gap={1} style={styles.titles}>
+          <AppText variant="rowTitle" numberOfLines={maxTitleLines}>
+            {title}
           </AppText>
-        ) : null}
-      </Stack>
-      {hasSummary && (
-        <Stack gap={2} align="flex-end">
-          {value ? (
-            <AppText variant="rowTitle" color={valueColor}>
-              {value}
-            </AppText>
-          ) : null}
-          {valueCaption ? (
+          {caption ? (
             <AppText variant="caption" color="secondary">
-              {valueCaption}
+              {caption}
             </AppText>
           ) : null}
-          {badge ? <Badge label={badge.label} hue={badge.hue} /> : null}
         </Stack>
-      )}
+        {hasSummary && (
+          <Stack gap={2} align="flex-end">
+            {value ? (
+              <AppText variant="rowTitle" color={valueColor}>
+                {value}
+              </AppText>
+            ) : null}
+            {valueCaption ? (
+              <AppText variant="caption" color="secondary">
+                {valueCaption}
+              </AppText>
+            ) : null}
+            {badge ? <Badge label={badge.label} hue={badge.hue} /> : null}
+          </Stack>
+        )}
+      </View>
       {onPress && !hasSummary && trailing === undefined ? (
         <Icon name="chevron-forward" size={18} color="muted" />
       ) : null}
@@ -79,4 +81,14 @@ export default function ListRow({
 
 const styles = StyleSheet.create({
   content: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: 10 },
+  // A summary that would squeeze the title moves below it.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.md,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

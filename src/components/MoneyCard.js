@@ -6,6 +6,9 @@ import CornerDisc from './CornerDisc';
 import Stack from './Stack';
 import Touchable from './Touchable';
 
+// A longer amount would break between its digits on a small phone with large text.
+const MAX_LARGE_VALUE_LENGTH = 11;
+
 /** The large figure of a screen. `tone` is `navy` or `brand`; `children` go between the value and the caption. */
 export default function MoneyCard({ label, value, valueVariant = 'money', caption, tone = 'navy', onPress, children }) {
   const mutedColor = tone === 'navy' ? 'onNavyMuted' : 'onBrand';
@@ -15,7 +18,7 @@ export default function MoneyCard({ label, value, valueVariant = 'money', captio
       <AppText variant="overline" color={mutedColor}>
         {label}
       </AppText>
-      <AppText variant={valueVariant} color="onBrand">
+      <AppText variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'title' : valueVariant} color="onBrand">
         {value}
       </AppText>
       {children}

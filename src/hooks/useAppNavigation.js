@@ -16,9 +16,9 @@ export default function useAppNavigation() {
   return useMemo(() => {
     function dispatchAction(createStackAction, name, params = {}) {
       const definedParams = omitBy(params, isNullish);
-      if (isTab(name))
+      if (isTab(name)) {
         navigation.dispatch(StackActions.popTo(TABS_ROUTE_NAME, { screen: name, params: definedParams }));
-      else navigation.dispatch(createStackAction(name, definedParams));
+      } else navigation.dispatch(createStackAction(name, definedParams));
     }
     return {
       openScreen: (name, params) => dispatchAction(StackActions.push, name, params),

@@ -27,8 +27,9 @@ export default function useMembership() {
 
   const isTokenStale = Boolean(member?.active) && member.role !== tokenRole;
   useEffect(() => {
-    if (isTokenStale && !isOffline)
+    if (isTokenStale && !isOffline) {
       switchBusiness(businessId).catch((error) => console.warn('Token renewal failed', error));
+    }
   }, [businessId, isOffline, isTokenStale]);
 
   return hasLostAccess ? { isLoading: true } : membership;

@@ -31,10 +31,11 @@ export default function Sidebar({ state, navigation }) {
   // Each item starts a new stack, so that screens do not pile up over a working day.
   function openItem(name) {
     if (isTab(name)) navigation.dispatch(StackActions.popTo(TABS_ROUTE_NAME, { screen: name }));
-    else
+    else {
       navigation.dispatch((currentState) =>
         CommonActions.reset({ ...currentState, index: 1, routes: [currentState.routes[0], { name }] }),
       );
+    }
   }
 
   const renderItem = (item) => (

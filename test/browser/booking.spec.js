@@ -1,6 +1,6 @@
 import { addDays } from '../../functions/domain/time/days.js';
 import { addAppointment, advanceAppointment } from '../support/appointmentBuilders.js';
-import { addCourseTemplate, addService } from '../support/catalogueBuilders.js';
+import { addCourseTemplate, addService } from '../support/catalogBuilders.js';
 import { addProduct } from '../support/inventoryBuilders.js';
 import { sellCard } from '../support/saleBuilders.js';
 import { getVisibleText } from './appDriver.js';

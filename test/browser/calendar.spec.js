@@ -1,6 +1,6 @@
 import { PORTS } from '../../dev/environment.js';
 import { addAppointment } from '../support/appointmentBuilders.js';
-import { addService } from '../support/catalogueBuilders.js';
+import { addService } from '../support/catalogBuilders.js';
 import { addLicence } from '../support/clinicalBuilders.js';
 import { addStaff } from '../support/staffBuilders.js';
 import { getVisibleText } from './appDriver.js';

@@ -1,6 +1,6 @@
 import { listOutboxMessages } from '../../dev/customerClient.js';
 import { addDraft, addSubscriber, addSubscribers, runCampaign, stubSendErrors } from '../support/campaignBuilders.js';
-import { addService, addVoucher } from '../support/catalogueBuilders.js';
+import { addService, addVoucher } from '../support/catalogBuilders.js';
 import { getVisibleText } from './appDriver.js';
 import { expect, test } from './fixtures.js';
 

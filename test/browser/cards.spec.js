@@ -1,6 +1,6 @@
 import { addDays } from '../../functions/domain/time/days.js';
 import { formatDay } from '../../functions/domain/time/timeText.js';
-import { addCourseTemplate, addPrepaidTemplate, addService } from '../support/catalogueBuilders.js';
+import { addCourseTemplate, addPrepaidTemplate, addService } from '../support/catalogBuilders.js';
 import { addImportedCard, refundInvoice } from '../support/invoiceBuilders.js';
 import { checkOut, createServiceLine, sellCard } from '../support/saleBuilders.js';
 import { getVisibleText } from './appDriver.js';

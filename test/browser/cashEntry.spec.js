@@ -1,6 +1,6 @@
 import { getMonth } from '../../functions/domain/time/days.js';
 import { addCashEntry } from '../support/cashBookBuilders.js';
-import { addService } from '../support/catalogueBuilders.js';
+import { addService } from '../support/catalogBuilders.js';
 import { checkOut, createServiceLine } from '../support/saleBuilders.js';
 import { getPrintedPage, waitForScreen } from './appDriver.js';
 import { expect, test } from './fixtures.js';

@@ -1,4 +1,4 @@
-import { addService, addVoucher } from '../support/catalogueBuilders.js';
+import { addService, addVoucher } from '../support/catalogBuilders.js';
 import { addProduct } from '../support/inventoryBuilders.js';
 import { getVisibleText } from './appDriver.js';
 import { expect, test } from './fixtures.js';

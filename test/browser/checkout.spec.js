@@ -1,5 +1,5 @@
 import { addAppointment, addCompletedAppointment } from '../support/appointmentBuilders.js';
-import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../support/catalogueBuilders.js';
+import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../support/catalogBuilders.js';
 import { addProduct } from '../support/inventoryBuilders.js';
 import { checkOut, createServiceLine, sellCard } from '../support/saleBuilders.js';
 import { getVisibleText } from './appDriver.js';

@@ -1,4 +1,4 @@
-import { addService } from '../support/catalogueBuilders.js';
+import { addService } from '../support/catalogBuilders.js';
 import { getVisibleText } from './appDriver.js';
 import { expect, test } from './fixtures.js';
 import { addToCart, chargeCart, getCart, getChargeButton, waitForReceipt } from './tillDriver.js';

@@ -1,4 +1,4 @@
-import { addService } from '../support/catalogueBuilders.js';
+import { addService } from '../support/catalogBuilders.js';
 import { addProduct } from '../support/inventoryBuilders.js';
 import { voidInvoice } from '../support/invoiceBuilders.js';
 import { checkOut, createProductLine, createServiceLine } from '../support/saleBuilders.js';

@@ -1,5 +1,5 @@
 import { addCompletedAppointment } from '../support/appointmentBuilders.js';
-import { addService } from '../support/catalogueBuilders.js';
+import { addService } from '../support/catalogBuilders.js';
 import { getAppointmentBlock, getLocalInstant } from './calendarDriver.js';
 import { expect, test } from './fixtures.js';
 import { pressWithKeyboard, tabTo } from './keyboardDriver.js';

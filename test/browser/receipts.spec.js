@@ -1,4 +1,4 @@
-import { addCourseTemplate, addPrepaidTemplate, addService } from '../support/catalogueBuilders.js';
+import { addCourseTemplate, addPrepaidTemplate, addService } from '../support/catalogBuilders.js';
 import { checkOut, createCardLine, createServiceLine } from '../support/saleBuilders.js';
 import { getPrintedPage, getVisibleText } from './appDriver.js';
 import { expect, test } from './fixtures.js';

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../functions/domain/time/durations.js';
-import { addPrepaidTemplate } from '../support/catalogueBuilders.js';
+import { addPrepaidTemplate } from '../support/catalogBuilders.js';
 import { addSalesHistory, SALES_HISTORY_SETTINGS } from '../support/reportBuilders.js';
 import { sellCard } from '../support/saleBuilders.js';
 import { getPrintedPage, getVisibleText } from './appDriver.js';

@@ -1,7 +1,7 @@
 import { listOutboxMessages, signInAsCustomer } from '../../dev/customerClient.js';
 import { addDays } from '../../functions/domain/time/days.js';
 import { createCustomerCaller } from '../support/bookingBuilders.js';
-import { addService } from '../support/catalogueBuilders.js';
+import { addService } from '../support/catalogBuilders.js';
 import { getVisibleText } from './appDriver.js';
 import { getAppointmentBlock, getLocalInstant } from './calendarDriver.js';
 import { expect, test } from './fixtures.js';

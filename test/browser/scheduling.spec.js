@@ -1,6 +1,6 @@
 import { addDays } from '../../functions/domain/time/days.js';
 import { addAppointment } from '../support/appointmentBuilders.js';
-import { addService } from '../support/catalogueBuilders.js';
+import { addService } from '../support/catalogBuilders.js';
 import { getVisibleText } from './appDriver.js';
 import { getAppointmentBlock, getLocalInstant } from './calendarDriver.js';
 import { expect, test } from './fixtures.js';

@@ -1,6 +1,6 @@
 // The expected figures are worked out by hand. Prices include tax, at 8% on services and 10% on products.
 import { addDays, getMonth } from '../../functions/domain/time/days.js';
-import { addCourseTemplate, addService } from '../support/catalogueBuilders.js';
+import { addCourseTemplate, addService } from '../support/catalogBuilders.js';
 import { addProduct } from '../support/inventoryBuilders.js';
 import { updateStaff } from '../support/staffBuilders.js';
 import { getPrintedPage, getVisibleText } from './appDriver.js';

@@ -16,8 +16,9 @@ const lengthenName = (name) => (name + NAME_FILLER).slice(0, LONG_NAME_LENGTH).t
 function exaggerateValue(value, fieldName, isMoney = false) {
   if (Array.isArray(value)) return value.map((item) => exaggerateValue(item));
   if (fieldName === 'entries') return mapValues(value, (entry) => entry.replace(/(?<= ).+/, lengthenName));
-  if (isPlainObject(value))
+  if (isPlainObject(value)) {
     return mapValues(value, (item, key) => exaggerateValue(item, key, isMoney || MONEY_FIELD.test(key)));
+  }
   if (typeof value === 'number') return isMoney ? value * MONEY_FACTOR : value;
   return value && NAME_FIELDS.includes(fieldName) ? lengthenName(value) : value;
 }

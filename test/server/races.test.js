@@ -1,7 +1,7 @@
 // The tests run concurrently, each in its own salon, because their time is spent waiting for transaction locks.
 import { countBy, times } from 'remeda';
 import { toSalonInstant } from '../support/appointmentBuilders.js';
-import { addCourseTemplate, addService, addVoucher } from '../support/catalogueBuilders.js';
+import { addCourseTemplate, addService, addVoucher } from '../support/catalogBuilders.js';
 import { addProduct } from '../support/inventoryBuilders.js';
 import { createProductLine, createServiceLine, sellCard } from '../support/saleBuilders.js';
 import { createTestSalon } from '../support/testSalon.js';

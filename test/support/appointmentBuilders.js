@@ -1,5 +1,5 @@
 import { getInstant } from '../../functions/domain/time/zonedTime.js';
-import { addService } from './catalogueBuilders.js';
+import { addService } from './catalogBuilders.js';
 
 /** Converts a local `HH:MM` of the test salon to an instant. `day` defaults to the salon's first day, a Monday. */
 export function toSalonInstant(time, day = '2027-03-01') {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addCompletedAppointment } from './appointmentBuilders.js';
-import { addService } from './catalogueBuilders.js';
+import { addService } from './catalogBuilders.js';
 
 export const CONSENT_TEXT = 'I understand that laser treatment may cause redness.';
 

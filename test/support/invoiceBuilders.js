@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addService } from './catalogueBuilders.js';
+import { addService } from './catalogBuilders.js';
 import { checkOut, createServiceLine } from './saleBuilders.js';
 
 /** Sells a service for `total`, of which `paid` is paid in cash. Resolves to the invoice. */

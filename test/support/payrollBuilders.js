@@ -1,5 +1,5 @@
 // Each builder applies to the salon's practitioner unless `staffId` is given.
-import { addService } from './catalogueBuilders.js';
+import { addService } from './catalogBuilders.js';
 import { checkOut, createServiceLine } from './saleBuilders.js';
 
 export async function getPayslip(salon, month, staffId = salon.staff.practitioner.id) {

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../functions/domain/time/durations.js';
 import { addCashEntry } from './cashBookBuilders.js';
-import { addCourseTemplate, addPrepaidTemplate, addService } from './catalogueBuilders.js';
+import { addCourseTemplate, addPrepaidTemplate, addService } from './catalogBuilders.js';
 import { addProduct } from './inventoryBuilders.js';
 import { checkOut, createProductLine, createServiceLine, sellCard } from './saleBuilders.js';
 

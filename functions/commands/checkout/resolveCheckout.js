@@ -15,8 +15,9 @@ export default {
   async execute(context) {
     const { checkoutKey } = context.input;
     const keyRecord = await context.store.get('commandKeys', checkoutKey);
-    if (keyRecord)
+    if (keyRecord) {
       return keyRecord.name === 'checkout' ? getStoredResult(keyRecord, keyRecord.requestHash) : NOT_CHARGED;
+    }
 
     storeResult(context, { key: checkoutKey, name: 'checkout', requestHash: 'cancelled', result: NOT_CHARGED });
     return NOT_CHARGED;

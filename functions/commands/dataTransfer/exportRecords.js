@@ -18,8 +18,9 @@ const schema = z.strictObject({
 });
 
 async function loadPage(store, { collection, customerId, cursor }, limit) {
-  if (customerId && CUSTOMER_KEYED_COLLECTIONS.includes(collection))
+  if (customerId && CUSTOMER_KEYED_COLLECTIONS.includes(collection)) {
     return [await store.get(collection, customerId)].filter(Boolean);
+  }
   const where = customerId ? [['customerId', '==', customerId]] : [];
   return store.query({ collection, where, orderBy: [['__name__']], startAfter: cursor && [cursor], limit });
 }
@@ -33,8 +34,9 @@ export default {
   async execute(context) {
     const { collection, customerId, cursor } = context.input;
     // Not getRequired, because the invoices and signed notes of a deleted customer can still be exported.
-    if (customerId && !(await context.store.get('customers', customerId)))
+    if (customerId && !(await context.store.get('customers', customerId))) {
       throw new Refusal('not_found', { collection: 'customers', id: customerId });
+    }
 
     const isClinical = CLINICAL_COLLECTIONS.includes(collection);
     const limit = isClinical ? CLINICAL_PAGE_SIZE : PAGE_SIZE;

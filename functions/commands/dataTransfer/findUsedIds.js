@@ -50,8 +50,9 @@ async function findReferencedIds(store, reference, { ids, cursor }) {
 
 /** Uses that no query by id can find: a chart, whose id is its customer's, and a product in a service's recipe. */
 async function findEmbeddedIds(store, kind, ids) {
-  if (kind === 'customers')
+  if (kind === 'customers') {
     return (await Promise.all(ids.map((id) => store.get('charts', id)))).flatMap((chart) => chart?.id ?? []);
+  }
   if (kind !== 'products') return [];
   const services = await store.query({ collection: 'services', select: ['consumables'] });
   return services.flatMap((service) => service.consumables.map((consumable) => consumable.productId));

@@ -6,8 +6,9 @@ export async function setRoomServices(store, roomId, serviceIds) {
   ]);
 
   for (const { id, roomIds } of currentServices) {
-    if (!serviceIds.includes(id))
+    if (!serviceIds.includes(id)) {
       store.update('services', id, { roomIds: roomIds.filter((other) => other !== roomId) });
+    }
   }
   for (const { id, roomIds } of Object.values(selectedServicesById)) {
     if (!roomIds.includes(roomId)) store.update('services', id, { roomIds: [...roomIds, roomId] });

@@ -78,8 +78,9 @@ export function planSigning({ note, content, author, profile, now }) {
   const draft = planDraftUpdate({ note, content, author, now });
   const { findings, diagnosis, procedure, followUpDay } = draft.content;
   if (!findings && !diagnosis && !procedure) throw new Refusal('note_empty', { field: 'content.findings' });
-  if (followUpDay && followUpDay <= note.day)
+  if (followUpDay && followUpDay <= note.day) {
     throw new Refusal('follow_up_not_after_visit', { field: 'content.followUpDay' });
+  }
 
   const signature = { name: author.name, licenceNumber: profile?.licence?.number ?? null, at: now };
   return { ...draft, status: 'signed', signature };

@@ -71,8 +71,9 @@ export async function buildArchive({ business, customerId, fetchPage, onProgress
 
   if (!customerId) {
     archive.addTable('records/business', buildRecordTable([omit(business, ['trialHolder'])]));
-    for (const [kind, table] of Object.entries(buildImportableTables(importableRecords, business.currency)))
+    for (const [kind, table] of Object.entries(buildImportableTables(importableRecords, business.currency))) {
       archive.addTable(kind, table);
+    }
   }
   return archive.finishArchive();
 }

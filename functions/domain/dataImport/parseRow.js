@@ -43,8 +43,9 @@ export function parseRow(row, options) {
   if (layoutProblem) return skipRow(layoutProblem);
 
   const { values, problems } = parseCells(row.cellsByField, options);
-  if (problems.some((problem) => problem.isSkipped))
+  if (problems.some((problem) => problem.isSkipped)) {
     return { problems: problems.filter((problem) => problem.isSkipped) };
+  }
 
   const { fields, problem = findSchemaProblem(options.kind, fields) } = ROW_BUILDERS[options.kind](values);
   return problem ? skipRow(problem) : { fields, problems };

@@ -35,8 +35,9 @@ function buildProduct({ stock = 0, cost = 0, stockValue, ...values }) {
 }
 
 function buildCard({ sessionsLeft, sessions = 0, balance, creditValue = 0, serviceName, code, ...values }) {
-  if (!values.phone && !values.customerName && !code)
+  if (!values.phone && !values.customerName && !code) {
     return { problem: 'Give the customer’s phone or name, or a gift code' };
+  }
   if (sessionsLeft && balance) return { problem: 'A card has sessions left or a balance, not both' };
   if (!sessionsLeft && !balance) return { problem: 'Nothing is left on this card' };
 

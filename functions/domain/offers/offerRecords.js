@@ -34,8 +34,9 @@ export function planCardTemplate({ existing, fields }) {
 
 /** `voucherWithCode` is the stored voucher that has `fields.code`, if any. */
 export function planVoucher({ existing, fields, voucherWithCode, now }) {
-  if (voucherWithCode && voucherWithCode.id !== existing?.id)
+  if (voucherWithCode && voucherWithCode.id !== existing?.id) {
     throw new Refusal('voucher_code_taken', { field: 'code' });
+  }
 
   const voucher = mergeFields({ defaults: { ...VOUCHER_DEFAULTS, createdAt: now }, existing, fields });
   if (voucher.startsAt && voucher.endsAt && voucher.endsAt < voucher.startsAt) {

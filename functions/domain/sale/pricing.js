@@ -24,8 +24,9 @@ function priceLine(line, voucherDiscount, taxSettings) {
 export function assertAmountsInRange(lines) {
   if (sumBy(lines, (line) => line.subtotal) > MAX_AMOUNT) throw new Refusal('sale_too_large');
   const overDiscountedLine = lines.find((line) => line.manualDiscount > line.subtotal);
-  if (overDiscountedLine)
+  if (overDiscountedLine) {
     throw new Refusal('discount_exceeds_price', { field: 'discount', name: overDiscountedLine.name });
+  }
 }
 
 /**

@@ -18,8 +18,9 @@ export function assertVoucherApplies(voucher, lines, today) {
   const { startsAt, endsAt, minSpend } = voucher;
   const status = getVoucherStatus(voucher, today);
   if (status !== 'active') throw new Refusal(`voucher_${status}`, { field, startsAt, endsAt });
-  if (sumBy(lines, (line) => line.subtotal) < minSpend)
+  if (sumBy(lines, (line) => line.subtotal) < minSpend) {
     throw new Refusal('voucher_below_min_spend', { field, minSpend });
+  }
 }
 
 /** Returns each line's share of the discount. A voucher applies to what remains after a manual discount. */

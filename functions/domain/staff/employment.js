@@ -3,8 +3,9 @@ import { getMonth } from '../time/days.js';
 /** Returns the member's `inactivePeriods` after a save: deactivation opens a period and reactivation closes it. */
 export function planInactivePeriods({ wasActive, member, lastDay, today }) {
   if (wasActive === member.active) return member.inactivePeriods;
-  if (member.active)
+  if (member.active) {
     return member.inactivePeriods.map((period) => ({ ...period, returnDay: period.returnDay ?? today }));
+  }
   return [...member.inactivePeriods, { lastDay: lastDay ?? today, returnDay: null }];
 }
 

@@ -37,6 +37,11 @@ export function formatDateTime(instant, timezone) {
   return `${formatDay(getDay(instant, timezone))}, ${formatTime(instant, timezone)}`;
 }
 
+/** "Today 10:15", "18 December 9:00". */
+export function formatRelativeDateTime(instant, timezone, today) {
+  return `${formatRelativeDay(getDay(instant, timezone), today)} ${formatTime(instant, timezone)}`;
+}
+
 export function formatDuration(totalMinutes) {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;

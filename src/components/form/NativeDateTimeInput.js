@@ -13,13 +13,14 @@ export default function NativeDateTimeInput({ label, mode, date, onPick, minimum
 
   function openPicker() {
     if (Platform.OS === 'ios') setDraftDate(date);
-    else
+    else {
       DateTimePickerAndroid.open({
         ...pickerProps,
         value: date,
         is24Hour: true,
         onValueChange: (_event, pickedDate) => onPick(pickedDate),
       });
+    }
   }
 
   function confirmDraft() {

@@ -1,5 +1,5 @@
 import { addAppointment, advanceAppointment } from '../../support/appointmentBuilders.js';
-import { addService } from '../../support/catalogueBuilders.js';
+import { addService } from '../../support/catalogBuilders.js';
 import { addProduct } from '../../support/inventoryBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 

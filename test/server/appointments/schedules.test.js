@@ -1,5 +1,5 @@
 import { addAppointment, toSalonInstant } from '../../support/appointmentBuilders.js';
-import { addService } from '../../support/catalogueBuilders.js';
+import { addService } from '../../support/catalogBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 
 const AFTERNOON = { startMinute: 13 * 60, endMinute: 18 * 60 };

@@ -1,5 +1,5 @@
 import { addAppointment } from '../../support/appointmentBuilders.js';
-import { addService } from '../../support/catalogueBuilders.js';
+import { addService } from '../../support/catalogBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 
 let salon;

@@ -1,5 +1,5 @@
 import { INITIAL_RESULTS, runBookCheck } from '../../../functions/domain/audit/bookCheck.js';
-import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogueBuilders.js';
+import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogBuilders.js';
 import { listBookFindings } from '../../support/bookCheck.js';
 import { addProduct } from '../../support/inventoryBuilders.js';
 import { addOpeningDebt, refundInvoice, voidInvoice } from '../../support/invoiceBuilders.js';

@@ -3,7 +3,7 @@ import { listSalonServices } from '../../../functions/bookings/listSalonServices
 import { addAppointment, advanceAppointment, toSalonInstant } from '../../support/appointmentBuilders.js';
 import { createCustomerCaller } from '../../support/bookingBuilders.js';
 import { addSubscriber, setUsedQuota } from '../../support/campaignBuilders.js';
-import { addService } from '../../support/catalogueBuilders.js';
+import { addService } from '../../support/catalogBuilders.js';
 import { addLicence } from '../../support/clinicalBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 

@@ -1,6 +1,6 @@
 import { addCompletedAppointment } from '../../support/appointmentBuilders.js';
 import { addDraft, addSubscriber, addSubscribers, runCampaign, setUsedQuota } from '../../support/campaignBuilders.js';
-import { addPrepaidTemplate } from '../../support/catalogueBuilders.js';
+import { addPrepaidTemplate } from '../../support/catalogBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 
 let salon;

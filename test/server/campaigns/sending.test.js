@@ -13,7 +13,7 @@ import {
   setUsedQuota,
   stubSendErrors,
 } from '../../support/campaignBuilders.js';
-import { addVoucher } from '../../support/catalogueBuilders.js';
+import { addVoucher } from '../../support/catalogBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 
 let salon;

@@ -1,5 +1,5 @@
 import { expireCards } from '../../../functions/jobs/expireCards.js';
-import { addPrepaidTemplate } from '../../support/catalogueBuilders.js';
+import { addPrepaidTemplate } from '../../support/catalogBuilders.js';
 import { addImportedCard } from '../../support/invoiceBuilders.js';
 import { sellCard } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';

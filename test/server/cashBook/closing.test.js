@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../../../functions/domain/time/durations.js';
 import { addCashEntry, getAccountBalances } from '../../support/cashBookBuilders.js';
-import { addService } from '../../support/catalogueBuilders.js';
+import { addService } from '../../support/catalogBuilders.js';
 import { checkOut, createServiceLine } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 

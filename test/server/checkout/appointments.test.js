@@ -1,5 +1,5 @@
 import { addCompletedAppointment } from '../../support/appointmentBuilders.js';
-import { addService } from '../../support/catalogueBuilders.js';
+import { addService } from '../../support/catalogBuilders.js';
 import { addProduct } from '../../support/inventoryBuilders.js';
 import { checkOut, createServiceLine } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';

@@ -1,4 +1,4 @@
-import { addCourseTemplate, addPrepaidTemplate, addService } from '../../support/catalogueBuilders.js';
+import { addCourseTemplate, addPrepaidTemplate, addService } from '../../support/catalogBuilders.js';
 import { checkOut, createCardLine, createServiceLine, sellCard } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 

@@ -1,4 +1,4 @@
-import { addService, addVoucher } from '../../support/catalogueBuilders.js';
+import { addService, addVoucher } from '../../support/catalogBuilders.js';
 import { addLicence } from '../../support/clinicalBuilders.js';
 import { addProduct } from '../../support/inventoryBuilders.js';
 import { checkOut, createProductLine, createServiceLine } from '../../support/saleBuilders.js';

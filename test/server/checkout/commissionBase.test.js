@@ -1,4 +1,4 @@
-import { addService, addVoucher } from '../../support/catalogueBuilders.js';
+import { addService, addVoucher } from '../../support/catalogBuilders.js';
 import { checkOut, createServiceLine } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 

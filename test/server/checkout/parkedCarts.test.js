@@ -1,5 +1,5 @@
 import { MAX_PARKED_CARTS } from '../../../functions/domain/sale/schemas.js';
-import { addService } from '../../support/catalogueBuilders.js';
+import { addService } from '../../support/catalogBuilders.js';
 import { checkOut, createServiceLine } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 

@@ -1,4 +1,4 @@
-import { addService } from '../../support/catalogueBuilders.js';
+import { addService } from '../../support/catalogBuilders.js';
 import { addClinicalService, addClinicalVisit, addLicence } from '../../support/clinicalBuilders.js';
 import { checkOut, createServiceLine } from '../../support/saleBuilders.js';
 import { updateStaff } from '../../support/staffBuilders.js';

@@ -1,6 +1,6 @@
 import { BUSINESS_COLLECTIONS } from '../../../functions/domain/dataExport/collections.js';
 import { addCompletedAppointment } from '../../support/appointmentBuilders.js';
-import { addPrepaidTemplate, addService } from '../../support/catalogueBuilders.js';
+import { addPrepaidTemplate, addService } from '../../support/catalogBuilders.js';
 import { checkOut, createServiceLine, sellCard } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 

@@ -2,7 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { fromKeys, sumBy } from 'remeda';
 import { buildArchive } from '../../../functions/domain/dataExport/buildArchive.js';
 import { IMPORT_KINDS } from '../../../functions/domain/dataImport/limits.js';
-import { addCourseTemplate, addPrepaidTemplate, addService } from '../../support/catalogueBuilders.js';
+import { addCourseTemplate, addPrepaidTemplate, addService } from '../../support/catalogBuilders.js';
 import { importFile, US_BUSINESS } from '../../support/importBuilders.js';
 import { addProduct } from '../../support/inventoryBuilders.js';
 import { checkOut, createProductLine, createServiceLine, sellCard } from '../../support/saleBuilders.js';

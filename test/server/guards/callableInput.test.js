@@ -4,7 +4,7 @@ import { createFunctions } from '../../../functions/createFunctions.js';
 import { toSalonInstant } from '../../support/appointmentBuilders.js';
 import { createEmailAddress, NEW_BUSINESS } from '../../support/authClient.js';
 import { addDraft, addSubscriber } from '../../support/campaignBuilders.js';
-import { addService } from '../../support/catalogueBuilders.js';
+import { addService } from '../../support/catalogBuilders.js';
 import { createAuthUsers, createTestSalon } from '../../support/testSalon.js';
 import { ACCEPTED, createFunctionClient, isRefusal, runDry } from './dryRun.js';
 import { listForeignIdInputs, listMalformedInputs, listUnexpectedOutcomes } from './mutations.js';

@@ -2,7 +2,7 @@ import { addAppointment, addCompletedAppointment, toSalonInstant } from '../../s
 import { createAuthClient, createEmailAddress } from '../../support/authClient.js';
 import { addDraft, addSubscriber } from '../../support/campaignBuilders.js';
 import { addCashEntry, addRecurringEntry } from '../../support/cashBookBuilders.js';
-import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogueBuilders.js';
+import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogBuilders.js';
 import { addClinicalVisit, addSignedNote } from '../../support/clinicalBuilders.js';
 import { addProduct, receiveStock } from '../../support/inventoryBuilders.js';
 import { addImportedCard } from '../../support/invoiceBuilders.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mapValues } from 'remeda';
 import { getDay } from '../../../functions/domain/time/zonedTime.js';
 import { addCompletedAppointment } from '../../support/appointmentBuilders.js';
-import { addCourseTemplate, addService, addVoucher } from '../../support/catalogueBuilders.js';
+import { addCourseTemplate, addService, addVoucher } from '../../support/catalogBuilders.js';
 import { fetchIdToken, postCallable } from '../../support/emulatorHttp.js';
 import { addProduct } from '../../support/inventoryBuilders.js';
 import { sellCard } from '../../support/saleBuilders.js';

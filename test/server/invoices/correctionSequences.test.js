@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { sumBy } from 'remeda';
 import { Refusal } from '../../../functions/domain/refusal.js';
-import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogueBuilders.js';
+import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogBuilders.js';
 import { addProduct } from '../../support/inventoryBuilders.js';
 import {
   checkOut,

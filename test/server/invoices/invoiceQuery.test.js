@@ -1,5 +1,5 @@
 import { buildInvoicesQuery } from '../../../functions/domain/invoices/invoiceQuery.js';
-import { addService } from '../../support/catalogueBuilders.js';
+import { addService } from '../../support/catalogBuilders.js';
 import { addUnpaidInvoice } from '../../support/invoiceBuilders.js';
 import { checkOut, createServiceLine } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';

@@ -1,4 +1,4 @@
-import { addPrepaidTemplate, addService } from '../../support/catalogueBuilders.js';
+import { addPrepaidTemplate, addService } from '../../support/catalogBuilders.js';
 import { refundInvoice } from '../../support/invoiceBuilders.js';
 import { checkOut, createServiceLine, sellCard } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';

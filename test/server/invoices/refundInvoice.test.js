@@ -1,4 +1,4 @@
-import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogueBuilders.js';
+import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogBuilders.js';
 import { addProduct } from '../../support/inventoryBuilders.js';
 import { refundInvoice, voidInvoice } from '../../support/invoiceBuilders.js';
 import {

@@ -1,7 +1,7 @@
 import { flattenTotals } from '../../../functions/domain/posting/nestedTotals.js';
 import { DAY_MS } from '../../../functions/domain/time/durations.js';
 import { addCompletedAppointment } from '../../support/appointmentBuilders.js';
-import { addCourseTemplate, addService, addVoucher } from '../../support/catalogueBuilders.js';
+import { addCourseTemplate, addService, addVoucher } from '../../support/catalogBuilders.js';
 import { addProduct } from '../../support/inventoryBuilders.js';
 import { addOpeningDebt, addUnpaidInvoice, refundInvoice, voidInvoice } from '../../support/invoiceBuilders.js';
 import {

@@ -1,4 +1,4 @@
-import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogueBuilders.js';
+import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogBuilders.js';
 import { checkOut, createCardLine, createServiceLine } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 

@@ -1,4 +1,4 @@
-import { addService } from '../../support/catalogueBuilders.js';
+import { addService } from '../../support/catalogBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 
 let salon;

@@ -39,8 +39,9 @@ function parseWithPatterns(text, patterns, referenceDay) {
 function parseDay(cell, dateOrder, referenceDay) {
   if (SERIAL_NUMBER.test(cell)) return addDays(SPREADSHEET_EPOCH, Math.floor(cell));
   const text = normalizeDateText(cell);
-  if (!NUMERIC_DATE.test(text))
+  if (!NUMERIC_DATE.test(text)) {
     return parseWithPatterns(text, [...YEAR_FIRST_PATTERNS, ...NAMED_MONTH_PATTERNS], referenceDay);
+  }
   const dayAndMonth = DAY_AND_MONTH_PATTERNS[dateOrder];
   return parseWithPatterns(text, [`${dayAndMonth} yy`, `${dayAndMonth} yyyy`], referenceDay);
 }

@@ -1,5 +1,5 @@
 import { joinCaption } from '@bluebell/functions/domain/text';
-import { formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/timeText';
+import { formatRelativeDateTime } from '@bluebell/functions/domain/time/timeText';
 import ListRow from '../../../components/ListRow';
 import PagedListCard from '../../../components/PagedListCard';
 import { APPOINTMENT_STATUS_DISPLAY } from '../../../constants/appointmentStatuses';
@@ -21,7 +21,7 @@ export default function CustomerVisits({ customerId }) {
   const visitsQuery = usePagedQuery(buildCustomerVisitsQuery({ customerId, staffId }), PAGE_SIZE);
 
   function renderVisit(appointment) {
-    const startText = `${formatRelativeDay(appointment.day, today)} ${formatTime(appointment.start, business.timezone)}`;
+    const startText = formatRelativeDateTime(appointment.start, business.timezone, today);
     return (
       <ListRow
         {...getServiceSymbol(services.byId[appointment.serviceIds[0]])}

@@ -1,5 +1,5 @@
 import { findBestPromotion } from '@bluebell/functions/domain/till/promotions';
-import { formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/timeText';
+import { formatRelativeDateTime } from '@bluebell/functions/domain/time/timeText';
 import { useDispatch } from 'react-redux';
 import Notice from '../../../components/Notice';
 import useSalon from '../../../hooks/useSalon';
@@ -19,7 +19,7 @@ export default function CartSuggestions() {
   const promotion = cart.voucherCode ? undefined : findBestPromotion(facts.promotions, preview.lines, today);
 
   function renderVisit(visit) {
-    const startText = `${formatRelativeDay(visit.day, today)} ${formatTime(visit.start, business.timezone)}`;
+    const startText = formatRelativeDateTime(visit.start, business.timezone, today);
     return (
       <Notice
         key={visit.id}

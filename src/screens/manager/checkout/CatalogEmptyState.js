@@ -11,8 +11,9 @@ const SOURCE_BY_GROUP = {
 /** `group` is null during a search. */
 export default function CatalogEmptyState({ group }) {
   const { openScreen } = useAppNavigation();
-  if (!group)
+  if (!group) {
     return <EmptyState icon="search" hue="grey" title="Nothing found" message="Try part of the name or the SKU." />;
+  }
 
   const { noun, icon, routeName, routeTitle } = SOURCE_BY_GROUP[group] ?? {
     ...TEMPLATE_GROUPS[group],

@@ -1,7 +1,6 @@
 import { getCatalogItem } from '@bluebell/functions/domain/sale/cartLines';
 import { joinCaption } from '@bluebell/functions/domain/text';
-import { formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/timeText';
-import { getDay } from '@bluebell/functions/domain/time/zonedTime';
+import { formatRelativeDateTime } from '@bluebell/functions/domain/time/timeText';
 import { useDispatch } from 'react-redux';
 import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
@@ -15,7 +14,7 @@ import useTill from './useTill';
 function describeParkedCart({ parkedAt, lines }, facts) {
   const { timezone } = facts.business;
   return joinCaption(
-    `${formatRelativeDay(getDay(parkedAt, timezone), facts.today)} ${formatTime(parkedAt, timezone)}`,
+    formatRelativeDateTime(parkedAt, timezone, facts.today),
     lines.map((line) => getCatalogItem(line, facts)?.name).join(', '),
   );
 }

@@ -20,8 +20,9 @@ export default function VoucherSheet({ onClose }) {
 
   function applyGiftCard(card) {
     assertCardCovers(card, card.balance, facts);
-    if (cart.giftCodes.length >= MAX_GIFT_VOUCHERS)
+    if (cart.giftCodes.length >= MAX_GIFT_VOUCHERS) {
       throw new Refusal('too_many_gift_vouchers', { limit: MAX_GIFT_VOUCHERS });
+    }
     dispatch(cartActions.addGiftCode(card.code));
   }
 

@@ -1,6 +1,6 @@
 import { formatInvoiceTitle } from '@bluebell/functions/domain/invoices/invoiceRecord';
 import { joinCaption } from '@bluebell/functions/domain/text';
-import { formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/timeText';
+import { formatRelativeDateTime } from '@bluebell/functions/domain/time/timeText';
 import ListRow from '../../../components/ListRow';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useSalon from '../../../hooks/useSalon';
@@ -12,7 +12,7 @@ export default function InvoiceRow({ invoice, customerName }) {
   const { openScreen } = useAppNavigation();
   const badge = getInvoiceBadge(invoice);
   const title = formatInvoiceTitle(invoice.number);
-  const timeText = `${formatRelativeDay(invoice.day, today)} ${formatTime(invoice.createdAt, business.timezone)}`;
+  const timeText = formatRelativeDateTime(invoice.createdAt, business.timezone, today);
 
   return (
     <ListRow

@@ -23,8 +23,9 @@ export default function WeeklyHoursCard({ member }) {
 
   async function clearHours() {
     const message = `${member.name} can then be booked whenever you are open.`;
-    if (await askConfirmation({ title: 'Clear these hours?', message, confirmLabel: 'Clear hours' }))
+    if (await askConfirmation({ title: 'Clear these hours?', message, confirmLabel: 'Clear hours' })) {
       saveWorkingHours(null);
+    }
   }
 
   function renderWeekday(weekday) {

@@ -1,5 +1,5 @@
 import { joinCaption } from '@bluebell/functions/domain/text';
-import { formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/timeText';
+import { formatRelativeDateTime } from '@bluebell/functions/domain/time/timeText';
 import ListRow from '../../../components/ListRow';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useStaff } from '../../../hooks/useCatalog';
@@ -14,10 +14,7 @@ export default function ActivityRow({ entry }) {
 
   const { icon, hue } = ACTIVITY_ACTIONS[entry.action];
   const route = getSourceRoute(entry);
-  const byline = joinCaption(
-    author?.name,
-    `${formatRelativeDay(entry.day, today)} ${formatTime(entry.at, business.timezone)}`,
-  );
+  const byline = joinCaption(author?.name, formatRelativeDateTime(entry.at, business.timezone, today));
 
   return (
     <ListRow

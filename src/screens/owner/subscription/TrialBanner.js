@@ -29,8 +29,9 @@ export default function TrialBanner() {
 
   // The read-only bar above this banner already tells each role what to do.
   if (isReadOnly) return <Notice {...noticeProps} message={`${headline}. ${advice}`} />;
-  if (!hasPermission('manageBusiness'))
+  if (!hasPermission('manageBusiness')) {
     return <Notice {...noticeProps} message={`${headline}. Ask the owner to ${actionLabel.toLowerCase()}.`} />;
+  }
 
   const action = { label: actionLabel, onPress: () => openScreen('Subscription') };
   return <Notice {...noticeProps} message={`${headline}. ${advice}`} action={action} />;

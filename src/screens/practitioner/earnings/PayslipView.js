@@ -16,8 +16,9 @@ import BreakdownSheet, { getFigureBreakdown, getLineBreakdown } from './Breakdow
 const ICON_BY_LINE_KIND = { bonus: 'star', deduction: 'remove-circle', advance: 'cash' };
 
 function getHeadline({ paidAt, payable, account }, timezone) {
-  if (!paidAt)
+  if (!paidAt) {
     return { label: 'Payable', caption: payable < 0 ? 'Below zero, so it will carry forward' : 'Not paid yet' };
+  }
   const paidText = formatDateTime(paidAt, timezone);
   if (payable < 0) return { label: 'Carried forward', caption: paidText };
   return { label: 'Paid', caption: joinCaption(paidText, ACCOUNT_LABELS[account]) };

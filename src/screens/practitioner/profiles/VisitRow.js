@@ -1,6 +1,5 @@
 import { joinCaption } from '@bluebell/functions/domain/text';
-import { formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/timeText';
-import { getDay } from '@bluebell/functions/domain/time/zonedTime';
+import { formatRelativeDateTime } from '@bluebell/functions/domain/time/timeText';
 import ListRow from '../../../components/ListRow';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useSalon from '../../../hooks/useSalon';
@@ -10,7 +9,7 @@ import { formatNoteTitle } from '../../../utils/clinicalText';
 export default function VisitRow({ customerId, at, services, badge, onPress }) {
   const { business, today } = useSalon();
   const customerName = useCustomerDirectory().getName(customerId);
-  const timeText = `${formatRelativeDay(getDay(at, business.timezone), today)} ${formatTime(at, business.timezone)}`;
+  const timeText = formatRelativeDateTime(at, business.timezone, today);
 
   return (
     <ListRow

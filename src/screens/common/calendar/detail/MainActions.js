@@ -36,8 +36,9 @@ export default function MainActions({ appointment, isBusy, setStatus }) {
       </Row>
     );
   }
-  if (nextStatus)
+  if (nextStatus) {
     return <Button label={FORWARD_LABELS[nextStatus]} onPress={() => setStatus(nextStatus)} {...buttonProps} />;
+  }
   if (status !== 'completed' || !canSell) return null;
   if (!invoiceId) return <Button label="Checkout" icon="cart" onPress={openCheckout} {...buttonProps} />;
   return <Button label="View invoice" icon="receipt" onPress={() => openScreen('Invoice', { id: invoiceId })} />;

@@ -1,5 +1,5 @@
 import { joinCaption } from '@bluebell/functions/domain/text';
-import { formatRelativeDay, formatTime } from '@bluebell/functions/domain/time/timeText';
+import { formatRelativeDateTime } from '@bluebell/functions/domain/time/timeText';
 import { getDay, getDayStart } from '@bluebell/functions/domain/time/zonedTime';
 import { useFormikContext } from 'formik';
 import Button from '../../../../components/Button';
@@ -26,9 +26,7 @@ export default function FirstAvailableButton() {
     const { start, staffId } = result;
     const day = getDay(start, timezone);
     setValues((currentValues) => ({ ...currentValues, day, start, staffId }));
-    showToast(
-      joinCaption(staff.byId[staffId].name, `${formatRelativeDay(day, today)} at ${formatTime(start, timezone)}`),
-    );
+    showToast(joinCaption(staff.byId[staffId].name, formatRelativeDateTime(start, timezone, today)));
   }
 
   return (

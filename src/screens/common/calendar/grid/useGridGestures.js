@@ -55,8 +55,9 @@ export default function useGridGestures({ grid, viewport, canDrag, onDrop, onSwi
     if (mode === 'swipe' && direction !== 0) onSwipe(direction);
     if (mode === 'drag') {
       const target = getDropTarget(grid, { block, origin, point });
-      if (target.column.key !== column.key || target.startMinute !== block.startMinute)
+      if (target.column.key !== column.key || target.startMinute !== block.startMinute) {
         onDrop(block.appointment, target);
+      }
     }
   }
 
