@@ -2,6 +2,21 @@ import which from 'which';
 import { HOST } from '../environment.js';
 import { SetupError } from './preflight.js';
 
+const DISABLED_FEATURES = [
+  // Otherwise every new window renders its address bar's popups, which takes more CPU time than loading the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  // Playwright disables these too, but a second --disable-features replaces its list.
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'AimEnabled',
+];
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Playwright's launch options for the installed Chromium, kept on loopback. */
@@ -14,6 +29,7 @@ export function getChromiumOptions() {
     args: [
       '--disable-background-networking',
       '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
     ],
   };
