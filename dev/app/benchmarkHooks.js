@@ -1,5 +1,6 @@
 // What the benchmark asks of the live-query cache. Each function is a thunk.
 import { fetchQuery } from '../../src/services/firestoreReads';
+import { BUSINESS_QUERY } from '../../src/services/queries/session';
 import { evictResult, selectQueryEntry } from '../../src/store/queryCacheSlice';
 import { selectUser } from '../../src/store/sessionSlice';
 
@@ -35,4 +36,11 @@ export async function timeIdleQueries(_dispatch, getState, { idleQueryKeys }) {
   const startMs = performance.now();
   const results = await Promise.all([...idleQueryKeys].map((queryKey) => fetchQuery(user, JSON.parse(queryKey))));
   return { floorMs: performance.now() - startMs, readCount: countReads(results) };
+}
+
+/** Resolves once the server has dropped every query, which a read on the same stream confirms. */
+export async function stopAllListeners(_dispatch, getState, { listeners }) {
+  if (listeners.size === 0) return;
+  listeners.forEach((listener) => listener.stop());
+  await fetchQuery(selectUser(getState()), BUSINESS_QUERY);
 }
