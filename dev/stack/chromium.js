@@ -26,6 +26,8 @@ export function getChromiumOptions() {
   if (!executablePath) throw new SetupError('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
   return {
     executablePath,
+    // Playwright's own handler would exit before a script has stopped its emulators.
+    handleSIGINT: false,
     args: [
       '--disable-background-networking',
       '--disable-gpu',

@@ -4,15 +4,14 @@ import { SPACE } from '../../constants/layout';
 import AppText from '../AppText';
 import Divider from '../Divider';
 
-const INITIAL_ROW_COUNT = 12;
-const ROWS_PER_STEP = 30;
+const ROWS_PER_STEP = 25;
 
 /**
  * A list for a Sheet with `isScrollable={false}`, which renders more rows as it is scrolled. It is not a FlatList,
  * because on the web one that is opened from inside another FlatList does not scroll.
  */
 export default function SheetList({ items, getKey = (item) => item.id, renderRow, emptyMessage, onEndReached }) {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [rowCount, setRowCount] = useState(ROWS_PER_STEP);
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
