@@ -1,19 +1,21 @@
 import { getMinuteOfDay } from '../functions/domain/time/zonedTime.js';
 
-// No two neighbours are more than four hours apart, so one of them is always in the midday range.
+// Two hours apart and without daylight saving, so exactly one of them is always in the midday range.
 const TIMEZONES = [
-  'America/New_York',
-  'America/Los_Angeles',
-  'Pacific/Honolulu',
-  'Pacific/Auckland',
-  'Australia/Brisbane',
-  'Asia/Bangkok',
-  'Asia/Dubai',
-  'Europe/Berlin',
-  'Atlantic/Azores',
+  'Pacific/Pago_Pago',
+  'Pacific/Gambier',
+  'America/Phoenix',
+  'America/Panama',
   'America/Sao_Paulo',
+  'Atlantic/Cape_Verde',
+  'Africa/Lagos',
+  'Africa/Nairobi',
+  'Asia/Karachi',
+  'Asia/Bangkok',
+  'Asia/Tokyo',
+  'Pacific/Noumea',
 ];
-const MIDDAY_MINUTES = { from: 11 * 60, to: 15 * 60 };
+const MIDDAY_MINUTES = { from: 13 * 60, to: 15 * 60 };
 
 /** A zone in which `now` is in the middle of a working day: the machine's own if possible. */
 export function findMiddayTimezone(now) {

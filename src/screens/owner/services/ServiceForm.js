@@ -45,7 +45,7 @@ export default function ServiceForm({ service = NEW_SERVICE }) {
     >
       <Card>
         <Field name="name" label="Name" autoFocus={!service.id} />
-        <Grid columns={2}>
+        <Grid>
           <Field name="durationMin" label="Duration" as={NumberInput} suffix="min" />
           <Field name="price" label="Price" as={AmountInput} />
         </Grid>
