@@ -1,6 +1,7 @@
 import { MAX_TRIALS_PER_USER, planNewBusiness } from '../domain/business/newBusiness.js';
 import { createBusinessSchema } from '../domain/business/schemas.js';
 import { parseInput, Refusal } from '../domain/refusal.js';
+import { runWriteTransaction } from '../pipeline/runWriteTransaction.js';
 import { switchBusiness } from './switchBusiness.js';
 import { assertUserExists, getAccountRef, getVerifiedUser, hashEmail } from './users.js';
 
@@ -21,7 +22,7 @@ export async function createBusiness(dependencies, { auth, data }) {
   // Trials are counted by address, so deleting the account and signing up again does not reset the count.
   const trialHolder = hashEmail(user.email);
 
-  const businessId = await db.runTransaction(async (transaction) => {
+  const businessId = await runWriteTransaction(db, async (transaction) => {
     const lastCreation = (await transaction.get(accountRef)).get('lastCreation');
     if (key && key === lastCreation?.key) return lastCreation.businessId;
     await assertTrialAvailable(db, transaction, trialHolder);

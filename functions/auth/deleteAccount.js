@@ -1,5 +1,6 @@
 import { codeInputSchema } from '../domain/auth/schemas.js';
 import { parseInput } from '../domain/refusal.js';
+import { runWriteTransaction } from '../pipeline/runWriteTransaction.js';
 import { buildMembersQuery } from './memberships.js';
 import { redeemCode } from './oneTimeCodes.js';
 import { assertNotSoleOwner } from './soleOwnership.js';
@@ -9,7 +10,7 @@ import { getAccountRef, getVerifiedUser } from './users.js';
 const UNBOUND_MEMBER_FIELDS = { userId: null, invitationStatus: null, email: null, phone: null };
 
 function eraseUserDocuments(db, uid) {
-  return db.runTransaction(async (transaction) => {
+  return runWriteTransaction(db, async (transaction) => {
     await assertNotSoleOwner(db, transaction, uid);
     const members = await transaction.get(buildMembersQuery(db, uid));
     members.forEach(({ ref }) => transaction.update(ref, UNBOUND_MEMBER_FIELDS));

@@ -3,10 +3,8 @@ import { CODE_LENGTH, planCodeAttempt, planCodeRequest } from '../domain/auth/co
 import { composeCodeEmail } from '../domain/auth/emails.js';
 import { Refusal } from '../domain/refusal.js';
 import { DAY_MS } from '../domain/time/durations.js';
+import { runWriteTransaction } from '../pipeline/runWriteTransaction.js';
 import { hashEmail } from './users.js';
-
-// Concurrent attempts on one address contend for one document, and each must be counted.
-const MAX_TRANSACTION_ATTEMPTS = 20;
 
 /** `purpose` is part of the hash, so that a sign-in code cannot confirm a deletion. */
 function hashCode({ code, purpose, salt }) {
@@ -16,14 +14,11 @@ function hashCode({ code, purpose, salt }) {
 /** Atomically stores the `state` that `planUpdate(storedState)` returns, and resolves to its whole result. */
 function updateCodeState(db, email, planUpdate) {
   const ref = db.collection('oneTimeCodes').doc(hashEmail(email));
-  return db.runTransaction(
-    async (transaction) => {
-      const update = planUpdate((await transaction.get(ref)).data());
-      transaction.set(ref, { ...update.state, expireAt: new Date(update.state.windowEndsAt + DAY_MS) });
-      return update;
-    },
-    { maxAttempts: MAX_TRANSACTION_ATTEMPTS },
-  );
+  return runWriteTransaction(db, async (transaction) => {
+    const update = planUpdate((await transaction.get(ref)).data());
+    transaction.set(ref, { ...update.state, expireAt: new Date(update.state.windowEndsAt + DAY_MS) });
+    return update;
+  });
 }
 
 export async function sendCode({ db, getNow, senders }, { email, purpose }) {

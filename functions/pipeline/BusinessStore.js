@@ -3,9 +3,7 @@ import { AggregateField, FieldValue } from 'firebase-admin/firestore';
 import { fromKeys, indexBy, isPlainObject, mapValues, omit, unique } from 'remeda';
 import { Refusal } from '../domain/refusal.js';
 import { buildQuery, toRecord } from './firestoreQuery.js';
-
-// Tills contend for the invoice counter, and the SDK's default of 5 attempts fails under a burst.
-const MAX_TRANSACTION_ATTEMPTS = 20;
+import { runWriteTransaction } from './runWriteTransaction.js';
 
 /** A value for `merge` that removes its key. */
 export const DELETE_FIELD = FieldValue.delete();
@@ -157,19 +155,16 @@ export function getBusinessRef(db, businessId) {
 
 /** Runs `operation(store)` atomically. It may run more than once, so it must have no other side effects. */
 export function runBusinessTransaction(db, businessId, operation) {
-  return db.runTransaction(
-    async (transaction) => {
-      const store = new BusinessStore(getBusinessRef(db, businessId), transaction);
-      try {
-        const result = await operation(store);
-        store.flushWrites(transaction);
-        return result;
-      } finally {
-        store.close();
-      }
-    },
-    { maxAttempts: MAX_TRANSACTION_ATTEMPTS },
-  );
+  return runWriteTransaction(db, async (transaction) => {
+    const store = new BusinessStore(getBusinessRef(db, businessId), transaction);
+    try {
+      const result = await operation(store);
+      store.flushWrites(transaction);
+      return result;
+    } finally {
+      store.close();
+    }
+  });
 }
 
 /** Runs `operation(store)` on a consistent snapshot without locks. Writes, such as a log entry, follow in a batch. */

@@ -3,10 +3,6 @@ import { partition, sortBy } from 'remeda';
 import { Refusal } from '../../functions/domain/refusal.js';
 import { acceptsCommand, applyCommand } from './model/index.js';
 
-// The emulator reports a query that lost a lock as INVALID_ARGUMENT with this text, which the SDK does not retry.
-const EMULATOR_ABORT_MESSAGE = 'Transaction is invalid or closed.';
-const MAX_ATTEMPTS = 5;
-
 /** Reads what the model cannot predict and the reply omits: generated ids, and the split of a refund. */
 const LOAD_DETAILS_BY_COMMAND = {
   async checkout(salon, { lines }, { id }) {
@@ -22,7 +18,7 @@ const LOAD_DETAILS_BY_COMMAND = {
 };
 
 /** Resolves to an outcome, `{ request, result }` or `{ request, refusal }`. Any other error is a violation. */
-export async function sendRequest(run, request, attemptCount = 1) {
+export async function sendRequest(run, request) {
   const { name, input, callerId, key } = request;
   try {
     const result = await run.salon.runCommand(name, input, { as: callerId, key });
@@ -30,10 +26,6 @@ export async function sendRequest(run, request, attemptCount = 1) {
     return { request, result };
   } catch (error) {
     if (error instanceof Refusal) return { request, refusal: error };
-    if (error.details === EMULATOR_ABORT_MESSAGE && attemptCount < MAX_ATTEMPTS) {
-      run.stepNames.push('resend after an emulator lock timeout');
-      return sendRequest(run, request, attemptCount + 1);
-    }
     throw new Error(`${name} threw ${error}; request=${JSON.stringify(request)}`, { cause: error });
   }
 }
