@@ -1,29 +1,33 @@
 // `npm run screenshots`: captures every screen case and its states. docs/development.md lists the options.
-import { chromium } from '@playwright/test';
+import { chromium, errors } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
+import pMap from 'p-map';
+import { countBy, identity } from 'remeda';
 import { createDemoSalon, findDemoSalon } from '../../dev/demo/demoSalon.js';
 import { startBackend } from '../../dev/stack/backend.js';
 import { getChromiumOptions } from '../../dev/stack/chromium.js';
 import { runScript } from '../../dev/stack/runScript.js';
 import { buildWebApp, serveWebApp } from '../../dev/stack/webBuild.js';
-import { openSignedIn, waitForScreen } from '../browser/appDriver.js';
-import { OPEN_SIGN_IN_STEP_BY_NAME } from '../browser/signInSteps.js';
 import { PHONE_VIEWPORT } from '../browser/viewports.js';
-import { getCasePath, SCREEN_CASES } from '../screens/index.js';
+import { listSalonCaptures, listSignInCaptures } from './captures.js';
 import { CREATE_SALON_BY_NAME } from './salons.js';
 
 const SETTLE_DELAY_MS = 400;
 const STEP_TIMEOUT_MS = 15_000;
+const OPTIONAL_STEP_TIMEOUT_MS = 5_000;
 
 const { values: options } = parseArgs({
   options: {
     only: { type: 'string', default: '.' },
     salons: { type: 'string', default: Object.keys(CREATE_SALON_BY_NAME).join() },
     sizes: { type: 'string', default: '360x740,390x844,820x1180,1280x800' },
-    as: { type: 'string' },
+    as: { type: 'string', default: 'owner,manager,practitioner,doctor' },
+    'one-role': { type: 'boolean', default: false },
     'text-scale': { type: 'string', default: '1' },
-    'skip-states': { type: 'boolean', default: false },
     dark: { type: 'boolean', default: false },
+    output: { type: 'string', default: 'screenshots' },
+    concurrency: { type: 'string', default: String(availableParallelism()) },
     attach: { type: 'boolean', default: false },
   },
 });
@@ -37,36 +41,44 @@ function scaleText(scale) {
   }
 }
 
-async function capturePage(browser, filePrefix, preparePage) {
-  const page = await browser.newPage({ viewport: PHONE_VIEWPORT, colorScheme: options.dark ? 'dark' : 'light' });
-  page.setDefaultTimeout(STEP_TIMEOUT_MS);
-  page.on('console', (message) => message.type() === 'error' && console.error(`${filePrefix}: ${message.text()}`));
-  await preparePage(page).catch((error) => console.error(`${filePrefix}: ${error.message.split('\n')[0]}`));
-  await page.evaluate(scaleText, Number(options['text-scale']));
+/** Resolves to false if an optional state's control is absent. */
+async function tryEnterState(page, { enterState, isOptional }) {
+  if (isOptional) page.setDefaultTimeout(OPTIONAL_STEP_TIMEOUT_MS);
+  try {
+    await enterState?.(page);
+    return true;
+  } catch (error) {
+    if (isOptional && error instanceof errors.TimeoutError) return false;
+    throw error;
+  }
+}
 
+async function saveScreenshots(page, filePrefix) {
+  await page.evaluate(scaleText, Number(options['text-scale']));
   for (const size of options.sizes.split(',')) {
     const [width, height] = size.split('x').map(Number);
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(SETTLE_DELAY_MS);
-    await page.screenshot({ path: `${filePrefix}.${size}.png` });
+    await page.screenshot({ path: `${filePrefix}.${size}.png`, timeout: STEP_TIMEOUT_MS });
   }
-  await page.close();
 }
 
-async function captureCase(browser, { salonName, salon, demoSalon }, screenCase) {
-  const isEmpty = salonName === 'empty';
-  // A computed path leads to a record, and the empty salon has none.
-  if (isEmpty && typeof screenCase.path === 'function') return;
-  const path = await getCasePath(screenCase, demoSalon);
-  const states = isEmpty || options['skip-states'] ? [] : Object.entries(screenCase.states ?? {});
-
-  for (const [stateName, enterState] of [[], ...states]) {
-    const fileName = [screenCase.name, stateName, options.as].filter(Boolean).join('-');
-    await capturePage(browser, `screenshots/${salonName}/${fileName}`, async (page) => {
-      await openSignedIn(page, salon, { path, as: options.as ?? screenCase.as });
-      await waitForScreen(page, salonName === 'demo' && !options.as ? screenCase.readyText : /\w/);
-      await enterState?.(page);
-    });
+async function runCapture(browser, capture) {
+  const filePrefix = `${options.output}/${capture.directory}/${capture.name}`;
+  const page = await browser.newPage({ viewport: PHONE_VIEWPORT, colorScheme: options.dark ? 'dark' : 'light' });
+  page.setDefaultTimeout(STEP_TIMEOUT_MS);
+  page.on('console', (message) => message.type() === 'error' && console.error(`${filePrefix}: ${message.text()}`));
+  try {
+    await capture.openScreen(page);
+    if (!(await tryEnterState(page, capture))) return 'absent';
+    await saveScreenshots(page, filePrefix);
+    return 'captured';
+  } catch (error) {
+    console.error(`${filePrefix}: ${error.message.split('\n')[0]}`);
+    return 'failed';
+  } finally {
+    await page.evaluate(() => globalThis.stopAllListeners?.());
+    await page.close();
   }
 }
 
@@ -78,15 +90,16 @@ await runScript(async (onExit) => {
   const browser = await chromium.launch(getChromiumOptions());
   onExit(() => browser.close());
 
-  const namePattern = new RegExp(options.only);
-  for (const [name, openStep] of Object.entries(OPEN_SIGN_IN_STEP_BY_NAME)) {
-    if (namePattern.test(name)) await capturePage(browser, `screenshots/sign-in/${name}`, openStep);
-  }
+  const captures = listSignInCaptures();
+  const aliases = options['one-role'] ? null : options.as.split(',');
   for (const salonName of options.salons.split(',')) {
     const salon = await CREATE_SALON_BY_NAME[salonName](demoSalon);
-    for (const screenCase of SCREEN_CASES.filter(({ name }) => namePattern.test(name))) {
-      await captureCase(browser, { salonName, salon, demoSalon }, screenCase);
-    }
-    console.log(`Wrote screenshots/${salonName}/`);
+    captures.push(...listSalonCaptures({ salonName, salon, demoSalon, aliases }));
   }
+
+  const selectedCaptures = captures.filter(({ name }) => new RegExp(options.only).test(name));
+  const concurrency = Number(options.concurrency);
+  const outcomes = await pMap(selectedCaptures, (capture) => runCapture(browser, capture), { concurrency });
+  console.log(`Wrote ${options.output}/:`, countBy(outcomes, identity()));
+  if (outcomes.includes('failed')) throw new Error('Some captures failed');
 });

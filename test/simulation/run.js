@@ -1,6 +1,7 @@
 // `npm run simulate`: docs/correctness.md describes the options.
 import { parseArgs } from 'node:util';
-import { range, times } from 'remeda';
+import pMap from 'p-map';
+import { range } from 'remeda';
 import { startBackend } from '../../dev/stack/backend.js';
 import { SetupError } from '../../dev/stack/preflight.js';
 import { runScript } from '../../dev/stack/runScript.js';
@@ -37,15 +38,12 @@ await runScript(async (onExit) => {
   const { seeds, concurrency, shouldAttach, ...seedOptions } = parseOptions();
   if (!shouldAttach) await startBackend({ onExit });
 
-  const results = [];
-  async function runWorker() {
-    while (seeds.length > 0) {
-      const result = await simulateSeed({ ...seedOptions, seed: seeds.shift() });
-      printSeedResult(result);
-      results.push(result);
-    }
+  async function runSeed(seed) {
+    const result = await simulateSeed({ ...seedOptions, seed });
+    printSeedResult(result);
+    return result;
   }
-  await Promise.all(times(concurrency, runWorker));
+  const results = await pMap(seeds, runSeed, { concurrency });
 
   printTotals(results);
   const failedSeeds = results.filter((result) => result.violation).map((result) => result.seed);
