@@ -33,8 +33,10 @@ export function evictIdleQueries(dispatch, getState, { listeners, idleQueryKeys 
 /** Reads the queries of the screens that were left since the last eviction, all at once, with the bare SDK. */
 export async function timeIdleQueries(_dispatch, getState, { idleQueryKeys }) {
   const user = selectUser(getState());
+  // The other keys are those of callables and aggregations, which have floors of their own.
+  const descriptors = [...idleQueryKeys].filter((queryKey) => queryKey.startsWith('{')).map((key) => JSON.parse(key));
   const startMs = performance.now();
-  const results = await Promise.all([...idleQueryKeys].map((queryKey) => fetchQuery(user, JSON.parse(queryKey))));
+  const results = await Promise.all(descriptors.map((descriptor) => fetchQuery(user, descriptor)));
   return { floorMs: performance.now() - startMs, readCount: countReads(results) };
 }
 

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectQueryEntry, storeResult } from '../store/queryCacheSlice';
+import { cacheIdleResult } from '../store/liveQueries';
+import { selectQueryEntry } from '../store/queryCacheSlice';
 import useAsyncResult from './useAsyncResult';
 
 /** As useAsyncResult, but shows the last result for `queryKey`, which must be unique in the app, while it loads. */
@@ -10,7 +11,7 @@ export default function useCachedAsyncResult(queryKey, load) {
   const cachedData = useSelector((state) => selectQueryEntry(state, queryKey)?.data);
 
   useEffect(() => {
-    if (query.data !== undefined) dispatch(storeResult({ queryKey, data: query.data }));
+    if (query.data !== undefined) dispatch(cacheIdleResult(queryKey, query.data));
   }, [dispatch, query.data, queryKey]);
 
   return useMemo(

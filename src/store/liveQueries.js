@@ -51,12 +51,20 @@ const startListener = (queryKey) => (dispatch, getState) => {
 const markResultIdle =
   (queryKey) =>
   (dispatch, _getState, { idleQueryKeys }) => {
+    // Deleting first moves a known key to the end of the eviction order.
+    idleQueryKeys.delete(queryKey);
     idleQueryKeys.add(queryKey);
     if (idleQueryKeys.size <= MAX_IDLE_RESULT_COUNT) return;
     const [oldestQueryKey] = idleQueryKeys;
     idleQueryKeys.delete(oldestQueryKey);
     dispatch(evictResult({ queryKey: oldestQueryKey }));
   };
+
+/** Caches a result that has no listener, such as a callable's. */
+export const cacheIdleResult = (queryKey, data) => (dispatch) => {
+  dispatch(storeResult({ queryKey, data }));
+  dispatch(markResultIdle(queryKey));
+};
 
 function getListenerKey(state, queryKey) {
   return `${selectScope(state)}/${queryKey}`;
