@@ -6,10 +6,14 @@ import palette from '../../constants/palette';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import useSalon from '../../hooks/useSalon';
 import { openBusiness } from '../../services/account';
+import useConfirmLeave from './useConfirmLeave';
 
 export default function BusinessRow({ summary: { businessId, name, type, role } }) {
   const { business: currentBusiness } = useSalon();
-  const opening = useAsyncAction(() => openBusiness(businessId));
+  const confirmLeave = useConfirmLeave();
+  const opening = useAsyncAction(async () => {
+    if (await confirmLeave()) await openBusiness(businessId);
+  });
   const { icon, hue } = BUSINESS_TYPES[type];
   const rowProps = { icon, hue, title: name, caption: capitalize(role) };
 

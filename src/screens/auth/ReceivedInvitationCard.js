@@ -6,9 +6,13 @@ import { SPACE } from '../../constants/layout';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import { declineInvitation, openBusiness } from '../../services/account';
 import { askConfirmation, showToast } from '../../store/feedback';
+import useConfirmLeave from './useConfirmLeave';
 
 export default function ReceivedInvitationCard({ summary: { businessId, name, role }, onDeclined }) {
-  const accept = useAsyncAction(() => openBusiness(businessId));
+  const confirmLeave = useConfirmLeave();
+  const accept = useAsyncAction(async () => {
+    if (await confirmLeave()) await openBusiness(businessId);
+  });
   const decline = useAsyncAction(async () => {
     const isConfirmed = await askConfirmation({
       title: `Decline to join ${name}?`,

@@ -6,11 +6,13 @@ import useSalon from '../../hooks/useSalon';
 import { createBusiness } from '../../services/account';
 import { createCommandKey } from '../../services/callables';
 import { getDeviceRegion } from '../../services/regions';
+import useConfirmLeave from './useConfirmLeave';
 
 export const TRIAL_OFFER_TEXT = `Free for ${TRIAL_DAYS} days, with no card needed.`;
 
 export default function useNewBusinessForm() {
   const { member } = useSalon();
+  const confirmLeave = useConfirmLeave();
   const [initialValues] = useState(() => ({
     key: createCommandKey(),
     name: '',
@@ -18,5 +20,11 @@ export default function useNewBusinessForm() {
     ownerName: member?.name ?? '',
     ...getDeviceRegion(),
   }));
-  return useForm({ schema: createBusinessSchema, initialValues, onSubmit: createBusiness });
+  return useForm({
+    schema: createBusinessSchema,
+    initialValues,
+    async onSubmit(input) {
+      if (await confirmLeave()) await createBusiness(input);
+    },
+  });
 }
