@@ -1,13 +1,13 @@
 import { markup } from '@bluebell/functions/domain/html';
 import { formatMoney } from '@bluebell/functions/domain/money/amountText';
 import { joinCaption } from '@bluebell/functions/domain/text';
-import { formatDay } from '@bluebell/functions/domain/time/timeText';
+import { formatDay, formatDayRange } from '@bluebell/functions/domain/time/timeText';
 import { sumBy } from 'remeda';
 import { ACCOUNT_LABELS } from '../../constants/moneyLabels';
 import { createDocument } from './documentPage';
 import { renderTable } from './documentTable';
-import { PAGE_NUMBER_STYLES } from './pageNumbers';
 
+const STYLES = markup`<style>table { font-size: 0.85em; }</style>`;
 const STATEMENT_FIELDS = ['opening', 'moneyIn', 'moneyOut', 'closing'];
 
 const toNumericColumn = (title) => ({ title, isNumeric: true });
@@ -50,12 +50,12 @@ function renderEntries(entries, business) {
 }
 
 /** `entries` are oldest first, each with its `title`, `partyName` and `authorName`. */
-export function createCashBookDocument({ business, subtitle, statements, entries }) {
+export function createCashBookDocument({ business, range, subtitle, statements, entries }) {
   const body = markup`
-    ${PAGE_NUMBER_STYLES}
+    ${STYLES}
     <h2>Balances</h2>
     ${renderStatements(statements, business)}
     <h2>Entries</h2>
     ${renderEntries(entries, business)}`;
-  return createDocument({ business, title: 'Cash book', subtitle, body });
+  return createDocument({ business, title: 'Cash book', subtitle, subject: formatDayRange(range), body });
 }

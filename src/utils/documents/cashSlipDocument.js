@@ -1,7 +1,15 @@
 import { markup } from '@bluebell/functions/domain/html';
 import { partition } from 'remeda';
+import { renderFacts } from './documentFacts';
 import { createDocument } from './documentPage';
 import { renderTable } from './documentTable';
+
+const STYLES = markup`
+  <style>
+    dl { margin-bottom: 1em; }
+    .signatures { display: flex; flex-wrap: wrap; column-gap: 4em; }
+    .signatures p { flex: 1 1 16em; margin-top: 5em; border-top: 0.5pt solid; }
+  </style>`;
 
 function renderSection({ title, lines }) {
   const toRow = ({ label, value }) => [label, value];
@@ -19,9 +27,10 @@ function renderSection({ title, lines }) {
  * `sections` are `{ title, lines: [{ label, value, isTotal }] }`; `signers` label the signature lines.
  */
 export function createCashSlipDocument({ facts, sections, signers, ...page }) {
-  const renderFact = ({ label, value }) => value && markup`<p><span class="muted">${label}:</span> ${value}</p>`;
-  const renderSignature = (signer) =>
-    markup`<p class="muted keep-together" style="max-width: 20em; margin-top: 4em; border-top: 0.5pt solid">${signer}</p>`;
-  const body = markup`<div style="margin-bottom: 1em">${facts.map(renderFact)}</div>${sections.map(renderSection)}${signers.map(renderSignature)}`;
+  const body = markup`
+    ${STYLES}
+    ${renderFacts(facts)}
+    ${sections.map(renderSection)}
+    <div class="signatures muted keep-together">${signers.map((signer) => markup`<p>${signer}</p>`)}</div>`;
   return createDocument({ ...page, body });
 }

@@ -6,27 +6,31 @@ import { joinCaption } from '@bluebell/functions/domain/text';
 import { formatDay } from '@bluebell/functions/domain/time/timeText';
 import { getDay } from '@bluebell/functions/domain/time/zonedTime';
 import { CHART_FIELD_LABELS, NOTE_FIELD_LABELS } from '../../constants/clinicalLabels';
-import {
-  formatAmendmentHeading,
-  formatConsentSignature,
-  formatNoteSignature,
-  formatNoteTitle,
-  listFilledFields,
-} from '../clinicalText';
+import { LIGHT_PALETTE as colors } from '../../constants/palette';
+import { formatAmendmentHeading, formatConsentSignature, formatNoteSignature, formatNoteTitle } from '../clinicalText';
+import { renderFacts } from './documentFacts';
 import { createDocument } from './documentPage';
 
-function renderField({ label, text }) {
-  return markup`<p><strong>${label}:</strong> ${text}</p>`;
+const STYLES = markup`
+  <style>
+    section h2 { padding-top: 1em; margin-top: 1em; border-top: 0.5pt solid ${colors.fieldEdge}; }
+    .alert { padding: 0.5em 0.8em; border: 1pt solid; border-radius: 4pt; color: ${colors.danger}; font-weight: 800; }
+    .amendment { padding-left: 0.8em; border-left: 2pt solid ${colors.brand}; }
+  </style>`;
+
+/** Without `blankText`, the fields of `labels` that `record` leaves blank are omitted. */
+function renderFields(record, labels, blankText) {
+  return renderFacts(Object.entries(labels).map(([name, label]) => ({ label, value: record[name] || blankText })));
 }
 
 function renderNote({ day, services, content, signature, amendments }, timezone) {
   const renderAmendment = (amendment) =>
-    renderField({ label: formatAmendmentHeading(amendment, timezone), text: amendment.text });
+    markup`<p class="amendment"><strong>${formatAmendmentHeading(amendment, timezone)}</strong><br />${amendment.text}</p>`;
   return markup`
     <section class="keep-together">
       <h2>${joinCaption(formatDay(day), formatNoteTitle(services))}</h2>
-      ${listFilledFields(content, NOTE_FIELD_LABELS).map(renderField)}
-      ${content.followUpDay && renderField({ label: 'Follow-up', text: formatDay(content.followUpDay) })}
+      ${renderFields(content, NOTE_FIELD_LABELS)}
+      ${content.followUpDay && renderFacts([{ label: 'Follow-up', value: formatDay(content.followUpDay) }])}
       <p class="muted">${formatNoteSignature(signature, timezone)}</p>
       ${amendments.map(renderAmendment)}
     </section>`;
@@ -49,22 +53,20 @@ export function createChartDocument({ business, customer, chart, timeline, today
   const entries = timeline.filter((entry) => entry.status !== 'draft');
   const renderEntry = (entry) =>
     entry.kind === 'note' ? renderNote(entry, business.timezone) : renderConsent(entry, business.timezone);
-  const chartFields = Object.entries(CHART_FIELD_LABELS).map(([name, label]) => ({
-    label,
-    text: chart[name] || 'None recorded',
-  }));
   const birthdayText = customer.birthday && `Born ${formatBirthday(customer.birthday)}`;
 
   const body = markup`
+    ${STYLES}
     <h2>${customer.name}</h2>
     <p class="muted">${joinCaption(birthdayText, formatPhone(customer.phone, business.country))}</p>
-    ${chart.alert && renderField({ label: 'Alert', text: chart.alert })}
-    ${chartFields.map(renderField)}
+    ${chart.alert && markup`<p class="alert">${chart.alert}</p>`}
+    ${renderFields(chart, CHART_FIELD_LABELS, 'None recorded')}
     ${entries.map(renderEntry)}`;
   return createDocument({
     business,
     title: 'Clinical chart',
     subtitle: joinCaption('Confidential', formatDay(today)),
+    subject: joinCaption(customer.name, birthdayText),
     body,
   });
 }

@@ -11,6 +11,7 @@ export function createReportCsv(content) {
   const { range, previousRange } = report;
   const tables = buildReportTables(content, {
     formatAmount: (amount) => formatPlainAmount(amount, business.currency),
+    formatChange: (percentChange) => percentChange,
     formatDate: (day) => day,
   });
 

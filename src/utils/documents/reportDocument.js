@@ -3,16 +3,21 @@ import { formatMoney } from '@bluebell/functions/domain/money/amountText';
 import { formatDay, formatDayRange } from '@bluebell/functions/domain/time/timeText';
 import { createDocument } from './documentPage';
 import { renderTable } from './documentTable';
-import { PAGE_NUMBER_STYLES } from './pageNumbers';
 import { renderRevenueChart } from './reportChart';
 import { buildReportTables } from './reportTables';
 
 const STYLES = markup`
   <style>
-    .keep-together th.numeric { width: 19%; }
+    table { font-size: 0.9em; }
+    .keep-together th.numeric { width: 20%; }
     .day-table { break-before: page; }
-    .day-table table { font-size: 0.85em; white-space: nowrap; }
+    .day-table table { font-size: 0.75em; white-space: nowrap; }
   </style>`;
+
+function formatPercentChange(percentChange) {
+  if (percentChange === 0) return '0';
+  return `${percentChange > 0 ? '+' : '−'}${Math.abs(percentChange).toLocaleString('en')}`;
+}
 
 function renderSection({ title, note, header, rows, totalRow }, className) {
   const columns = header.map((columnTitle, index) => ({ title: columnTitle, isNumeric: index > 0 }));
@@ -28,6 +33,7 @@ export function createReportDocument(content) {
   const { business, today, report } = content;
   const { figureTables, breakdownTables, currentTables, dayTable } = buildReportTables(content, {
     formatAmount: (amount) => formatMoney(amount, business),
+    formatChange: formatPercentChange,
     formatDate: (day) => formatDay(day, 'd MMM yyyy'),
   });
 
@@ -38,7 +44,6 @@ export function createReportDocument(content) {
   ];
   const body = markup`
     ${STYLES}
-    ${PAGE_NUMBER_STYLES}
     <p class="muted">${notes.join(' ')}</p>
     <h2>Revenue by ${report.unit}</h2>
     ${renderRevenueChart(report, business.currency)}

@@ -34,24 +34,30 @@ function buildSummedTable({ title, labelTitle, columns, records }, formatAmount)
   };
 }
 
-function buildFigureTable({ title, explanation, lines }, formatAmount) {
+function buildFigureTable({ title, explanation, lines }, { formatAmount, formatChange }) {
   function toRow({ label, value, previousValue, percentChange, isCount }) {
     const formatValue = isCount ? String : formatAmount;
-    return [label, formatValue(value), formatValue(previousValue), percentChange ?? ''];
+    return [
+      label,
+      formatValue(value),
+      formatValue(previousValue),
+      percentChange === null ? '' : formatChange(percentChange),
+    ];
   }
   const [[totalLine], otherLines] = partition(lines, (line) => line.isTotal);
   const header = ['Figure', 'This period', 'Period before', 'Change (%)'];
   return { title, note: explanation, header, rows: otherLines.map(toRow), totalRow: totalLine && toRow(totalLine) };
 }
 
-/** `formatAmount` and `formatDate` decide whether cells are for reading or for a spreadsheet. */
-export function buildReportTables({ report, currentTotals, today }, { formatAmount, formatDate }) {
+/** `formatters` (`formatAmount`, `formatChange`, `formatDate`) decide whether cells are for reading or a spreadsheet. */
+export function buildReportTables({ report, currentTotals, today }, formatters) {
+  const { formatAmount, formatDate } = formatters;
   const toBreakdownTable = ({ title, rows, labelTitle = 'Name' }) =>
     buildSummedTable({ title, labelTitle, columns: BREAKDOWN_COLUMNS, records: rows }, formatAmount);
   const days = report.days.map((figures) => ({ ...figures, label: formatDate(figures.day) }));
 
   return {
-    figureTables: Object.values(report.figureSections).map((section) => buildFigureTable(section, formatAmount)),
+    figureTables: Object.values(report.figureSections).map((section) => buildFigureTable(section, formatters)),
     breakdownTables: Object.values(report.breakdownSections)
       .filter(({ rows }) => rows.length > 0)
       .map(toBreakdownTable),

@@ -6,10 +6,15 @@ import { formatNoteTitle } from '../clinicalText';
 import { createDocument } from './documentPage';
 import { renderTable } from './documentTable';
 
+const STYLES = markup`
+  <style>
+    table { font-size: 0.9em; }
+    td p { min-width: 11em; margin: 0; }
+  </style>`;
 const COLUMNS = ['Visit', 'Treatment', 'Product and lot'].map((title) => ({ title }));
 
 function renderLines(lines) {
-  return lines.filter(Boolean).map((line) => markup`<p style="min-width: 10em">${line}</p>`);
+  return lines.filter(Boolean).map((line) => markup`<p>${line}</p>`);
 }
 
 function listTreatmentLines({ content, amendments }) {
@@ -33,15 +38,23 @@ export function createTreatmentRegisterDocument({ business, doctor, range, rows,
         formatTime(at, business.timezone),
       ],
       [markup`<strong>${formatNoteTitle(services)}</strong>`, ...listTreatmentLines(row)],
-      [content?.product, content?.lot],
+      [content?.product, content?.lot && `Lot ${content.lot}`],
     ].map(renderLines);
   }
 
   const { name, title, licence } = doctor;
   const body = markup`
+    ${STYLES}
     <h2>${name}</h2>
     <p class="muted">${joinCaption(title, licence && `Licence ${licence.number}, ${licence.issuer}`)}</p>
-    ${renderTable({ columns: COLUMNS, rows: rows.map(toCells) })}
-    <p class="muted">${formatCount(rows.length, 'treatment')}</p>`;
-  return createDocument({ business, title: 'Treatment register', subtitle: formatDayRange(range), body });
+    <h2>${formatCount(rows.length, 'treatment')}</h2>
+    ${renderTable({ columns: COLUMNS, rows: rows.map(toCells) })}`;
+  const subtitle = formatDayRange(range);
+  return createDocument({
+    business,
+    title: 'Treatment register',
+    subtitle,
+    subject: joinCaption(name, subtitle),
+    body,
+  });
 }
