@@ -1,3 +1,4 @@
+import { range, sortBy } from 'remeda';
 import { addDays, countDaysBetween } from '../../../functions/domain/time/days.js';
 import { MINUTE_MS } from '../../../functions/domain/time/durations.js';
 import { checkOutVisit, sellOpeningCards } from '../sales.js';
@@ -52,6 +53,16 @@ async function advanceVisit(salon, visit, { visitIndex, isCheckedOut = true }) {
   if (isCheckedOut) await checkOutVisit(salon, visit, visitIndex);
 }
 
+/** Books every visit, then advances them in the order of their ends, so that invoice numbers follow the clock. */
+async function runVisits(salon, day, visitPlans) {
+  const bookings = [];
+  for (const plan of visitPlans) bookings.push({ plan, visit: await bookVisit(salon, { ...plan, day }) });
+  for (const { plan, visit } of sortBy(bookings, (booking) => booking.visit.end)) {
+    if (plan.isNoShow) await setStatusAt(salon, visit, 'no_show', visit.end);
+    else await advanceVisit(salon, visit, plan);
+  }
+}
+
 export async function setUp(salon) {
   const licence = { number: 'MD-20417', issuer: 'State Medical Board', expiresAt: addDays(salon.today, 48) };
   await salon.runCommand('savePractitionerProfile', { staffId: salon.staff.doctor.id, licence });
@@ -60,20 +71,22 @@ export async function setUp(salon) {
 
 export async function runPastDay(salon, day) {
   const firstVisitIndex = countDaysBetween(day, salon.today) * PAST_VISITS_PER_DAY;
-  for (let visitIndex = firstVisitIndex; visitIndex < firstVisitIndex + PAST_VISITS_PER_DAY; visitIndex += 1) {
+  const visitPlans = range(firstVisitIndex, firstVisitIndex + PAST_VISITS_PER_DAY).map((visitIndex) => {
     const planIndex = visitIndex % DAY_PLAN.length;
     // The first customer holds a course for the first service of the plan.
     const customer = salon.customers[planIndex === 0 ? 0 : visitIndex % salon.customers.length];
-    const visit = await bookVisit(salon, { day, planIndex, customer });
-    if (visitIndex % 19 === 0) await setStatusAt(salon, visit, 'no_show', visit.end);
-    else await advanceVisit(salon, visit, { visitIndex });
-  }
+    return { planIndex, customer, visitIndex, isNoShow: visitIndex % 19 === 0 };
+  });
+  await runVisits(salon, day, visitPlans);
 }
 
 export async function runToday(salon) {
-  for (const planIndex of DAY_PLAN.keys()) {
-    const visit = await bookVisit(salon, { day: salon.today, planIndex, customer: salon.customers[planIndex] });
-    if (planIndex === 2) await setStatusAt(salon, visit, 'no_show', visit.end);
-    else await advanceVisit(salon, visit, { visitIndex: planIndex, isCheckedOut: planIndex % 5 !== 0 });
-  }
+  const visitPlans = range(0, DAY_PLAN.length).map((planIndex) => ({
+    planIndex,
+    customer: salon.customers[planIndex],
+    visitIndex: planIndex,
+    isNoShow: planIndex === 2,
+    isCheckedOut: planIndex % 5 !== 0,
+  }));
+  await runVisits(salon, salon.today, visitPlans);
 }
