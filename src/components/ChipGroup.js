@@ -1,11 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
 import Chip from './Chip';
-import Row from './Row';
+import ChipRow from './ChipRow';
 
-/** One choice among `options`: `[{ value, label, icon }]`. It wraps, or scrolls sideways when `isScrollable`. */
-export default function ChipGroup({ label, options, value, onChange, isScrollable = false }) {
-  const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={!isScrollable}>
+/** One choice among `options`: `[{ value, label, icon }]`. */
+export default function ChipGroup({ label, options, value, onChange, isScrollable }) {
+  return (
+    <ChipRow role="radiogroup" aria-label={label} isScrollable={isScrollable}>
       {options.map(({ value: optionValue, ...chipProps }) => (
         <Chip
           key={String(optionValue)}
@@ -16,21 +15,6 @@ export default function ChipGroup({ label, options, value, onChange, isScrollabl
           {...chipProps}
         />
       ))}
-    </Row>
-  );
-  if (!isScrollable) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
-      {chips}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-});

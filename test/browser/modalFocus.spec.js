@@ -40,3 +40,12 @@ test('nested sheets each hold the focus, and return it to their openers', async 
   await page.keyboard.press('Escape');
   await expect(outerOpener).toBeFocused();
 });
+
+test('a sheet opened from a sheet starts in its first field', async ({ page, openApp }) => {
+  await openApp('/checkout');
+
+  await page.getByRole('button', { name: 'Choose a customer' }).click();
+  await page.getByRole('button', { name: 'New customer' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toBeFocused();
+});

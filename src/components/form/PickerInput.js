@@ -50,6 +50,7 @@ export default function PickerInput({ label, value, onChange, options, error }) 
 const styles = StyleSheet.create({
   dropdown: {
     ...typography.input,
+    fontFamily: 'System',
     flex: 1,
     minWidth: 0,
     minHeight: FIELD_HEIGHT - 2,

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import palette from '../../constants/palette';
 import typography from '../../constants/typography';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import SheetShownContext from '../overlay/SheetShownContext';
 import { getInputSurfaceStyle } from './inputSurface';
 
 export default function TextBox({
@@ -21,6 +22,13 @@ export default function TextBox({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef(null);
+
+  // `autoFocus` acts on mount, when the sheet underneath still traps the focus, so it is repeated after presentation.
+  const needsFocus = useContext(SheetShownContext) && inputProps.autoFocus;
+  useEffect(() => {
+    if (needsFocus) inputRef.current.focus();
+  }, [needsFocus]);
 
   function handleBlur() {
     setIsFocused(false);
@@ -36,6 +44,7 @@ export default function TextBox({
         </AppText>
       ) : null}
       <InputComponent
+        ref={inputRef}
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={value ?? ''}

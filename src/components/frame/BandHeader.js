@@ -21,7 +21,9 @@ export default function BandHeader({ title, subtitle, actions, children }) {
           </AppText>
           {subtitle ? <AppText color="onBrand">{subtitle}</AppText> : null}
         </Stack>
-        {actions}
+        <Row wrap={isWide} style={styles.actions}>
+          {actions}
+        </Row>
       </Row>
       {children}
     </Stack>
@@ -39,4 +41,5 @@ const styles = StyleSheet.create({
   },
   wideBand: { paddingHorizontal: SPACE.xl, borderRadius: RADIUS.header },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  actions: { maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 import { filterBySearchText } from '@bluebell/functions/domain/text';
 import { useState } from 'react';
+import { sortBy } from 'remeda';
 import useIsWide from '../../hooks/useIsWide';
 import Button from '../Button';
 import Icon from '../Icon';
@@ -10,6 +11,7 @@ import Sheet from './Sheet';
 import SheetList from './SheetList';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 7;
+const MAX_UNSORTED_OPTION_COUNT = 25;
 
 /**
  * A searchable list of `options`: `[{ value, label, caption, detail, icon, hue, avatarName }]`.
@@ -28,7 +30,10 @@ export default function OptionSheet({
   const [searchText, setSearchText] = useState('');
   const isSearchable = options.length > MAX_UNSEARCHED_OPTION_COUNT || options.length === 0;
 
-  const matches = filterBySearchText(options, searchText, (option) => `${option.label} ${option.caption ?? ''}`);
+  // In a long list the current choice would be out of sight, so it comes first.
+  const isChoiceFirst = !isMultiple && options.length > MAX_UNSORTED_OPTION_COUNT;
+  const orderedOptions = isChoiceFirst ? sortBy(options, ({ value }) => !selectedValues.includes(value)) : options;
+  const matches = filterBySearchText(orderedOptions, searchText, (option) => `${option.label} ${option.caption ?? ''}`);
   const unselectedIcon = isMultiple ? <Icon name="ellipse" size={24} color="muted" /> : null;
 
   function selectOption(value) {

@@ -12,6 +12,7 @@ import IconButton from '../IconButton';
 import Row from '../Row';
 import Stack from '../Stack';
 import FeedbackHost from './FeedbackHost';
+import SheetShownContext from './SheetShownContext';
 import SlideIn from './SlideIn';
 
 /**
@@ -22,6 +23,7 @@ export default function Sheet({ title, subtitle, onClose, footer, isScrollable =
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const isScreenVisible = useIsScreenVisible();
+  const [isShown, setIsShown] = useState(false);
   // Captured during the first render, because Modal looks for the opener only after `autoFocus` has moved the focus.
   const [restoreFocus] = useState(captureFocus);
   useEffect(() => restoreFocus, [restoreFocus]);
@@ -40,6 +42,7 @@ export default function Sheet({ title, subtitle, onClose, footer, isScrollable =
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       <GestureRoot style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
@@ -58,13 +61,15 @@ export default function Sheet({ title, subtitle, onClose, footer, isScrollable =
               </Stack>
               <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
             </Row>
-            {isScrollable ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.body, styles.listBody]}>{children}</View>
-            )}
+            <SheetShownContext value={isShown}>
+              {isScrollable ? (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                  {children}
+                </ScrollView>
+              ) : (
+                <View style={[styles.body, styles.listBody]}>{children}</View>
+              )}
+            </SheetShownContext>
             {footer ? (
               <Stack gap={SPACE.sm} style={styles.footer}>
                 {footer}
