@@ -91,6 +91,16 @@ test('past no-shows show while booking', async ({ page, openApp, salon }) => {
   await expect(getVisibleText(page, '1 past no-show')).toBeVisible();
 });
 
+test('a practitioner, who cannot undo a no-show, is asked first', async ({ page, openApp, salon }) => {
+  const { id } = await addAppointment(salon, { start: getLocalInstant(salon, '10:00') });
+  await openApp(`/calendar/appointments/${id}`, { as: 'practitioner' });
+
+  await page.getByRole('button', { name: 'No-show' }).click();
+  await page.getByRole('button', { name: 'Mark no-show' }).click();
+
+  await expect(getVisibleText(page, 'Marked as no-show')).toBeVisible();
+});
+
 test('a cancellation points out who on the waiting list fits the freed time', async ({ page, openApp, salon }) => {
   const { id, day, staffId } = await addAppointment(salon, { start: getLocalInstant(salon, '8:00', 1) });
   await salon.runCommand('saveWaitlistEntry', {

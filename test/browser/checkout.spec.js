@@ -223,3 +223,15 @@ test.describe('at the desk', () => {
     ]);
   });
 });
+
+test('rotating a tablet keeps what was typed into an open sheet', async ({ page, openApp }) => {
+  await openApp('/checkout', { as: 'manager' });
+  await addToCart(page, 'Hot stone massage');
+  await page.getByRole('button', { name: 'Add voucher' }).click();
+  await page.getByLabel('Voucher code').fill('SPRING');
+
+  await page.setViewportSize(DESK_VIEWPORT);
+  await page.getByLabel('Search by name or SKU').waitFor();
+
+  await expect(page.getByLabel('Voucher code')).toHaveValue('SPRING');
+});

@@ -96,3 +96,13 @@ test('the same cart in two windows charges once', async ({ page, context, salon 
 
   expect(await chargeCart(otherPage, salon)).toEqual(invoice);
 });
+
+test('signing out after a restart warns that the sale is not confirmed', async ({ page }) => {
+  const deliverRequest = await interceptCheckout(page);
+  await deliverRequest();
+
+  await page.goto('/settings');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Your last sale is not confirmed' })).toContainText('Invoices');
+});

@@ -54,3 +54,16 @@ test('the owner writes off part of a debt', async ({ page, openApp }) => {
 
   await expect(getVisibleText(page, 'Owes', { exact: true }).locator('..')).toContainText('₫50,000');
 });
+
+for (const [screenName, path] of Object.entries({ 'the till': '/checkout', 'a booking': '/calendar/book' })) {
+  test(`a debt is collected from ${screenName}, which then shows none`, async ({ page, openApp }) => {
+    await openApp(`${path}?customerId=${customerId}`, { as: 'manager' });
+
+    await page.getByRole('button', { name: 'Collect' }).click();
+    await page.getByRole('button', { name: 'Collect ₫200,000' }).click();
+    await page.getByRole('button', { name: 'Done' }).click();
+
+    await expect(page).toHaveURL(new RegExp(path));
+    await expect(page.getByRole('button', { name: 'Collect' })).toBeHidden();
+  });
+}

@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../functions/domain/time/durations.js';
+import { chainSteps, clickButton, clickRadio, clickSwitch, fillField } from './steps.js';
 
 const COUNT_TEXT = /\d+ appointments?/;
 
@@ -18,33 +19,53 @@ async function getPrefilledFormPath(salon) {
   return `/calendar/book?${new URLSearchParams({ customerId, staffId, serviceIds, start: start - 7 * DAY_MS })}`;
 }
 
-function createButtonClick(name) {
-  return (page) => page.getByRole('button', { name }).first().click();
-}
-
 export default [
   {
     route: 'Calendar',
     path: '/calendar',
     readyText: COUNT_TEXT,
-    states: { staffFilter: createButtonClick('Show staff'), goToDate: createButtonClick('Go to date') },
+    states: {
+      staffFilter: clickButton('Show staff'),
+      goToDate: clickButton('Go to date'),
+      cancelVisit: chainSteps(clickButton('Confirmed'), clickButton('Cancel visit')),
+    },
   },
-  { route: 'Calendar', variant: 'week', path: '/calendar?view=week', readyText: COUNT_TEXT },
-  { route: 'Calendar', variant: 'practitioner', as: 'practitioner', path: '/calendar', readyText: COUNT_TEXT },
+  {
+    route: 'Calendar',
+    variant: 'week',
+    path: '/calendar?view=week',
+    readyText: COUNT_TEXT,
+    states: { onePerson: chainSteps(clickButton('Show staff'), clickRadio('Mai Pham')) },
+  },
+  {
+    route: 'Calendar',
+    variant: 'practitioner',
+    as: 'practitioner',
+    path: '/calendar',
+    readyText: COUNT_TEXT,
+    states: { noShow: chainSteps(clickButton('Confirmed'), clickButton('No-show')) },
+  },
   {
     route: 'AppointmentForm',
     path: getPrefilledFormPath,
     readyText: 'First available',
     states: {
-      services: createButtonClick('Add a service'),
-      series: (page) => page.getByRole('switch', { name: 'Repeat' }).click(),
+      services: clickButton('Add a service'),
+      series: clickSwitch('Repeat'),
+      customer: clickButton('Customer:'),
+      newCustomer: chainSteps(clickButton('Customer:'), clickButton('New customer')),
+      discard: chainSteps(fillField('Note', 'Running late'), clickButton('Back')),
     },
   },
   {
     route: 'Appointment',
     path: async (salon) => `/calendar/appointments/${(await findSeriesVisit(salon)).id}`,
     readyText: 'Consumables',
-    states: { consumables: createButtonClick('Record consumables'), cancel: createButtonClick('Cancel visit') },
+    states: {
+      consumables: clickButton('Record consumables'),
+      product: chainSteps(clickButton('Record consumables'), clickButton('Add a product')),
+      cancel: clickButton('Cancel visit'),
+    },
   },
   {
     route: 'Appointment',
@@ -56,18 +77,27 @@ export default [
     route: 'Waitlist',
     path: '/calendar/waiting-list',
     readyText: 'Mornings',
-    states: { entry: createButtonClick('Mornings') },
+    states: { entry: clickButton('Mornings'), remove: chainSteps(clickButton('Mornings'), clickButton('Remove from')) },
   },
   {
     route: 'WorkingHours',
     path: async (salon) => `/calendar/hours?staffId=${salon.staff.beautician.id}`,
     readyText: 'Every week',
-    states: { workingDay: createButtonClick('Break 13:00'), timeOff: createButtonClick('Holiday') },
+    states: {
+      workingDay: clickButton('Break 13:00'),
+      timeOff: clickButton('Holiday'),
+      removeTimeOff: chainSteps(clickButton('Holiday'), clickButton('Remove')),
+      clear: clickButton('Clear'),
+    },
   },
   {
     route: 'Rooms',
     path: '/settings/rooms',
     readyText: 'Stone room',
-    states: { room: createButtonClick('Stone room') },
+    states: {
+      room: clickButton('Stone room'),
+      services: chainSteps(clickButton('Stone room'), clickButton('Services that use it')),
+      remove: chainSteps(clickButton('Stone room'), clickButton('Remove')),
+    },
   },
 ];

@@ -1,3 +1,5 @@
+import { chainSteps, clickButton, clickRadio, fillField } from './steps.js';
+
 async function getUnbilledVisitPath(salon) {
   const [customer] = await salon.listRecords('customers', { where: [['name', '==', 'Linh Tran']], limit: 1 });
   const [appointment] = await salon.listRecords('appointments', {
@@ -11,20 +13,8 @@ async function getUnbilledVisitPath(salon) {
   return `/checkout?appointmentId=${appointment.id}`;
 }
 
-const clickButton = (scope, name) => scope.getByRole('button', { name }).click();
-const clickRadio = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-
-async function addServices(page) {
-  for (const serviceName of ['Express facial', 'Chemical peel']) {
-    await clickButton(page, 'Add item');
-    await clickButton(page.getByRole('dialog'), serviceName);
-  }
-}
-
-const withServices = (enterState) => async (page) => {
-  await addServices(page);
-  await enterState(page);
-};
+const addItem = (name) => chainSteps(clickButton('Add item'), clickButton(name));
+const addServices = chainSteps(addItem('Express facial'), addItem('Chemical peel'));
 
 export default [
   {
@@ -33,7 +23,11 @@ export default [
     as: 'manager',
     path: '/checkout',
     readyText: 'The cart is empty',
-    states: { catalog: (page) => clickButton(page, 'Add item'), parked: (page) => clickButton(page, 'parked') },
+    states: {
+      catalog: clickButton('Add item'),
+      parked: clickButton('parked'),
+      deleteParked: chainSteps(clickButton('parked'), clickButton('Delete the cart')),
+    },
   },
   {
     route: 'Checkout',
@@ -41,19 +35,20 @@ export default [
     path: getUnbilledVisitPath,
     readyText: 'left after',
     states: {
-      card: withServices((page) => clickRadio(page, 'Card')),
-      cash: withServices((page) => page.getByLabel('Cash received').fill('250')),
-      prepaid: withServices((page) => clickRadio(page, 'Prepaid')),
-      split: withServices(async (page) => {
-        await clickRadio(page, 'Split');
-        await page.getByLabel('Amount of payment 1').fill('50');
-      }),
-      line: withServices((page) => clickButton(page, 'Express facial')),
-      voucher: (page) => clickButton(page, 'Add voucher'),
-      tip: withServices(async (page) => {
-        await clickButton(page, 'Add tip');
-        await clickRadio(page, '10%');
-      }),
+      card: chainSteps(addServices, clickRadio('Card')),
+      cash: chainSteps(addServices, fillField('Cash received', '250')),
+      prepaid: chainSteps(addServices, clickRadio('Prepaid')),
+      split: chainSteps(
+        addServices,
+        clickRadio('Split'),
+        fillField('Amount of payment 1', '50'),
+        clickButton('Add a payment'),
+      ),
+      line: chainSteps(addServices, clickButton('Express facial')),
+      performer: chainSteps(clickButton('Hot stone massage'), clickButton('Done by')),
+      voucher: clickButton('Add voucher'),
+      tip: chainSteps(addServices, clickButton('Add tip'), clickRadio('10%')),
+      clear: clickButton('Clear'),
     },
   },
 ];

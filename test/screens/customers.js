@@ -1,3 +1,5 @@
+import { clickButton, clickRadio } from './steps.js';
+
 async function findRegularCustomerId(salon) {
   const [customer] = await salon.listRecords('customers', { where: [['name', '==', 'Linh Tran']], limit: 1 });
   return customer.id;
@@ -9,12 +11,12 @@ export default [
     route: 'Customer',
     path: async (salon) => `/customers/${await findRegularCustomerId(salon)}`,
     readyText: 'Completed',
-    states: { notes: (page) => page.getByRole('radio', { name: 'Notes' }).click() },
+    states: { notes: clickRadio('Notes'), invoices: clickRadio('Invoices'), allCards: clickButton('Show all') },
   },
   {
     route: 'CustomerForm',
     path: async (salon) => `/customers/edit?id=${await findRegularCustomerId(salon)}`,
     readyText: 'Delete customer',
-    states: { deleteDialog: (page) => page.getByRole('button', { name: 'Delete customer' }).click() },
+    states: { deleteDialog: clickButton('Delete customer') },
   },
 ];

@@ -1,3 +1,5 @@
+import { chainSteps, clickButton, clickRadio } from './steps.js';
+
 async function findRecord(salon, collection, ...where) {
   const [record] = await salon.listRecords(collection, { where, limit: 1 });
   return record;
@@ -12,19 +14,15 @@ async function findMixedInvoiceId(salon) {
   return stockMove.invoiceId;
 }
 
-const clickButton = (name) => (page) => page.getByRole('main').getByRole('button', { name }).last().click();
-
-const openPreview = (buttonName) => async (page) => {
-  await clickButton(buttonName)(page);
-  await page.getByRole('group', { name: 'What will change' }).waitFor();
-};
+const waitForPreview = (page) => page.getByRole('group', { name: 'What will change' }).waitFor();
+const openPreview = (buttonName) => chainSteps(clickButton(buttonName), waitForPreview);
 
 export default [
   {
     route: 'Invoices',
     path: '/invoices',
     readyText: /Invoice \d/,
-    states: { itemFilter: clickButton('Item') },
+    states: { dateFilter: clickButton('Dates'), itemFilter: clickButton('Item'), methodFilter: clickButton('Paid by') },
   },
   {
     route: 'Invoice',
@@ -65,7 +63,7 @@ export default [
     route: 'Debts',
     path: '/debts',
     readyText: 'unpaid invoice',
-    states: { oldestFirst: (page) => page.getByRole('radio', { name: 'Oldest first' }).click() },
+    states: { oldestFirst: clickRadio('Oldest first') },
   },
   {
     route: 'DebtStatement',
@@ -88,7 +86,10 @@ export default [
     route: 'EndingCards',
     path: '/offers/sold-cards',
     readyText: 'Last day',
-    states: { active: (page) => page.getByRole('radio', { name: 'Active' }).click() },
+    states: {
+      active: clickRadio('Active'),
+      cancelImported: chainSteps(clickRadio('Active'), clickButton('Nadia Karim'), clickButton('Cancel card')),
+    },
   },
   {
     route: 'Card',

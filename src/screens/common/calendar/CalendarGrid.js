@@ -1,30 +1,34 @@
-import { getInstant, getMinuteOfDay } from '@bluebell/functions/domain/time/zonedTime';
-import { useCallback, useMemo, useState } from 'react';
+import { getInstant } from '@bluebell/functions/domain/time/zonedTime';
+import { useCallback, useMemo } from 'react';
 import EmptyState from '../../../components/EmptyState';
 import useAppNavigation from '../../../hooks/useAppNavigation';
-import { getServerNow } from '../../../services/serverClock';
-import { buildColumns, findColumnIndex, getBookingMinute, getMinuteRange } from './grid/columns';
+import useIsWide from '../../../hooks/useIsWide';
+import { buildColumns, getBookingMinute } from './grid/columns';
 import TimeGrid from './grid/TimeGrid';
 import useMoveAppointment from './useMoveAppointment';
+import WeekBoard from './weekBoard/WeekBoard';
 
-/** Connects the time grid to the calendar's data and commands. `focus` is `{ day, staffId?, start? }` to scroll to. */
-export default function CalendarGrid({ calendar, days, staff, focus, onSwipe }) {
-  const { business } = calendar;
-  const { timezone } = business;
+/** Connects the grids to the calendar's data and commands. `focus` is `{ day, staffId?, start? }` to scroll to. */
+export default function CalendarGrid({ calendar, days, staff, focus, isLoaded, onSwipe }) {
+  const { timezone } = calendar.business;
   const { openScreen } = useAppNavigation();
+  const isWide = useIsWide();
   const { appointments, moveAppointment } = useMoveAppointment(calendar.appointments);
-  const [openedAt] = useState(() => getServerNow());
   const columns = useMemo(
     () => buildColumns({ ...calendar, appointments }, { days, staff }),
     [appointments, calendar, days, staff],
   );
 
-  const openBookingForm = useCallback(
+  const bookSlot = useCallback(
     (column, slotMinute) => {
       const start = getInstant(column.day, getBookingMinute(column, slotMinute), timezone);
       openScreen('AppointmentForm', { staffId: column.member.id, start: String(start) });
     },
     [openScreen, timezone],
+  );
+  const bookDay = useCallback(
+    ({ day, member }) => openScreen('AppointmentForm', { staffId: member.id, day }),
+    [openScreen],
   );
   const openAppointment = useCallback(({ id }) => openScreen('Appointment', { id }), [openScreen]);
 
@@ -41,16 +45,10 @@ export default function CalendarGrid({ calendar, days, staff, focus, onSwipe }) 
       />
     );
   }
-  return (
-    <TimeGrid
-      columns={columns}
-      minuteRange={getMinuteRange(business, columns)}
-      focusedColumnIndex={findColumnIndex(columns, focus)}
-      focusedMinute={getMinuteOfDay(focus.start ?? openedAt, timezone)}
-      onSlotPress={openBookingForm}
-      onAppointmentPress={openAppointment}
-      onDrop={handleDrop}
-      onSwipe={onSwipe}
-    />
-  );
+
+  const gridProps = { columns, focus, onAppointmentPress: openAppointment, onDrop: handleDrop, onSwipe };
+  // A week by the hour is legible only for one person, and only on a wide screen.
+  const fitsTimeGrid = days.length === 1 || (staff.length === 1 && isWide);
+  if (fitsTimeGrid) return <TimeGrid onSlotPress={bookSlot} {...gridProps} />;
+  return <WeekBoard staff={staff} isLoaded={isLoaded} onFreePress={bookDay} {...gridProps} />;
 }

@@ -1,4 +1,5 @@
 import { addDays, getWeekRange, listDays } from '@bluebell/functions/domain/time/days';
+import { formatDayRange } from '@bluebell/functions/domain/time/timeText';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import Screen from '../../../components/frame/Screen';
@@ -28,7 +29,7 @@ export default function CalendarScreen({ day: dayParam, view: viewParam, start, 
   const day = parseDayParam(dayParam) ?? today;
   const days = useMemo(() => (view === 'week' ? listDays(getWeekRange(day)) : [day]), [day, view]);
   const { calendar, appointmentsQuery } = useCalendar(days);
-  const staffFilter = useStaffFilter({ view, appointments: calendar.appointments, focusedStaffId: staffId });
+  const staffFilter = useStaffFilter({ view, appointments: calendar.appointments });
 
   function showView(newView) {
     setPreferredView(newView);
@@ -37,8 +38,12 @@ export default function CalendarScreen({ day: dayParam, view: viewParam, start, 
 
   const showDay = (newDay) => navigation.setParams({ day: toDayParam(newDay, today) });
   const stepPeriod = (direction) => showDay(addDays(day, direction * days.length));
-  const stepper = <PeriodStepper view={view} onStep={stepPeriod} onToday={() => showDay(today)} />;
-  const phoneNavigation = view === 'day' ? <WeekStrip day={day} onChange={showDay} /> : stepper;
+  const phoneNavigation =
+    view === 'day' ? (
+      <WeekStrip day={day} onChange={showDay} />
+    ) : (
+      <PeriodStepper view={view} label={formatDayRange(getWeekRange(day))} onStep={stepPeriod} />
+    );
   const grid = (
     <CalendarGrid
       key={view}
@@ -46,6 +51,7 @@ export default function CalendarScreen({ day: dayParam, view: viewParam, start, 
       days={days}
       staff={staffFilter.visibleStaff}
       focus={{ day, staffId, start: parseInstantParam(start) }}
+      isLoaded={Boolean(appointmentsQuery.data)}
       onSwipe={stepPeriod}
     />
   );
@@ -55,10 +61,12 @@ export default function CalendarScreen({ day: dayParam, view: viewParam, start, 
       isTab
       isScrollable={false}
       title={formatCalendarTitle({ day, view, today, isWide })}
-      subtitle={appointmentsQuery.data ? formatAppointmentCounts(appointmentsQuery.data) : '…'}
+      subtitle={appointmentsQuery.data ? formatAppointmentCounts(appointmentsQuery.data) : 'Loading…'}
       actions={
         <>
-          {isWide && stepper}
+          {isWide && (
+            <PeriodStepper view={view} label="Today" onLabelPress={() => showDay(today)} onStep={stepPeriod} />
+          )}
           <ViewSwitch value={view} onChange={showView} />
         </>
       }

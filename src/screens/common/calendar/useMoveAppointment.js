@@ -1,5 +1,6 @@
 import { getDayFields } from '@bluebell/functions/domain/appointments/appointmentRecord';
-import { formatTime } from '@bluebell/functions/domain/time/timeText';
+import { formatDay, formatTime } from '@bluebell/functions/domain/time/timeText';
+import { getDay } from '@bluebell/functions/domain/time/zonedTime';
 import { useEffect, useMemo, useRef } from 'react';
 import { pick } from 'remeda';
 import useOptimisticCommand from '../../../hooks/useOptimisticCommand';
@@ -42,7 +43,10 @@ export default function useMoveAppointment(storedAppointments) {
   async function moveAppointment(appointment, slot) {
     const result = await saveSlot(appointment, slot);
     if (!result) return;
-    const message = addRequesterNotice(`Moved to ${formatTime(slot.start, business.timezone)}`, result);
+    const day = getDay(slot.start, business.timezone);
+    const timeText = formatTime(slot.start, business.timezone);
+    const slotText = day === appointment.day ? timeText : `${formatDay(day, 'EEEE')} ${timeText}`;
+    const message = addRequesterNotice(`Moved to ${slotText}`, result);
     showToast(message, { action: { label: 'Undo', onPress: () => undoMove(appointment) } });
   }
 

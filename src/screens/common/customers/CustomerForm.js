@@ -20,7 +20,7 @@ const GENDER_OPTIONS = [
   { value: 'female', label: 'Female' },
   { value: 'male', label: 'Male' },
   { value: 'other', label: 'Other' },
-  { value: null, label: 'Skip' },
+  { value: null, label: 'Not set' },
 ];
 
 export default function CustomerForm({ customer = NEW_CUSTOMER }) {

@@ -18,7 +18,12 @@ export default function CustomerSummary({ customer }) {
   const openForCustomer = (routeName) => openScreen(routeName, { customerId: customer.id });
   const moneyFigures = [
     { label: 'Spent', value: formatBalance(account?.totalSpent) },
-    { label: 'Debt', value: formatBalance(account?.debt), color: hasDebt ? 'danger' : 'text' },
+    {
+      label: 'Debt',
+      value: formatBalance(account?.debt),
+      color: hasDebt ? 'danger' : 'text',
+      onPress: () => openForCustomer('DebtStatement'),
+    },
   ];
 
   return (
@@ -31,11 +36,23 @@ export default function CustomerSummary({ customer }) {
       />
       <ButtonRow>
         <Button label="Book" icon="calendar" isWrite onPress={() => openForCustomer('AppointmentForm')} />
-        {hasDebt && (
-          <Button label="Collect debt" variant="secondary" isWrite onPress={() => openForCustomer('CollectDebt')} />
+        {canSeeMoney && (
+          <Button
+            label="New sale"
+            icon="cart"
+            variant="secondary"
+            isWrite
+            onPress={() => openForCustomer('Checkout')}
+          />
         )}
-        {canSeeMoney && !hasDebt && (
-          <Button label="New sale" variant="secondary" isWrite onPress={() => openForCustomer('Checkout')} />
+        {hasDebt && (
+          <Button
+            label="Collect debt"
+            icon="wallet"
+            variant="secondary"
+            isWrite
+            onPress={() => openForCustomer('CollectDebt')}
+          />
         )}
       </ButtonRow>
       {canSeeMoney && <CustomerCards customerId={customer.id} />}

@@ -9,6 +9,7 @@ import usePagedQuery from '../../../hooks/usePagedQuery';
 import useSalon from '../../../hooks/useSalon';
 import { buildCustomerVisitsQuery } from '../../../services/queries/customers';
 import { getServiceSymbol } from '../../../utils/catalogDisplay';
+import { formatServiceNames } from '../calendar/appointmentText';
 
 const PAGE_SIZE = 15;
 
@@ -25,7 +26,7 @@ export default function CustomerVisits({ customerId }) {
     return (
       <ListRow
         {...getServiceSymbol(services.byId[appointment.serviceIds[0]])}
-        title={appointment.items.map((item) => item.name).join(', ')}
+        title={formatServiceNames(appointment.items)}
         caption={joinCaption(startText, staff.byId[appointment.staffId]?.name)}
         badge={APPOINTMENT_STATUS_DISPLAY[appointment.status]}
         onPress={() => openScreen('Appointment', { id: appointment.id })}

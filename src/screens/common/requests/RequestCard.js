@@ -1,13 +1,14 @@
+import { formatInterval } from '@bluebell/functions/domain/availability/conflictText';
 import { formatPhone } from '@bluebell/functions/domain/phone';
 import { formatCount, joinCaption } from '@bluebell/functions/domain/text';
-import { formatDay, formatTime } from '@bluebell/functions/domain/time/timeText';
+import { formatDay } from '@bluebell/functions/domain/time/timeText';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
 import Fact from '../../../components/Fact';
+import Grid from '../../../components/Grid';
 import ListRow from '../../../components/ListRow';
-import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import { SPACE } from '../../../constants/layout';
 import useAppNavigation from '../../../hooks/useAppNavigation';
@@ -35,7 +36,6 @@ export default function RequestCard({ request }) {
   const { data: customer } = useLiveQuery(buildCustomerQuery(request.customerId));
 
   const dayText = request.day === today ? 'Today' : formatDay(request.day, 'EEE d MMM');
-  const timeText = [request.start, request.end].map((instant) => formatTime(instant, business.timezone)).join('–');
 
   return (
     <Card role="group" aria-label={`Request from ${customerName}`} style={styles.card}>
@@ -48,13 +48,12 @@ export default function RequestCard({ request }) {
         />
         <Divider />
       </Stack>
-      <Row gap={SPACE.xl} align="flex-start">
-        <Fact label="When" value={`${dayText}, ${timeText}`} />
-        <Stack fill>
-          <Fact label="With" value={staff.byId[request.staffId]?.name} />
-        </Stack>
-      </Row>
-      <Fact label="For" value={formatServiceNames(request.items)} />
+      <Grid columns={2}>
+        <Fact label="Day" value={dayText} />
+        <Fact label="Time" value={formatInterval(request, business.timezone)} />
+        <Fact label="For" value={formatServiceNames(request.items)} />
+        <Fact label="With" value={staff.byId[request.staffId]?.name} />
+      </Grid>
       {request.note ? <AppText color="secondary">“{request.note}”</AppText> : null}
       <RequestActions request={request} customerName={customerName} />
     </Card>

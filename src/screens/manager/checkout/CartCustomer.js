@@ -2,10 +2,12 @@ import { formatPhone } from '@bluebell/functions/domain/phone';
 import { getCardStatus } from '@bluebell/functions/domain/posting/cardBalance';
 import { formatCount, joinCaption } from '@bluebell/functions/domain/text';
 import { useDispatch } from 'react-redux';
+import Button from '../../../components/Button';
 import CustomerPickerSheet from '../../../components/customers/CustomerPickerSheet';
 import IconButton from '../../../components/IconButton';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
+import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useLiveQuery from '../../../hooks/useLiveQuery';
@@ -17,6 +19,7 @@ import useTill from './useTill';
 export default function CartCustomer() {
   const dispatch = useDispatch();
   const { business, today, formatMoney } = useSalon();
+  const { openScreen } = useAppNavigation();
   const { getEntry, getName } = useCustomerDirectory();
   const { customerId, cards } = useTill().facts;
   const { data: account } = useLiveQuery(customerId && buildCustomerAccountQuery(customerId));
@@ -26,9 +29,10 @@ export default function CartCustomer() {
   const cardCount = Object.values(cards).filter(
     (card) => card.customerId && getCardStatus(card, today) === 'active',
   ).length;
+  const hasDebt = account?.debt > 0;
   const standing = joinCaption(
     cardCount > 0 && formatCount(cardCount, 'card'),
-    account?.debt > 0 && `owes ${formatMoney(account.debt)}`,
+    hasDebt && `owes ${formatMoney(account.debt)}`,
   );
 
   return (
@@ -41,7 +45,17 @@ export default function CartCustomer() {
             caption={standing || formatPhone(getEntry(customerId)?.phone, business.country)}
             onPress={picker.open}
             trailing={
-              <IconButton icon="close" label="Remove customer" variant="plain" onPress={() => setCustomer(null)} />
+              <>
+                {hasDebt && (
+                  <Button
+                    label="Collect"
+                    variant="link"
+                    isWrite
+                    onPress={() => openScreen('CollectDebt', { customerId })}
+                  />
+                )}
+                <IconButton icon="close" label="Remove customer" variant="plain" onPress={() => setCustomer(null)} />
+              </>
             }
           />
         ) : (

@@ -6,7 +6,6 @@ import SearchInput from '../../../components/SearchInput';
 import Stack from '../../../components/Stack';
 import { SPACE } from '../../../constants/layout';
 import { useNamedRecords, useProducts, useServices } from '../../../hooks/useCatalog';
-import useIsWide from '../../../hooks/useIsWide';
 import { CARD_TEMPLATES_QUERY } from '../../../services/queries/catalog';
 import { TEMPLATE_GROUPS } from '../../../utils/catalogDisplay';
 import { toOptions } from '../../../utils/options';
@@ -17,7 +16,6 @@ import CatalogTile from './CatalogTile';
 const GROUP_OPTIONS = toOptions({ service: 'Services', product: 'Products', ...TEMPLATE_GROUPS });
 
 export default function Catalog({ columnCount, onAdd, onScan }) {
-  const isWide = useIsWide();
   const services = useServices().active;
   const products = useProducts().active;
   const cardTemplates = useNamedRecords(CARD_TEMPLATES_QUERY).active;
@@ -69,13 +67,7 @@ export default function Catalog({ columnCount, onAdd, onScan }) {
         onSubmitEditing={handleSubmit}
         blurOnSubmit={false}
       />
-      <ChipGroup
-        label="Kind of item"
-        options={GROUP_OPTIONS}
-        value={group}
-        onChange={chooseGroup}
-        isScrollable={!isWide}
-      />
+      <ChipGroup label="Kind of item" options={GROUP_OPTIONS} value={group} onChange={chooseGroup} isScrollable />
       {entries.length === 0 ? (
         <CatalogEmptyState group={group} />
       ) : (

@@ -2,18 +2,14 @@ import { formatCount } from '@bluebell/functions/domain/text';
 import { previewCart } from '@bluebell/functions/domain/till/previewCart';
 import { formatTime } from '@bluebell/functions/domain/time/timeText';
 import QueryScreen from '../../../components/frame/QueryScreen';
+import Screen from '../../../components/frame/Screen';
 import Skeleton from '../../../components/Skeleton';
-import useIsWide from '../../../hooks/useIsWide';
-import DeskTill from './DeskTill';
 import ParkedCartsButton from './ParkedCartsButton';
-import PhoneTill from './PhoneTill';
+import TillLayout from './TillLayout';
 import useCheckoutParams from './useCheckoutParams';
 import useSaleFacts from './useSaleFacts';
 import { TillContext } from './useTill';
 import { isVisitInCart } from './visitLines';
-
-// Narrower than this, the catalog does not fit between the sidebar and the cart.
-const DESK_BREAKPOINT = 1000;
 
 function describeSale(cart, { appointments, business }) {
   const visits = Object.values(appointments).filter((appointment) => isVisitInCart(appointment, cart));
@@ -22,7 +18,6 @@ function describeSale(cart, { appointments, business }) {
 }
 
 export default function Till({ cart, charge: { chargeCart, chargedPreview }, params }) {
-  const isDesk = useIsWide(DESK_BREAKPOINT);
   const isStartingSale = useCheckoutParams(params, cart);
   const { catalogQuery, cartQuery, facts } = useSaleFacts(cart);
 
@@ -41,10 +36,17 @@ export default function Till({ cart, charge: { chargeCart, chargedPreview }, par
     isLoading: cartQuery.isLoading,
     isCharging: Boolean(chargedPreview),
   };
-  const Layout = isDesk ? DeskTill : PhoneTill;
   return (
     <TillContext value={till}>
-      <Layout isTab title="Checkout" subtitle={describeSale(cart, facts)} actions={<ParkedCartsButton />} />
+      <Screen
+        isTab
+        isScrollable={false}
+        title="Checkout"
+        subtitle={describeSale(cart, facts)}
+        actions={<ParkedCartsButton />}
+      >
+        <TillLayout />
+      </Screen>
     </TillContext>
   );
 }

@@ -38,7 +38,7 @@ export default function InvoiceCorrections({ invoice }) {
     },
     !hasRefund(invoice) && {
       title: 'Void invoice',
-      caption: 'Cancel it whole; its number stays',
+      caption: 'Cancel the whole sale',
       icon: 'ban',
       hue: 'red',
       onPress: voidSheet.open,

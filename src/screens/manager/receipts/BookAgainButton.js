@@ -1,3 +1,4 @@
+import { isBookable } from '@bluebell/functions/domain/availability/performers';
 import { unique } from 'remeda';
 import Button from '../../../components/Button';
 import useAppNavigation from '../../../hooks/useAppNavigation';
@@ -18,7 +19,7 @@ export default function BookAgainButton({ invoice: { customerId, lines }, style 
   const params = {
     customerId,
     serviceIds: unique(bookableLines.map((line) => line.refId)).join(','),
-    staffId: performer?.active && performer.takesBookings ? performer.id : null,
+    staffId: performer && isBookable(performer) ? performer.id : null,
   };
   return (
     <Button

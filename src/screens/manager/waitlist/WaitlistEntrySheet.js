@@ -48,7 +48,7 @@ export default function WaitlistEntrySheet({ entry, onClose }) {
           command="deleteWaitlistEntry"
           id={entry.id}
           label="Remove from waiting list"
-          message="This customer is no longer suggested when a time frees."
+          message="This customer is no longer suggested when a slot opens up."
           onDeleted={onClose}
         />
       ) : null}

@@ -52,7 +52,7 @@ export default function WaitlistScreen({ day: dayParam }) {
   const emptyState = {
     icon: 'hourglass',
     title: 'Nobody is waiting',
-    message: 'Add a customer who found no time. When a slot frees, you see here who fits.',
+    message: 'Add a customer you could not fit in. When a slot opens up, you see here who could take it.',
     action: { label: 'Add a customer', isWrite: true, onPress: addEntry },
   };
   const header = matches.length > 0 && (
@@ -66,7 +66,7 @@ export default function WaitlistScreen({ day: dayParam }) {
       isNarrow
       isScrollable={false}
       title="Waiting list"
-      subtitle="Customers to call when a time frees"
+      subtitle="Customers to call when a slot opens up"
       addAction={{ label: 'Add to waiting list', onPress: addEntry }}
     >
       <QueryView query={services}>

@@ -40,7 +40,7 @@ export default function RoomsScreen() {
       isNarrow
       isScrollable={false}
       title="Rooms and machines"
-      subtitle="Each booking takes a free one by itself"
+      subtitle="Bookings reserve a free one automatically"
       addAction={{ label: 'New room', onPress: addRoom }}
     >
       <RecordList query={rooms} renderRow={renderRoom} empty={emptyState} />

@@ -36,11 +36,11 @@ export default function AppointmentDetail({ storedAppointment }) {
       <Grid>
         <Stack>
           <AppointmentSummary appointment={appointment} />
+          <BookedServices items={appointment.items} />
           {storedAppointment.status === 'cancelled' && <FreedSlotMatches appointment={storedAppointment} />}
           <SecondaryActions {...statusActions} onReschedule={openForm} />
         </Stack>
         <Stack>
-          <BookedServices items={appointment.items} />
           <AppointmentClinicalCard appointment={storedAppointment} />
           {canRecordConsumables(appointment) && <ConsumablesCard appointment={storedAppointment} />}
           <StatusHistory

@@ -42,7 +42,7 @@ export default function AppointmentForm({ appointment, params }) {
   const { values } = form;
   const availability = useBookingAvailability({ values, staff, bookedItems: appointment?.items });
   // From a slot, each picker opens by itself: slot, customer, service and Book make four taps.
-  const customerSheet = useDisclosure(Boolean(values.start) && !values.customerId);
+  const customerSheet = useDisclosure(Boolean(values.start || params.staffId) && !values.customerId);
   const serviceSheet = useDisclosure();
 
   function selectCustomer(customerId) {

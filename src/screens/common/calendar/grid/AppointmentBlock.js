@@ -1,21 +1,12 @@
-import { MINUTES_PER_DAY } from '@bluebell/functions/domain/time/durations';
-import { formatMinuteOfDay } from '@bluebell/functions/domain/time/timeText';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../../../components/Icon';
-import Touchable from '../../../../components/Touchable';
-import { APPOINTMENT_STATUS_DISPLAY } from '../../../../constants/appointmentStatuses';
 import palette from '../../../../constants/palette';
-import { formatServiceNames } from '../appointmentText';
-import AppointmentTile from './AppointmentTile';
+import AppointmentButton from './AppointmentButton';
 import { getBlockFrame } from './geometry';
 
 function AppointmentBlock({ scale, customerName, staffName, onPress, ...block }) {
-  const { appointment, startMinute, endMinute, cleanupEndMinute } = block;
-  const frame = getBlockFrame(scale, block);
-  const timeText = formatMinuteOfDay((startMinute + 2 * MINUTES_PER_DAY) % MINUTES_PER_DAY);
-  const statusLabel = APPOINTMENT_STATUS_DISPLAY[appointment.status].label;
-
+  const { endMinute, cleanupEndMinute } = block;
   return (
     <>
       {cleanupEndMinute > endMinute && (
@@ -28,13 +19,13 @@ function AppointmentBlock({ scale, customerName, staffName, onPress, ...block })
           <Icon name="sparkles" size={11} />
         </View>
       )}
-      <Touchable
-        aria-label={`${timeText} ${customerName}, ${formatServiceNames(appointment.items)} with ${staffName}, ${statusLabel}`}
-        onPress={() => onPress(appointment)}
-        style={[styles.block, frame]}
-      >
-        <AppointmentTile appointment={appointment} customerName={customerName} timeText={timeText} frame={frame} />
-      </Touchable>
+      <AppointmentButton
+        block={block}
+        frame={getBlockFrame(scale, block)}
+        customerName={customerName}
+        staffName={staffName}
+        onPress={onPress}
+      />
     </>
   );
 }
@@ -42,7 +33,6 @@ function AppointmentBlock({ scale, customerName, staffName, onPress, ...block })
 export default memo(AppointmentBlock);
 
 const styles = StyleSheet.create({
-  block: { position: 'absolute' },
   cleanup: {
     position: 'absolute',
     alignItems: 'center',

@@ -5,17 +5,13 @@ import { SHADOW } from '../../../../constants/layout';
 import palette from '../../../../constants/palette';
 import useCustomerDirectory from '../../../../hooks/useCustomerDirectory';
 import AppointmentTile from './AppointmentTile';
-import { getBlockFrame } from './geometry';
 
 const SNAP_DURATION_MS = 70;
 
 /** A lifted copy of the dragged appointment, which glides to the slot in which it would land. */
-export default function DragPreview({ block, target, scale }) {
+export default function DragPreview({ block, startMinute, frame }) {
   const { getName } = useCustomerDirectory();
-  const { startMinute, columnIndex } = target;
-  const endMinute = startMinute + block.endMinute - block.startMinute;
-  const frame = getBlockFrame(scale, { startMinute, endMinute, laneIndex: 0, laneCount: 1 });
-  const [x, y] = [columnIndex * scale.columnWidth + frame.left, frame.top];
+  const { left: x, top: y } = frame;
   const [position] = useState(() => new Animated.ValueXY({ x, y }));
 
   useEffect(() => {

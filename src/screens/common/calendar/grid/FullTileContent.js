@@ -9,7 +9,7 @@ import { formatServiceNames } from '../appointmentText';
 const MIN_TWO_LINE_HEIGHT = 36;
 const MIN_THREE_LINE_HEIGHT = 54;
 const MIN_WRAPPED_HEIGHT = 86;
-const MIN_BADGE_BESIDE_TIME_WIDTH = 116;
+const MIN_BADGE_BESIDE_TIME_WIDTH = 104;
 const MAX_FONT_SCALE = 1.3;
 
 function getHeading({ status }, timeText, frame) {
@@ -35,7 +35,7 @@ export default function FullTileContent({ appointment, customerName, timeText, f
     <View style={styles.content}>
       <Row gap={2}>
         <Row gap={SPACE.xs} fill>
-          <AppText variant="badge" color={hue} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="badge" color={hue} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {getHeading(appointment, timeText, frame)}
           </AppText>
           {isOneLine && name}

@@ -8,17 +8,7 @@ import ColumnSlots from './ColumnSlots';
 import { getOffsetY } from './geometry';
 import UnavailablePeriods from './UnavailablePeriods';
 
-function GridColumn({
-  column,
-  left,
-  scale,
-  isWeek,
-  hasDayRule,
-  isWritable,
-  nowMinute,
-  onSlotPress,
-  onAppointmentPress,
-}) {
+function GridColumn({ column, left, scale, isWeek, isWritable, nowMinute, onSlotPress, onAppointmentPress }) {
   const { getName } = useCustomerDirectory();
   const { day, member, blocks, unavailablePeriods } = column;
   const isNowVisible = nowMinute !== null && nowMinute >= scale.startMinute && nowMinute <= scale.endMinute;
@@ -39,7 +29,7 @@ function GridColumn({
         isWritable={isWritable}
         onPress={handleSlotPress}
       />
-      <View style={[styles.rule, hasDayRule && styles.dayRule]} />
+      <View style={styles.rule} />
       {isNowVisible && <View testID="now-line" style={[styles.nowLine, { top: getOffsetY(scale, nowMinute) }]} />}
       {blocks.map((block) => (
         <AppointmentBlock
@@ -60,7 +50,6 @@ export default memo(GridColumn);
 const styles = StyleSheet.create({
   column: { position: 'absolute', top: 0, bottom: 0 },
   rule: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: palette.cardEdge },
-  dayRule: { backgroundColor: palette.brandSoft },
   nowLine: {
     position: 'absolute',
     left: 0,

@@ -4,7 +4,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../../components/FloatingButton';
 import { createHorizontalPan } from '../swipe';
 import DragPreview from './DragPreview';
-import { getOffsetY } from './geometry';
 import useBrowserGestureGuard from './useBrowserGestureGuard';
 import useGridGestures from './useGridGestures';
 
@@ -28,20 +27,16 @@ function createGesture({ beginTouch, startDrag, startImmediatePan, updatePan, en
 
 /** The grid's canvas. It drags appointments and swipes between periods without rendering `children` again. */
 export default function GridGestures({ children, ...gestureOptions }) {
-  const { columns, scale } = gestureOptions.grid;
+  const { width, height } = gestureOptions.layout;
   const canvasRef = useRef(null);
   const { drag, isGestureActive, panHandlers } = useGridGestures(gestureOptions);
   useBrowserGestureGuard(canvasRef, isGestureActive);
 
-  const size = {
-    width: columns.length * scale.columnWidth,
-    height: getOffsetY(scale, scale.endMinute) + FLOATING_BUTTON_CLEARANCE,
-  };
   return (
     <GestureDetector gesture={createGesture(panHandlers, gestureOptions.viewport)} touchAction="manipulation">
-      <View ref={canvasRef} style={size}>
+      <View ref={canvasRef} style={{ width, height: height + FLOATING_BUTTON_CLEARANCE }}>
         {children}
-        {drag && <DragPreview {...drag} scale={scale} />}
+        {drag && <DragPreview {...drag} />}
       </View>
     </GestureDetector>
   );

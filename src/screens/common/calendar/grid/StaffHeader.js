@@ -6,27 +6,25 @@ import { SPACE } from '../../../../constants/layout';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 140;
 
-function StaffHeader({ name, left, width, isBelowDay }) {
-  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && !isBelowDay;
+function StaffHeader({ name, left, width }) {
+  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH;
   return (
     <View
       accessible
       role="heading"
       aria-level={2}
       aria-label={name}
-      style={[styles.header, isSideBySide && styles.sideBySide, isBelowDay && styles.belowDay, { left, width }]}
+      style={[styles.header, isSideBySide && styles.sideBySide, { left, width }]}
     >
       <Avatar name={name} size={isSideBySide ? 30 : 26} />
-      {!isBelowDay && (
-        <AppText
-          variant={isSideBySide ? 'strong' : 'badge'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.name}
-        >
-          {name}
-        </AppText>
-      )}
+      <AppText
+        variant={isSideBySide ? 'strong' : 'badge'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}
+      >
+        {name}
+      </AppText>
     </View>
   );
 }
@@ -44,6 +42,5 @@ const styles = StyleSheet.create({
     padding: 2,
   },
   sideBySide: { flexDirection: 'row', gap: SPACE.sm },
-  belowDay: { justifyContent: 'flex-end', pointerEvents: 'none' },
   name: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -1,12 +1,11 @@
-import { joinCaption } from '@bluebell/functions/domain/text';
 import { StyleSheet, View } from 'react-native';
 import { times } from 'remeda';
 import AppText from '../../../../components/AppText';
 import { SPACE } from '../../../../constants/layout';
 import palette from '../../../../constants/palette';
+import { formatUnavailablePeriod } from '../../../manager/schedules/scheduleText';
 import { getSpanFrame } from './geometry';
 
-const LABEL_BY_KIND = { closed: 'Closed', time_off: 'Time off', off_duty: 'Not working', break: 'Break' };
 const MIN_LABELED_WIDTH = 60;
 const MIN_LABELED_HEIGHT = 23;
 // A long period repeats its label, so that one is in view at any scroll position.
@@ -19,7 +18,7 @@ export default function UnavailablePeriods({ periods, scale }) {
     const labelCount = Math.ceil((frame.height - MIN_LABELED_HEIGHT) / LABEL_SPACING);
     const renderLabel = (labelIndex) => (
       <AppText key={labelIndex} variant="caption" color="secondary" style={styles.label}>
-        {joinCaption(LABEL_BY_KIND[period.kind], period.note)}
+        {formatUnavailablePeriod(period)}
       </AppText>
     );
     return (

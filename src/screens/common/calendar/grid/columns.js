@@ -4,6 +4,7 @@ import { listUnavailablePeriods } from '@bluebell/functions/domain/availability/
 import { countDaysBetween } from '@bluebell/functions/domain/time/days';
 import { MINUTE_MS, MINUTES_PER_DAY } from '@bluebell/functions/domain/time/durations';
 import { getMinuteOfDay } from '@bluebell/functions/domain/time/zonedTime';
+import { sortBy } from 'remeda';
 
 export const GRID_SLOT_MINUTES = 30;
 const MIN_BLOCK_MINUTES = 15;
@@ -39,7 +40,7 @@ export function buildColumns(calendar, { days, staff }) {
         key: `${dayIndex}/${member.id}`,
         day,
         member,
-        blocks: assignLanes(spans).map(narrowIfCancelled),
+        blocks: sortBy(assignLanes(spans).map(narrowIfCancelled), (block) => block.startMinute),
         unavailablePeriods: listUnavailablePeriods(calendar, member.id, day),
       };
     }),

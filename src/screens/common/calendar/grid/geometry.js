@@ -2,18 +2,19 @@
 import { SLOT_MINUTES } from '@bluebell/functions/domain/availability/startTimes';
 import { clamp } from 'remeda';
 
-export const TIME_AXIS_WIDTH = 44;
+export const AXIS_WIDTH = 44;
 export const COLUMN_HEADER_HEIGHT = 54;
 export const GRID_TOP_PADDING = 10;
 const POINTS_PER_MINUTE = 1.6;
 const BLOCK_INSET = 2;
 
-/** Columns share the viewport while each gets `min` points; otherwise they are `scrolling` points wide. */
-const COLUMN_WIDTHS = { day: { min: 76, scrolling: 112 }, week: { min: 32, scrolling: 64 } };
+const MIN_COLUMN_WIDTHS = { day: 76, week: 56, board: 100 };
+const SCROLLING_COLUMN_WIDTH = 112;
 
-export function getColumnWidth({ columnCount, isWeek, viewportWidth }) {
-  const { min, scrolling } = COLUMN_WIDTHS[isWeek ? 'week' : 'day'];
-  return viewportWidth / columnCount >= min ? viewportWidth / columnCount : scrolling;
+/** Columns share the viewport while each gets the minimum for `gridKind`; otherwise they scroll. */
+export function getColumnWidth(gridKind, columnCount, viewportWidth) {
+  const sharedWidth = viewportWidth / columnCount;
+  return sharedWidth >= MIN_COLUMN_WIDTHS[gridKind] ? sharedWidth : SCROLLING_COLUMN_WIDTH;
 }
 
 export function getOffsetY(scale, minute) {
@@ -38,29 +39,41 @@ export function getBlockFrame(scale, block) {
   };
 }
 
-function getColumnIndexAt({ columns, scale }, x) {
-  return clamp(Math.floor(x / scale.columnWidth), { min: 0, max: columns.length - 1 });
+export function isPointInFrame({ x, y }, { top, left, width, height }) {
+  return y >= top && y <= top + height && x >= left && x <= left + width;
 }
 
-/** Returns `{ column, block }` at a point of the grid. `block` is undefined over an empty slot. */
-export function hitTestGrid({ columns, scale }, { x, y }) {
-  const columnIndex = getColumnIndexAt({ columns, scale }, x);
-  const columnX = x - columnIndex * scale.columnWidth;
-  const block = columns[columnIndex].blocks.find((candidate) => {
-    const { top, height, left, width } = getBlockFrame(scale, candidate);
-    return y >= top && y <= top + height && columnX >= left && columnX <= left + width;
-  });
-  return { column: columns[columnIndex], block };
-}
-
-/** Where `block` lands when it is dragged from `origin` to `point`. A sideways drag keeps its exact time. */
-export function getDropTarget({ columns, scale }, { block, origin, point }) {
-  const columnIndex = getColumnIndexAt({ columns, scale }, point.x);
-  const draggedMinutes = (point.y - origin.y) / POINTS_PER_MINUTE;
+/** A sideways drag keeps the exact time; any other snaps to a slot. */
+function getDraggedStartMinute(scale, block, distanceY) {
+  const draggedMinutes = distanceY / POINTS_PER_MINUTE;
+  if (Math.abs(draggedMinutes) < SLOT_MINUTES / 2) return block.startMinute;
   const snappedMinute = Math.round((block.startMinute + draggedMinutes) / SLOT_MINUTES) * SLOT_MINUTES;
-  const startMinute =
-    Math.abs(draggedMinutes) < SLOT_MINUTES / 2
-      ? block.startMinute
-      : clamp(snappedMinute, { min: scale.startMinute, max: scale.endMinute - SLOT_MINUTES });
-  return { column: columns[columnIndex], columnIndex, startMinute };
+  return clamp(snappedMinute, { min: scale.startMinute, max: scale.endMinute - SLOT_MINUTES });
+}
+
+/** The `layout` of a GridFrame whose `columns` stand side by side on one time `scale`. */
+export function createTimeLayout(columns, scale) {
+  const getColumnIndex = ({ x }) => clamp(Math.floor(x / scale.columnWidth), { min: 0, max: columns.length - 1 });
+
+  function getFrameOnGrid(columnIndex, block) {
+    const frame = getBlockFrame(scale, block);
+    return { ...frame, left: columnIndex * scale.columnWidth + frame.left };
+  }
+
+  function hitTest(point) {
+    const columnIndex = getColumnIndex(point);
+    const column = columns[columnIndex];
+    return { column, block: column.blocks.find((block) => isPointInFrame(point, getFrameOnGrid(columnIndex, block))) };
+  }
+
+  function getDropTarget({ block, origin, point }) {
+    const columnIndex = getColumnIndex(point);
+    const startMinute = getDraggedStartMinute(scale, block, point.y - origin.y);
+    const endMinute = startMinute + block.endMinute - block.startMinute;
+    const frame = getFrameOnGrid(columnIndex, { startMinute, endMinute, laneIndex: 0, laneCount: 1 });
+    return { column: columns[columnIndex], startMinute, frame };
+  }
+
+  const height = getOffsetY(scale, scale.endMinute);
+  return { width: columns.length * scale.columnWidth, height, hitTest, getDropTarget };
 }

@@ -1,31 +1,30 @@
 import { isEditable } from '@bluebell/functions/domain/appointments/statuses';
 import { useRef, useState } from 'react';
 import { PointerType } from 'react-native-gesture-handler';
-import { isDeepEqual, pick } from 'remeda';
+import { isDeepEqual } from 'remeda';
 import { getSwipeDirection } from '../swipe';
-import { getDropTarget, hitTestGrid } from './geometry';
 
 /**
  * A long press, or a mouse, drags an appointment. Any other sideways pan is a swipe once the columns can scroll
- * no further. The returned `drag` is `{ block, target }` during a drag, and otherwise null.
+ * no further. The returned `drag` is `{ block, startMinute, frame }` during a drag, and otherwise null.
  */
-export default function useGridGestures({ grid, viewport, canDrag, onDrop, onSwipe }) {
+export default function useGridGestures({ layout, viewport, canDrag, onDrop, onSwipe }) {
   const [drag, setDrag] = useState(null);
   // `{ origin, column, block, reachedEdges, mode }` of the latest touch; `mode` is 'drag', 'swipe' or undefined.
   const touchRef = useRef({});
 
   function beginTouch(origin) {
-    const { column, block } = hitTestGrid(grid, origin);
+    const { column, block } = layout.hitTest(origin);
     const isDraggable = canDrag && block && isEditable(block.appointment) && block.appointment.day === column.day;
-    const reachedEdges = viewport.listReachedEdges(grid.columns.length * grid.scale.columnWidth);
+    const reachedEdges = viewport.listReachedEdges(layout.width);
     touchRef.current = { origin, column, block: isDraggable ? block : null, reachedEdges };
   }
 
   function updateDrag(point) {
     const { mode, block, origin } = touchRef.current;
     if (mode !== 'drag') return;
-    const target = pick(getDropTarget(grid, { block, origin, point }), ['columnIndex', 'startMinute']);
-    setDrag((current) => (isDeepEqual(current?.target, target) ? current : { block, target }));
+    const { startMinute, frame } = layout.getDropTarget({ block, origin, point });
+    setDrag((current) => (isDeepEqual(current?.frame, frame) ? current : { block, startMinute, frame }));
   }
 
   function startDrag(point) {
@@ -54,7 +53,7 @@ export default function useGridGestures({ grid, viewport, canDrag, onDrop, onSwi
     const direction = getSwipeDirection(point.absoluteX - origin.absoluteX);
     if (mode === 'swipe' && direction !== 0) onSwipe(direction);
     if (mode === 'drag') {
-      const target = getDropTarget(grid, { block, origin, point });
+      const target = layout.getDropTarget({ block, origin, point });
       if (target.column.key !== column.key || target.startMinute !== block.startMinute) {
         onDrop(block.appointment, target);
       }

@@ -1,22 +1,36 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Animated, Platform, useWindowDimensions } from 'react-native';
-import { SPACE } from '../../../../constants/layout';
-import { COLUMN_HEADER_HEIGHT, TIME_AXIS_WIDTH } from './geometry';
+import { range } from 'remeda';
+import { CARD_SURFACE } from '../../../../components/Card';
+import { MAX_CONTENT_WIDTH, SIDEBAR_WIDTH, SPACE, WIDE_BREAKPOINT } from '../../../../constants/layout';
+import useIsScreenVisible from '../../../../hooks/useIsScreenVisible';
+import { AXIS_WIDTH, COLUMN_HEADER_HEIGHT } from './geometry';
 
 const EDGE_SCROLL_MARGIN = 32;
 const EDGE_SCROLL_STEP = 14;
-// The mounted columns change only when the horizontal offset crosses a multiple of this width.
+// The mounted columns and rows change only when a scroll offset crosses a multiple of this length.
 export const WINDOW_STEP = 112;
+const OVERSCAN_WIDTH = 3 * WINDOW_STEP;
 
 function getEdgeScrollDelta(position, length) {
   if (position < EDGE_SCROLL_MARGIN) return -EDGE_SCROLL_STEP;
   return position > length - EDGE_SCROLL_MARGIN ? EDGE_SCROLL_STEP : 0;
 }
 
+/** Equals the width that layout will report, so that the columns are not rendered a second time at another width. */
+function predictViewportWidth(windowWidth) {
+  const cardWidth =
+    windowWidth > WIDE_BREAKPOINT
+      ? Math.min(windowWidth - SIDEBAR_WIDTH, MAX_CONTENT_WIDTH) - 2 * SPACE.xl
+      : windowWidth - 2 * SPACE.lg;
+  return cardWidth - 2 * CARD_SURFACE.borderWidth - AXIS_WIDTH;
+}
+
 /** The size and scroll position of the grid's two scroll views. */
 export default function useGridViewport() {
   const windowSize = useWindowDimensions();
-  const [size, setSize] = useState({ width: windowSize.width - 2 * SPACE.lg - TIME_AXIS_WIDTH, height: 0 });
+  const isVisible = useIsScreenVisible();
+  const [size, setSize] = useState({ width: predictViewportWidth(windowSize.width), height: 0 });
   const [windowX, setWindowX] = useState(0);
   const [scrollY] = useState(() => new Animated.Value(0));
   const horizontalRef = useRef(null);
@@ -44,6 +58,15 @@ export default function useGridViewport() {
     if (layout.width > 0) setSize({ width: layout.width, height: layout.height - COLUMN_HEADER_HEIGHT });
   }
 
+  /** Only the columns near the viewport are mounted, so that thirty of them scroll smoothly. */
+  function listMountedColumnIndexes(columnCount, columnWidth) {
+    // No scroll event arrives when the columns stop overflowing, so `windowX` can lie beyond them.
+    const visibleX = Math.min(windowX, columnCount * columnWidth - size.width);
+    const firstIndex = Math.floor((visibleX - OVERSCAN_WIDTH) / columnWidth);
+    const endIndex = Math.ceil((visibleX + size.width + OVERSCAN_WIDTH) / columnWidth);
+    return range(Math.max(0, firstIndex), Math.min(columnCount, endIndex));
+  }
+
   /** The directions, 1 for right and -1 for left, in which the columns can scroll no further. */
   function listReachedEdges(contentWidth) {
     const maxX = contentWidth - size.width;
@@ -62,13 +85,14 @@ export default function useGridViewport() {
 
   return {
     ...size,
-    windowX,
+    canScroll: isVisible && size.height > 0,
     scrollY,
     horizontalRef,
     verticalRef,
     handleLayout,
     handleHorizontalScroll,
     handleVerticalScroll,
+    listMountedColumnIndexes,
     listReachedEdges,
     scrollTowards,
   };

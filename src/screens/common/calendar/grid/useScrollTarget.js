@@ -1,13 +1,12 @@
 import { useEffect, useRef } from 'react';
-import { isDeepEqual } from 'remeda';
 
-/** Scrolls to `{ x, y }` once for each new target, as soon as `canScroll` is set. */
-export default function useScrollTarget(scrollViewRef, { x = 0, y = 0, canScroll }) {
-  const reachedTargetRef = useRef(null);
+/** Scrolls to `{ x, y }` once for each new `targetKey`, as soon as `canScroll` is set. */
+export default function useScrollTarget(scrollViewRef, { x = 0, y = 0, targetKey = `${x}/${y}`, canScroll }) {
+  const reachedKeyRef = useRef(null);
 
   useEffect(() => {
-    if (!canScroll || isDeepEqual(reachedTargetRef.current, { x, y })) return;
-    reachedTargetRef.current = { x, y };
+    if (!canScroll || reachedKeyRef.current === targetKey) return;
+    reachedKeyRef.current = targetKey;
     scrollViewRef.current.scrollTo({ x, y, animated: false });
-  }, [canScroll, scrollViewRef, x, y]);
+  }, [canScroll, scrollViewRef, targetKey, x, y]);
 }

@@ -1,8 +1,6 @@
 import { formatCount, joinCaption } from '@bluebell/functions/domain/text';
-import { ScrollView, StyleSheet } from 'react-native';
 import Chip from '../../../../components/Chip';
-import Row from '../../../../components/Row';
-import { SPACE } from '../../../../constants/layout';
+import ChipRow from '../../../../components/ChipRow';
 import useAppNavigation from '../../../../hooks/useAppNavigation';
 import useDisclosure from '../../../../hooks/useDisclosure';
 import useIsWide from '../../../../hooks/useIsWide';
@@ -22,8 +20,8 @@ export default function CalendarToolbar({ day, staffFilter, onDayChange }) {
   const isFrontDesk = hasPermission('manageAllAppointments');
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-      <Row style={styles.chips}>
+    <>
+      <ChipRow isScrollable isFullBleed>
         {!isWide && day !== today && <Chip icon="today" label="Today" onPress={() => onDayChange(today)} />}
         {staffFilter.allStaff.length > 1 && <StaffFilterChip staffFilter={staffFilter} />}
         <Chip icon="walk" label="Walk-in" isWrite onPress={() => openScreen('AppointmentForm', { walkIn: 'true' })} />
@@ -33,19 +31,14 @@ export default function CalendarToolbar({ day, staffFilter, onDayChange }) {
         {isFrontDesk && (
           <Chip
             icon="hourglass"
-            label={joinCaption('Waiting list', matchCount > 0 && formatCount(matchCount, 'fits', 'fit'))}
+            label={joinCaption('Waiting list', matchCount > 0 && `${matchCount} could come`)}
             onPress={() => openScreen('Waitlist', { day })}
           />
         )}
         <Chip icon="calendar" label="Go to date" onPress={dateSheet.open} />
         {isFrontDesk && <Chip icon="cafe" label="Working hours" onPress={() => openScreen('WorkingHours')} />}
-      </Row>
+      </ChipRow>
       {dateSheet.isOpen && <GoToDateSheet day={day} onChange={onDayChange} onClose={dateSheet.close} />}
-    </ScrollView>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
-  chips: { paddingHorizontal: SPACE.lg },
-});

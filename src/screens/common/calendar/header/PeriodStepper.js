@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../../components/AppText';
 import IconButton from '../../../../components/IconButton';
 import Row from '../../../../components/Row';
@@ -6,16 +6,18 @@ import Touchable from '../../../../components/Touchable';
 import { RADIUS, TOUCH_TARGET } from '../../../../constants/layout';
 import palette from '../../../../constants/palette';
 
-export default function PeriodStepper({ view, onStep, onToday }) {
+/** Arrows around `label`, which is a button when there is an `onLabelPress`. */
+export default function PeriodStepper({ view, label, onLabelPress, onStep }) {
+  const LabelBox = onLabelPress ? Touchable : View;
   const buttonProps = { variant: 'plain', color: 'onBrand' };
   return (
     <Row gap={0} justify="space-between" style={styles.track}>
       <IconButton icon="chevron-back" label={`Previous ${view}`} onPress={() => onStep(-1)} {...buttonProps} />
-      <Touchable onPress={onToday} style={styles.today}>
-        <AppText variant="strong" color="onBrand">
-          {view === 'week' ? 'This week' : 'Today'}
+      <LabelBox onPress={onLabelPress} style={styles.label}>
+        <AppText variant="strong" color="onBrand" align="center">
+          {label}
         </AppText>
-      </Touchable>
+      </LabelBox>
       <IconButton icon="chevron-forward" label={`Next ${view}`} onPress={() => onStep(1)} {...buttonProps} />
     </Row>
   );
@@ -23,5 +25,5 @@ export default function PeriodStepper({ view, onStep, onToday }) {
 
 const styles = StyleSheet.create({
   track: { borderRadius: RADIUS.pill, backgroundColor: palette.brandDeep },
-  today: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  label: { flexShrink: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });
