@@ -16,6 +16,7 @@ const MAX_PROFILE_SERVICES = 1000;
 const MAX_LINE_LENGTH = 300;
 const MAX_ALERT_LENGTH = 80;
 const MAX_REGISTER_DAYS = 366;
+const MAX_REGISTER_PAGE_SIZE = 100;
 
 const lineSchema = createTextSchema({ maxLength: MAX_LINE_LENGTH });
 
@@ -86,5 +87,10 @@ export const signConsentSchema = z.strictObject({
 });
 
 export const getTreatmentRegisterSchema = z
-  .strictObject({ fromDay: daySchema, toDay: daySchema })
+  .strictObject({
+    fromDay: daySchema,
+    toDay: daySchema,
+    pageSize: allowBlank(z.int().min(1).max(MAX_REGISTER_PAGE_SIZE)),
+    cursor: allowBlank(z.tuple([daySchema, instantSchema, idSchema])),
+  })
   .check(checkDayRange(MAX_REGISTER_DAYS));

@@ -1,29 +1,51 @@
-import { sortBy } from 'remeda';
-import { Refusal } from '../refusal.js';
+import { difference, pick, prop, sortBy } from 'remeda';
 import { isSaleDraft } from './saleDrafts.js';
 
 export const MAX_REGISTER_ROWS = 3000;
 
 const UNSIGNED_ROW_FIELDS = { content: null, amendments: [] };
 
-function toNoteRow({ id, appointmentId, at, customerId, services, content, amendments }) {
-  return { id, appointmentId, at, customerId, services, content, amendments };
+/** Returns null for a draft, unless it stands for a sale that has no visit. */
+function toNoteRow(note) {
+  const row = pick(note, ['id', 'appointmentId', 'at', 'customerId', 'services', 'content', 'amendments']);
+  if (note.status === 'signed') return row;
+  return isSaleDraft(note) ? { ...row, ...UNSIGNED_ROW_FIELDS } : null;
 }
 
 function toVisitRow({ id, start, customerId, items }) {
   return { id, appointmentId: id, at: start, customerId, services: items, ...UNSIGNED_ROW_FIELDS };
 }
 
-/** One row per signed note, and one with null `content` per clinical visit or sale that has none, oldest first. */
-export function buildRegisterRows({ visits, notes }) {
+/** Lists the ids of the `visits` that have no signed note among `notes`. */
+export function listUndocumentedVisitIds(visits, notes) {
   const signedNotes = notes.filter((note) => note.status === 'signed');
-  const documentedVisitIds = new Set(signedNotes.map((note) => note.appointmentId));
-  const rows = [
-    ...signedNotes.map(toNoteRow),
-    ...visits.filter((visit) => !documentedVisitIds.has(visit.id)).map(toVisitRow),
-    ...notes.filter(isSaleDraft).map((draft) => ({ ...toNoteRow(draft), ...UNSIGNED_ROW_FIELDS })),
-  ];
-  // `notes` includes drafts that make no row, so it can reach the query's limit before `rows` does.
-  if (Math.max(rows.length, notes.length) > MAX_REGISTER_ROWS) throw new Refusal('register_too_large');
-  return sortBy(rows, (row) => row.at);
+  return difference(
+    visits.map((visit) => visit.id),
+    signedNotes.map((note) => note.appointmentId),
+  );
+}
+
+/**
+ * Returns `{ rows, nextCursor }`. The rows are oldest first: one per signed note, and one with null `content` per
+ * clinical visit or sale that has none. `visits` and `notes` each hold up to `pageSize` + 1 records, newest first.
+ */
+export function buildRegisterPage({ visits, notes, undocumentedVisitIds, pageSize }) {
+  const visitEntries = visits.map((visit) => ({
+    ...pick(visit, ['day', 'id']),
+    at: visit.start,
+    row: undocumentedVisitIds.includes(visit.id) ? toVisitRow(visit) : null,
+  }));
+  const noteEntries = notes.map((note) => ({ ...pick(note, ['day', 'id', 'at']), row: toNoteRow(note) }));
+  const entries = sortBy([...visitEntries, ...noteEntries], prop('day'), prop('at'), prop('id'));
+
+  // The page ends where either list was cut off, because older rows of that list are still unread.
+  const cutoffEntries = [visitEntries, noteEntries]
+    .filter((list) => list.length > pageSize)
+    .map((list) => list[pageSize - 1]);
+  const oldestEntry = entries.findLast((entry) => cutoffEntries.includes(entry));
+  const pageEntries = oldestEntry ? entries.slice(entries.indexOf(oldestEntry)) : entries;
+  return {
+    rows: pageEntries.flatMap((entry) => entry.row ?? []),
+    nextCursor: oldestEntry ? [oldestEntry.day, oldestEntry.at, oldestEntry.id] : null,
+  };
 }

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../functions/domain/time/durations.js';
 import { addCompletedAppointment } from '../../support/appointmentBuilders.js';
 import { addClinicalVisit, addSignedNote } from '../../support/clinicalBuilders.js';
 import { updateStaff } from '../../support/staffBuilders.js';
@@ -56,6 +57,26 @@ test('logs the charts whose notes it returns', async () => {
   expect(await salon.listRecords('chartAccessLog')).toMatchObject([
     { purpose: 'register', customerIds: [visit.customerId] },
   ]);
+});
+
+test('its pages hold the same rows as the whole register', async () => {
+  await signVisitNote();
+  for (const hourCount of [2, 4, 6]) {
+    const { id: appointmentId, customerId } = await addClinicalVisit(salon, {
+      start: visit.start + hourCount * HOUR_MS,
+    });
+    if (hourCount !== 4) await addSignedNote(salon, { customerId, appointmentId });
+  }
+  await addSignedNote(salon, { customerId: visit.customerId });
+
+  const pages = [];
+  do {
+    const input = { ...VISIT_DAY_RANGE, pageSize: 1, cursor: pages[0]?.nextCursor };
+    pages.unshift(await salon.runCommand('getTreatmentRegister', input, { as: 'doctor' }));
+  } while (pages[0].nextCursor);
+
+  expect(pages.length).toBeGreaterThan(3);
+  expect(pages.flatMap((page) => page.rows)).toEqual(await listRows());
 });
 
 test('refuses a range longer than a year', async () => {

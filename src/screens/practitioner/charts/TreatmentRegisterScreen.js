@@ -1,23 +1,15 @@
 import { formatCount, joinCaption } from '@bluebell/functions/domain/text';
 import { formatDayRange } from '@bluebell/functions/domain/time/timeText';
-import { reverse } from 'remeda';
-import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/frame/Screen';
 import PeriodChips from '../../../components/PeriodChips';
-import RecordList from '../../../components/RecordList';
-import useAppNavigation from '../../../hooks/useAppNavigation';
-import useAsyncAction from '../../../hooks/useAsyncAction';
+import QueryView from '../../../components/QueryView';
 import useCommandQuery from '../../../hooks/useCommandQuery';
-import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import usePeriod from '../../../hooks/usePeriod';
-import useSalon from '../../../hooks/useSalon';
-import { printDocument } from '../../../services/printing';
-import { createTreatmentRegisterDocument } from '../../../utils/documents/treatmentRegisterDocument';
-import { usePractitioner } from '../profiles/usePractitioners';
-import VisitRow from '../profiles/VisitRow';
-import { NOTE_STATUS_BADGES } from './noteStatusBadges';
+import PrintRegisterButton from './PrintRegisterButton';
+import RegisterPage from './RegisterPage';
 
-const UNSIGNED_BADGE = { label: 'Not signed', hue: 'orange' };
+const PAGE_SIZE = 25;
 const NO_TREATMENTS_STATE = {
   icon: 'document-text',
   hue: 'purple',
@@ -26,56 +18,25 @@ const NO_TREATMENTS_STATE = {
 };
 
 export default function TreatmentRegisterScreen() {
-  const { business, member } = useSalon();
-  const { openScreen } = useAppNavigation();
-  const directory = useCustomerDirectory();
-  const { data: doctor } = usePractitioner(member.id);
   const period = usePeriod('month');
-  const { range } = period;
-  const registerQuery = useCommandQuery('getTreatmentRegister', range);
-
-  const rows = directory.data && registerQuery.data?.rows;
-  const printRegister = useAsyncAction(() =>
-    printDocument(
-      createTreatmentRegisterDocument({ business, doctor, range, rows, getCustomerName: directory.getName }),
-    ),
-  );
-
-  function renderRow({ id, appointmentId, at, customerId, services, content }) {
-    const noteAddress = appointmentId ? { customerId, appointmentId } : { customerId, id };
-    return (
-      <VisitRow
-        customerId={customerId}
-        at={at}
-        services={services}
-        badge={content ? NOTE_STATUS_BADGES.signed : UNSIGNED_BADGE}
-        onPress={() => (content ? openScreen('Chart', { customerId }) : openScreen('VisitNote', noteAddress))}
-      />
-    );
-  }
+  const input = { ...period.range, pageSize: PAGE_SIZE };
+  const pageQuery = useCommandQuery('getTreatmentRegister', input);
+  // The count is known only when the first page is also the last.
+  const rowCount = pageQuery.data?.nextCursor === null ? pageQuery.data.rows.length : null;
 
   return (
     <Screen
       title="Treatment register"
-      subtitle={joinCaption(formatDayRange(range), rows && formatCount(rows.length, 'treatment'))}
-      isScrollable={false}
+      subtitle={joinCaption(formatDayRange(period.range), rowCount > 0 && formatCount(rowCount, 'treatment'))}
       isNarrow
-      footer={
-        <Button
-          label="Print register"
-          icon="print"
-          disabled={!rows || !doctor}
-          isBusy={printRegister.isBusy}
-          onPress={printRegister.run}
-        />
-      }
+      footer={<PrintRegisterButton range={period.range} />}
     >
       <PeriodChips period={period} />
-      <RecordList
-        query={{ ...registerQuery, data: rows && reverse(rows) }}
-        renderRow={renderRow}
-        empty={NO_TREATMENTS_STATE}
-      />
+      <QueryView query={pageQuery}>
+        {(page) =>
+          rowCount === 0 ? <EmptyState {...NO_TREATMENTS_STATE} /> : <RegisterPage input={input} page={page} />
+        }
+      </QueryView>
     </Screen>
   );
 }

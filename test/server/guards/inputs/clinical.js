@@ -57,6 +57,11 @@ export function createClinicalInputs(ids) {
       signaturePath: 'M40 200L120 60',
     },
     listDraftNotes: {},
-    getTreatmentRegister: { fromDay: '2027-03-01', toDay: '2027-03-31' },
+    getTreatmentRegister: {
+      fromDay: '2027-03-01',
+      toDay: '2027-03-31',
+      pageSize: 25,
+      cursor: ['2027-03-01', DEFAULT_NOW, 'last-row'],
+    },
   };
 }
