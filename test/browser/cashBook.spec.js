@@ -99,10 +99,10 @@ test('a monthly entry that is due posts in one tap', async ({ page, openApp, sal
   await addRecurringEntry(salon, { amount: 900_000, account: 'drawer', dueDay: salon.today });
   await openApp('/cash-book', { as: 'manager' });
 
-  await page.getByRole('button', { name: 'Post Rent' }).click();
+  await page.getByRole('button', { name: 'Record Rent' }).click();
 
   await expect(page.getByRole('button', { name: '−₫900,000 ₫100,000' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Post Rent' })).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Record Rent' })).toBeHidden();
 });
 
 test('a category that the owner adds is listed', async ({ page, openApp }) => {
@@ -121,7 +121,7 @@ test('closing the day prints a summary with the shortage and the deposit', async
   await page.getByLabel('Counted cash').fill('970000');
   await page.getByLabel('Goes to the bank').fill('700000');
   await page.getByRole('button', { name: 'Close the day' }).click();
-  await page.getByRole('button', { name: 'Post and close' }).click();
+  await page.getByRole('button', { name: 'Record and close' }).click();
   await page.getByRole('button', { name: 'Print summary' }).click();
 
   await expect(getPrintedPage(page)).toContainText(

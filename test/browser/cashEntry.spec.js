@@ -48,3 +48,23 @@ test.describe('a salary entry', () => {
     await expect(page.getByRole('main')).not.toContainText('Priya');
   });
 });
+
+test('the first closing offers the opening balances that were never set', async ({ page, openApp, salon }) => {
+  await addCashEntry(salon, { amount: 150_000 });
+  await openApp('/cash-book/close');
+
+  await page.getByRole('button', { name: 'Set balances' }).click();
+  await page.getByLabel('Drawer', { exact: true }).fill('1000000');
+  await page.getByRole('button', { name: 'Save balances' }).click();
+  await page.getByLabel('Counted cash').fill('850000');
+
+  await expect(page.getByText('That is exactly as expected.')).toBeVisible();
+});
+
+test('a transfer swaps its accounts when the destination is chosen as the source', async ({ page, openApp }) => {
+  await openApp('/cash-book/transfer');
+
+  await page.getByRole('radiogroup', { name: 'From' }).getByRole('radio', { name: 'Bank' }).click();
+
+  await expect(page.getByRole('radiogroup', { name: 'To' }).getByRole('radio', { name: 'Drawer' })).toBeChecked();
+});

@@ -13,7 +13,7 @@ test('the owner adds a service with a commission and a consumable', async ({ pag
   await page.getByRole('radio', { name: 'Fixed amount' }).click();
   await page.getByLabel('Commission').fill('30000');
   await page.getByRole('button', { name: 'Add product' }).click();
-  await page.getByRole('radio', { name: 'Massage oil' }).click();
+  await page.getByRole('button', { name: 'Massage oil' }).click();
   await page.getByLabel('Massage oil', { exact: true }).fill('12.5');
   await page.getByRole('button', { name: 'Save service' }).click();
 

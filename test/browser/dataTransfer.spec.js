@@ -47,6 +47,18 @@ test('Back returns from the preview to the choice of a file', async ({ page, ope
   await expect(page.getByRole('button', { name: 'Choose file' })).toBeVisible();
 });
 
+test('Back asks before it discards changed columns', async ({ page, openApp }) => {
+  await openApp('/settings/import');
+  await chooseImportFile(page, 'customers-split-names.csv');
+  await page.getByRole('button', { name: 'Email Address' }).click();
+  await page.getByRole('radio', { name: 'Not imported' }).click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByRole('button', { name: 'Email Address' })).toContainText('Not imported');
+});
+
 test('a file that cannot be read says how to save it', async ({ page, openApp }) => {
   await openApp('/settings/import');
 

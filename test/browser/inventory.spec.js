@@ -34,6 +34,21 @@ test('the low-stock tile lists only the products at or below their level', async
   await expect(page.getByRole('button', { name: 'Shampoo' })).toBeHidden();
 });
 
+test('a product is created without leaving the delivery', async ({ page, openApp, salon }) => {
+  await openApp('/inventory/receive', { as: 'manager' });
+
+  await page.getByRole('button', { name: 'Add product' }).click();
+  await page.getByRole('dialog').getByLabel('Search by name or SKU').fill('Night cream');
+  await page.getByRole('button', { name: 'New product' }).click();
+  await page.getByRole('button', { name: 'Save product' }).click();
+  await page.getByRole('group', { name: 'Night cream' }).getByLabel('Quantity').fill('3');
+  await page.getByLabel('Total cost').fill('90000');
+  await page.getByRole('button', { name: 'Save delivery' }).click();
+
+  await expect(getVisibleText(page, '3 received')).toBeVisible();
+  expect(await salon.listRecords('products')).toMatchObject([{ name: 'Night cream', stock: 3 }]);
+});
+
 test('a delivery of two products posts one expense', async ({ page, openApp, salon }) => {
   const { id } = await addProduct(salon, { name: 'Day cream', cost: 100_000 });
   await addProduct(salon, { name: 'Shampoo' });
@@ -41,7 +56,7 @@ test('a delivery of two products posts one expense', async ({ page, openApp, sal
 
   await page.getByRole('group', { name: 'Day cream' }).getByLabel('Quantity').fill('3');
   await page.getByRole('button', { name: 'Add product' }).click();
-  await page.getByRole('radio', { name: 'Shampoo' }).click();
+  await page.getByRole('button', { name: 'Shampoo' }).click();
   await page.getByRole('group', { name: 'Shampoo' }).getByLabel('Total cost').fill('50000');
   await page.getByRole('group', { name: 'Shampoo' }).getByLabel('Quantity').fill('2');
   await page.getByRole('radio', { name: 'Bank' }).click();
@@ -82,8 +97,8 @@ test('a stock count keeps a sale made before it is posted', async ({ page, openA
 
   await page.getByLabel('Counted Argan oil').fill('8');
   await sellOneUnit(salon, product);
-  await page.getByRole('button', { name: 'Post count' }).click();
-  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await page.getByRole('button', { name: 'Save count' }).click();
+  await page.getByRole('button', { name: 'Update stock' }).click();
 
   await expect(getVisibleText(page, 'Expected 10, counted 8')).toBeVisible();
   expect(await salon.getRecord('products', product.id)).toMatchObject({ stock: 7 });

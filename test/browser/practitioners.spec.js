@@ -34,6 +34,37 @@ test('a doctor’s own profile lists their past visits', async ({ page, openApp,
   await expect(page.getByRole('button', { name: 'Linh Tran Yesterday' })).toBeVisible();
 });
 
+test('a doctor’s staff record leads to their missing licence', async ({ page, openApp, salon }) => {
+  await openApp(`/staff/${salon.staff.doctor.id}`);
+
+  await page.getByRole('button', { name: 'Add it' }).click();
+
+  await expect(page.getByLabel('Licence number')).toBeInViewport();
+});
+
+test('a long treatment register loads a page at a time', async ({ page, openApp, salon }) => {
+  const { id: customerId } = await salon.runCommand('saveCustomer', { name: 'Linh Tran' });
+  await Promise.all(Array.from({ length: 26 }, () => addSignedNote(salon, { customerId })));
+  await openApp('/practitioners/register', { as: 'doctor' });
+  const rows = page.getByRole('button', { name: 'Linh Tran' });
+  await expect(rows).toHaveCount(25);
+
+  await page.getByRole('button', { name: 'Show older' }).click();
+
+  await expect(rows).toHaveCount(26);
+});
+
+test('a row of the treatment register opens its signed note', async ({ page, openApp, salon }) => {
+  const { id: appointmentId, customerId } = await addClinicalVisit(salon, { start: salon.clock.now });
+  await addSignedNote(salon, { customerId, appointmentId });
+  await openApp('/practitioners/register', { as: 'doctor' });
+
+  await page.getByRole('button', { name: 'Linh Tran' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Visit note' })).toBeVisible();
+  await expect(getVisibleText(page, 'Laser, one pass')).toBeVisible();
+});
+
 test('a doctor prints their treatment register', async ({ page, openApp, salon }) => {
   const { id: appointmentId, customerId } = await addClinicalVisit(salon, { start: salon.clock.now });
   await addSignedNote(salon, { customerId, appointmentId, content: { procedure: 'One pass', lot: 'LOT-17' } });

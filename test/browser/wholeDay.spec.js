@@ -155,7 +155,7 @@ async function closeDrawer(page) {
   await page.getByLabel('Counted cash').fill('1750000');
   await page.getByLabel('Goes to the bank').fill('1000000');
   await clickButton(page, 'Close the day');
-  await clickButton(page, 'Post and close');
+  await clickButton(page, 'Record and close');
 
   await clickButton(page, 'Print summary');
   await expectPrintedRows(page, ['₫30,000 short', 'Left in the drawer ₫750,000']);

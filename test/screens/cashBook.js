@@ -34,7 +34,12 @@ export default [
   },
   { route: 'CashTransfer', path: '/cash-book/transfer', readyText: 'Last closed on' },
   { route: 'CashEntry', path: (salon) => findEntryPath(salon, 'Repairs'), readyText: 'Basin tap' },
-  { route: 'CashEntry', variant: 'sale', path: (salon) => findEntryPath(salon, 'Sales'), readyText: 'Made this entry' },
+  {
+    route: 'CashEntry',
+    variant: 'sale',
+    path: (salon) => findEntryPath(salon, 'Sales'),
+    readyText: 'Where this entry came from',
+  },
   {
     route: 'CashCorrection',
     path: async (salon) => `${await findEntryPath(salon, 'Repairs')}/correct`,

@@ -8,6 +8,6 @@ export default {
   category_name_taken: 'Another category has this name.',
   too_many_categories: ({ limit }) => `You can have ${limit} categories. Rename one that you no longer use.`,
   too_many_recurring_entries: ({ limit }) => `You can have ${limit} monthly entries. Delete one first.`,
-  occurrence_already_handled: 'Someone has already posted or skipped this month’s entry.',
+  occurrence_already_handled: 'Someone has already recorded or skipped this month’s entry.',
   expected_cash_changed: 'Cash moved while you were counting. Check the expected amount and your count again.',
 };

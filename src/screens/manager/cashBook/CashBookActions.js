@@ -1,14 +1,11 @@
 import { listAccounts } from '@bluebell/functions/domain/cashBook/statement';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
-import Notice from '../../../components/Notice';
 import useAppNavigation from '../../../hooks/useAppNavigation';
-import useLiveQuery from '../../../hooks/useLiveQuery';
-import { BALANCES_QUERY } from '../../../services/queries/cashBook';
+import OpeningBalancesNotice from './OpeningBalancesNotice';
 
 export default function CashBookActions({ account }) {
   const { openScreen } = useAppNavigation();
-  const { data: balances } = useLiveQuery(BALANCES_QUERY);
   const holdsCash = listAccounts(account).includes('drawer');
 
   return (
@@ -26,14 +23,7 @@ export default function CashBookActions({ account }) {
           />
         )}
       </ButtonRow>
-      {balances === null && (
-        <Notice
-          hue="blue"
-          icon="flag"
-          message="Start with what your drawer and bank already hold."
-          action={{ label: 'Set balances', isWrite: true, onPress: () => openScreen('OpeningBalances') }}
-        />
-      )}
+      <OpeningBalancesNotice />
     </>
   );
 }

@@ -12,14 +12,14 @@ import { getEntryRowProps } from './entryDisplay';
 export default function DueEntryRow({ recurringEntry }) {
   const { business, today } = useSalon();
   const { id, dueDay, category, account } = recurringEntry;
-  const postEntry = useCommand('postRecurringEntry', { successMessage: `${category} posted` });
+  const postEntry = useCommand('postRecurringEntry', { successMessage: `${category} recorded` });
   const skipEntry = useCommand('skipRecurringEntry', { successMessage: `${category} skipped` });
   const { icon, hue, value } = getEntryRowProps(recurringEntry, business);
 
   async function confirmSkip() {
     const isConfirmed = await askConfirmation({
       title: `Skip ${category} for ${formatMonth(getMonth(dueDay))}?`,
-      message: 'Nothing is posted. It will be offered again the month after.',
+      message: 'Nothing is recorded. It will be offered again the month after.',
       confirmLabel: 'Skip this month',
     });
     if (isConfirmed) await skipEntry.run({ id, dueDay });
@@ -42,8 +42,8 @@ export default function DueEntryRow({ recurringEntry }) {
             onPress={confirmSkip}
           />
           <Button
-            label="Post"
-            aria-label={`Post ${category}`}
+            label="Record"
+            aria-label={`Record ${category}`}
             variant="secondary"
             isCompact
             isWrite

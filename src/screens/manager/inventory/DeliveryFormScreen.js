@@ -1,6 +1,4 @@
 import { receiveStockSchema } from '@bluebell/functions/domain/inventory/schemas';
-import { formatQuantity } from '@bluebell/functions/domain/quantity';
-import { joinCaption } from '@bluebell/functions/domain/text';
 import { sumBy } from 'remeda';
 import AmountRow from '../../../components/AmountRow';
 import Button from '../../../components/Button';
@@ -10,7 +8,6 @@ import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
 import Labeled from '../../../components/form/Labeled';
 import Grid from '../../../components/Grid';
-import OptionSheet from '../../../components/overlay/OptionSheet';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useProducts } from '../../../hooks/useCatalog';
 import useCommandForm from '../../../hooks/useCommandForm';
@@ -19,14 +16,11 @@ import { getVisibleError } from '../../../hooks/useForm';
 import useSalon from '../../../hooks/useSalon';
 import { toOptions } from '../../../utils/options';
 import DeliveryLineFields from './DeliveryLineFields';
+import ProductPickerSheet from './ProductPickerSheet';
 
 const ACCOUNT_OPTIONS = [{ value: null, label: 'No' }, ...toOptions({ drawer: 'From drawer', bank: 'From bank' })];
 
 const createLine = (productId) => ({ productId, qty: null, totalCost: null });
-
-function toProductOption({ id, name, sku, stock, unit }) {
-  return { value: id, label: name, caption: joinCaption(`${formatQuantity(stock, unit)} in stock`, sku) };
-}
 
 export default function DeliveryFormScreen({ productId }) {
   const { formatMoney } = useSalon();
@@ -43,10 +37,14 @@ export default function DeliveryFormScreen({ productId }) {
 
   const { lines, account } = form.values;
   const setLines = (newLines) => form.setFieldValue('lines', newLines);
-  const unlistedProducts = products.active.filter(({ id }) => !lines.some((line) => line.productId === id));
 
   return (
-    <FormScreen title="Receive stock" form={form} submit={{ label: 'Save delivery' }}>
+    <FormScreen
+      title="Receive stock"
+      subtitle="What arrived, and what it cost"
+      form={form}
+      submit={{ label: 'Save delivery' }}
+    >
       <Card title="Products">
         {lines.map((line, index) => (
           <DeliveryLineFields
@@ -63,7 +61,7 @@ export default function DeliveryFormScreen({ productId }) {
       </Card>
       <Card>
         <Grid>
-          <Field name="supplier" label="Supplier" autoCapitalize="words" />
+          <Field name="supplier" label="Supplier" placeholder="Optional" autoCapitalize="words" />
           <Field
             name="account"
             label="Record as an expense"
@@ -75,10 +73,8 @@ export default function DeliveryFormScreen({ productId }) {
         <Field name="note" label="Note" placeholder="The supplier’s invoice number…" />
       </Card>
       {productSheet.isOpen && (
-        <OptionSheet
-          title="Add product"
-          options={unlistedProducts.map(toProductOption)}
-          emptyMessage="There is no other product. Add new ones in Inventory."
+        <ProductPickerSheet
+          excludedIds={lines.map((line) => line.productId)}
           onSelect={(id) => setLines([...lines, createLine(id)])}
           onClose={productSheet.close}
         />

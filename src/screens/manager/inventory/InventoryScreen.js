@@ -29,6 +29,7 @@ export default function InventoryScreen({ filter: initialFilter }) {
   const [searchText, setSearchText] = useState('');
 
   const canManage = hasPermission('manageStock');
+  const hasNoProducts = products.data?.length === 0;
   const filter = PRODUCT_FILTERS.find(({ value }) => value === filterValue) ?? PRODUCT_FILTERS[0];
   const listedProducts = (products.data ?? []).filter(filter.isIncluded);
   const openForm = () => openScreen('ProductForm');
@@ -36,8 +37,16 @@ export default function InventoryScreen({ filter: initialFilter }) {
     ...filter.empty,
     icon: 'cube',
     hue: 'orange',
-    action: canManage && filter.value === 'all' && { label: 'Add a product', isWrite: true, onPress: openForm },
+    action: canManage &&
+      (hasNoProducts || filter.value === 'all') && { label: 'Add a product', isWrite: true, onPress: openForm },
   };
+
+  const listHeader = (
+    <>
+      {canManage && products.active.length > 0 && !searchText && <StockSummary products={products.data} />}
+      <ChipGroup label="List" options={FILTER_OPTIONS} value={filter.value} onChange={setFilterValue} isScrollable />
+    </>
+  );
 
   return (
     <Screen
@@ -49,22 +58,11 @@ export default function InventoryScreen({ filter: initialFilter }) {
       }
       addAction={canManage && { label: 'New product', onPress: openForm }}
     >
-      <SearchInput label="Search by name or SKU" value={searchText} onChange={setSearchText} />
+      {!hasNoProducts && <SearchInput label="Search by name or SKU" value={searchText} onChange={setSearchText} />}
       <RecordList
         query={products}
         records={searchProducts(listedProducts, searchText)}
-        header={
-          <>
-            {canManage && products.active.length > 0 && !searchText && <StockSummary products={products.data} />}
-            <ChipGroup
-              label="List"
-              options={FILTER_OPTIONS}
-              value={filter.value}
-              onChange={setFilterValue}
-              isScrollable
-            />
-          </>
-        }
+        header={!hasNoProducts && listHeader}
         renderRow={(product) => <ProductRow product={product} />}
         empty={searchText ? NO_MATCH_STATE : emptyState}
       />

@@ -3,7 +3,6 @@ import { saveProductSchema } from '@bluebell/functions/domain/inventory/schemas'
 import { QUANTITY_DECIMALS } from '@bluebell/functions/domain/quantity';
 import { pick } from 'remeda';
 import Card from '../../../components/Card';
-import ChipGroup from '../../../components/ChipGroup';
 import AmountInput from '../../../components/form/AmountInput';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
@@ -13,8 +12,8 @@ import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useProducts } from '../../../hooks/useCatalog';
 import useCommandForm from '../../../hooks/useCommandForm';
 import { askConfirmation } from '../../../store/feedback';
-import { toOptions } from '../../../utils/options';
-import { PRODUCT_KIND_DISPLAY } from './inventoryDisplay';
+import ProductKindField from './ProductKindField';
+import ProductUnitField from './ProductUnitField';
 import RemoveProductButton from './RemoveProductButton';
 
 const NEW_PRODUCT = { ...PRODUCT_DEFAULTS, name: '', price: null, cost: null };
@@ -48,25 +47,24 @@ export default function ProductForm({ product = NEW_PRODUCT }) {
   const quantityProps = { as: NumberInput, decimals: QUANTITY_DECIMALS, suffix: form.values.unit };
 
   return (
-    <FormScreen title={product.id ? 'Edit product' : 'New product'} form={form} submit={{ label: 'Save product' }}>
+    <FormScreen
+      title={product.id ? 'Edit product' : 'New product'}
+      subtitle={product.id ? product.name : 'Something you sell, or use up'}
+      form={form}
+      submit={{ label: 'Save product' }}
+    >
       <Card>
         <Field name="name" label="Name" autoFocus={!product.id} />
         <Grid>
-          <Field
-            name="kind"
-            label="Kind"
-            hint={isRetail ? 'Sold at checkout.' : 'Used up by services.'}
-            as={ChipGroup}
-            options={toOptions(PRODUCT_KIND_DISPLAY)}
-          />
+          <ProductKindField />
           <Field name="sku" label="SKU or barcode" autoCapitalize="characters" autoCorrect={false} />
           {isRetail && <Field name="price" label="Price" as={AmountInput} />}
-          <Field name="cost" label="Cost per unit" hint="What you usually pay your supplier." as={AmountInput} />
         </Grid>
       </Card>
       <Card title="Stock">
         <Grid>
-          <Field name="unit" label="Unit" hint="Such as ml or g. Leave empty for pieces." autoCapitalize="none" />
+          <ProductUnitField />
+          <Field name="cost" label="Cost per unit" hint="What you usually pay your supplier." as={AmountInput} />
           {!product.id && (
             <Field name="stock" label="Opening stock" hint="What is on the shelf now." {...quantityProps} />
           )}

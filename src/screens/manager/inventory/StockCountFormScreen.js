@@ -23,9 +23,9 @@ const NO_PRODUCTS_STATE = {
 function confirmCount({ lines }) {
   const differenceCount = lines.filter((line) => getCountDifference(line) !== 0).length;
   return askConfirmation({
-    title: 'Post this count?',
+    title: 'Save this count?',
     message: `You counted ${formatCount(lines.length, 'product')} and found ${formatCount(differenceCount, 'difference')}. Sales made since you counted are kept.`,
-    confirmLabel: 'Post',
+    confirmLabel: 'Update stock',
   });
 }
 
@@ -38,7 +38,7 @@ export default function StockCountFormScreen() {
     schema: countStockSchema,
     initialValues: { lines: [] },
     confirmSubmit: confirmCount,
-    successMessage: 'Count posted',
+    successMessage: 'Count saved',
     onSaved: ({ id }) => replaceScreen('StockCount', { id }),
   });
 
@@ -48,7 +48,7 @@ export default function StockCountFormScreen() {
       subtitle={products.data && `${form.values.lines.length} of ${products.active.length} counted`}
       isScrollable={false}
       form={form}
-      submit={{ label: 'Post count' }}
+      submit={{ label: 'Save count' }}
     >
       <SearchInput label="Search by name or SKU" value={searchText} onChange={setSearchText} />
       <RecordList

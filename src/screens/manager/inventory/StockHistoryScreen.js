@@ -21,8 +21,9 @@ const SECTIONS = {
       icon: 'download',
       hue: 'orange',
       title: 'No deliveries yet',
-      message: 'Choose Receive stock in Inventory when goods arrive.',
+      message: 'Record goods when they arrive, and each delivery is kept here.',
     },
+    form: { label: 'Receive stock', routeName: 'DeliveryForm' },
   },
   counts: {
     label: 'Stock counts',
@@ -31,8 +32,9 @@ const SECTIONS = {
       icon: 'clipboard',
       hue: 'orange',
       title: 'No counts yet',
-      message: 'Choose Count stock in Inventory to check the shelves.',
+      message: 'Check the shelves now and then, and each count is kept here.',
     },
+    form: { label: 'Count stock', routeName: 'StockCountForm' },
   },
 };
 
@@ -41,7 +43,8 @@ export default function StockHistoryScreen() {
   const { openScreen } = useAppNavigation();
   const staff = useStaff();
   const [section, setSection] = useState('deliveries');
-  const query = usePagedQuery(SECTIONS[section].descriptor);
+  const { descriptor, empty, form } = SECTIONS[section];
+  const query = usePagedQuery(descriptor);
 
   function renderDelivery({ id, supplier, day, lines, totalCost, voided }) {
     return (
@@ -71,12 +74,12 @@ export default function StockHistoryScreen() {
   }
 
   return (
-    <Screen title="Deliveries and counts" isNarrow isScrollable={false}>
+    <Screen title="Deliveries and counts" subtitle="Newest first" isNarrow isScrollable={false}>
       <ChipGroup label="History" options={toOptions(SECTIONS)} value={section} onChange={setSection} />
       <RecordList
         query={query}
         renderRow={section === 'deliveries' ? renderDelivery : renderStockCount}
-        empty={SECTIONS[section].empty}
+        empty={{ ...empty, action: { label: form.label, isWrite: true, onPress: () => openScreen(form.routeName) } }}
       />
     </Screen>
   );

@@ -12,7 +12,7 @@ export default function VoidDeliverySheet({ delivery, onClose }) {
   return (
     <ReasonSheet
       title="Void this delivery?"
-      subtitle="These changes are posted today. The delivery stays in the history."
+      subtitle="These changes are dated today. The delivery stays in the history."
       command="voidDelivery"
       schema={idWithReasonSchema}
       id={delivery.id}

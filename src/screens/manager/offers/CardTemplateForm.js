@@ -29,8 +29,8 @@ function computeSaving({ kind, serviceId, sessions, creditValue, price }, servic
 }
 
 export default function CardTemplateForm({ template }) {
-  const { formatMoney } = useSalon();
-  const { goBack } = useAppNavigation();
+  const { formatMoney, hasPermission } = useSalon();
+  const { goBack, openScreen } = useAppNavigation();
   const services = useServices();
   const group = getTemplateGroup(template);
   const { noun } = TEMPLATE_GROUPS[group];
@@ -47,6 +47,8 @@ export default function CardTemplateForm({ template }) {
   const serviceOptions = (services.data ?? [])
     .filter((service) => service.active || service.id === template.serviceId)
     .map(({ id, name, price }) => ({ value: id, label: name, detail: formatMoney(price) }));
+  const needsService = isCourse && services.data?.length === 0;
+  const addServiceAction = { label: 'Add one', isWrite: true, onPress: () => openScreen('ServiceForm') };
 
   return (
     <FormScreen
@@ -55,6 +57,12 @@ export default function CardTemplateForm({ template }) {
       form={form}
       submit={{ label: `Save ${noun}` }}
     >
+      {needsService && (
+        <Notice
+          message="A course needs a service, and there is none yet."
+          action={hasPermission('manageServices') && addServiceAction}
+        />
+      )}
       <Card>
         <Grid>
           <Field name="name" label="Name" autoFocus={!template.id} />

@@ -14,14 +14,14 @@ import Grid from '../../../components/Grid';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCommandForm from '../../../hooks/useCommandForm';
 
-const NEW_VOUCHER = { ...VOUCHER_DEFAULTS, code: '', type: 'percent', value: null, minSpend: null };
+const NEW_VOUCHER = { ...VOUCHER_DEFAULTS, code: '', type: 'percent', value: null };
 
 export default function VoucherForm({ voucher = NEW_VOUCHER }) {
   const { goBack } = useAppNavigation();
   const form = useCommandForm({
     command: 'saveVoucher',
     schema: saveVoucherSchema,
-    initialValues: pick(voucher, Object.keys(saveVoucherSchema.shape)),
+    initialValues: { ...pick(voucher, Object.keys(saveVoucherSchema.shape)), minSpend: voucher.minSpend || null },
     successMessage: 'Voucher saved',
     onSaved: goBack,
   });

@@ -36,7 +36,7 @@ export default function VoucherList() {
         caption={joinCaption(
           isPromotion && 'Promotion',
           maxUses ? `${used} of ${maxUses} used` : `${used} used`,
-          minSpend > 0 && `spend ${formatMoney(minSpend)}`,
+          minSpend > 0 && `on ${formatMoney(minSpend)} or more`,
           describeDates(voucher, today),
         )}
         value={`${type === 'percent' ? `${value}%` : formatMoney(value)} off`}

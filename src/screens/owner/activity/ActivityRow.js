@@ -7,6 +7,9 @@ import useSalon from '../../../hooks/useSalon';
 import { getSourceRoute } from '../../../utils/sourceRoutes';
 import ACTIVITY_ACTIONS from './activityActions';
 
+// Prevents a line break between a minus sign and the currency symbol after it.
+const WORD_JOINER = '\u2060';
+
 export default function ActivityRow({ entry }) {
   const { business, today } = useSalon();
   const { openScreen } = useAppNavigation();
@@ -20,7 +23,7 @@ export default function ActivityRow({ entry }) {
     <ListRow
       icon={icon}
       hue={hue}
-      title={entry.summary}
+      title={entry.summary.replaceAll('−', `−${WORD_JOINER}`)}
       maxTitleLines={6}
       caption={entry.reason ? `${byline}\n“${entry.reason}”` : byline}
       onPress={route && (() => openScreen(route.name, route.params))}

@@ -1,12 +1,10 @@
 import ImportPreview from './ImportPreview';
 import ImportProgress from './ImportProgress';
-import useBackAction from './useBackAction';
 import useImportRun from './useImportRun';
 
 /** The steps after `file` is chosen: its preview, then the import's progress. */
 export default function FileImport({ kind, file, onClose }) {
   const importRun = useImportRun({ kind, fileName: file.fileName });
-  useBackAction(onClose);
 
   return importRun.reading ? (
     <ImportProgress kind={kind} fileName={file.fileName} importRun={importRun} onClose={onClose} />

@@ -5,6 +5,7 @@ import Screen from '../../../components/frame/Screen';
 import Notice from '../../../components/Notice';
 import QueryView from '../../../components/QueryView';
 import Skeleton from '../../../components/Skeleton';
+import { confirmDiscard } from '../../../hooks/useDiscardGuard';
 import { getRefusalMessage } from '../../../utils/refusalMessage';
 import ColumnsCard from './ColumnsCard';
 import ControlTotals from './ControlTotals';
@@ -12,10 +13,12 @@ import { formatRecordCount } from './importKinds';
 import ProblemsCard from './ProblemsCard';
 import QuestionCard from './QuestionCard';
 import SampleRowsCard from './SampleRowsCard';
+import useBackAction from './useBackAction';
 import useFileReading from './useFileReading';
 
 export default function ImportPreview({ kind, file, onImport, onClose }) {
   const { query, choices, changeChoices } = useFileReading({ kind, file });
+  useBackAction({ onBack: onClose, confirmLeave: () => confirmDiscard({ dirty: choices.columns !== null }) });
   const rowCount = query.data?.rows.length ?? 0;
   const isFileRefused = Boolean(FILE_REFUSAL_MESSAGES[query.error?.reason]);
 

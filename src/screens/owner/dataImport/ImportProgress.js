@@ -6,14 +6,27 @@ import Screen from '../../../components/frame/Screen';
 import Notice from '../../../components/Notice';
 import ProgressBar from '../../../components/ProgressBar';
 import useSalon from '../../../hooks/useSalon';
+import { askConfirmation } from '../../../store/feedback';
 import { getRefusalMessage } from '../../../utils/refusalMessage';
 import ControlTotals from './ControlTotals';
 import { formatRecordCount } from './importKinds';
 import ProblemsCard from './ProblemsCard';
+import useBackAction from './useBackAction';
+
+function confirmLeavingImport() {
+  return askConfirmation({
+    title: 'Leave while importing?',
+    message: 'The import carries on while Bluebell stays open. Past imports shows how far it has got.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Stay',
+  });
+}
 
 export default function ImportProgress({ kind, fileName, importRun, onClose }) {
   const { business } = useSalon();
   const { reading, fraction, importedCount, error, start } = importRun;
+  const isRunning = importedCount === undefined && !error;
+  useBackAction({ onBack: onClose, confirmLeave: () => !isRunning || confirmLeavingImport() });
 
   if (importedCount === undefined) {
     return (

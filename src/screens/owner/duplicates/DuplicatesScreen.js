@@ -1,6 +1,6 @@
 import { findLikelyDuplicates } from '@bluebell/functions/domain/customers/duplicates';
 import { formatPhone } from '@bluebell/functions/domain/phone';
-import { formatCount, joinCaption } from '@bluebell/functions/domain/text';
+import { formatCount } from '@bluebell/functions/domain/text';
 import { useMemo, useState } from 'react';
 import { unique } from 'remeda';
 import Button from '../../../components/Button';
@@ -37,7 +37,7 @@ export default function DuplicatesScreen() {
         avatarName={pair.first.name}
         title={unique(entries.map((entry) => entry.name)).join(' / ')}
         maxTitleLines={4}
-        caption={joinCaption(describeMatch(pair), ...phones)}
+        caption={[describeMatch(pair), ...phones].filter(Boolean).join('\n')}
         isWrite
         onPress={() => setMergeValues({ keptId: pair.first.id, duplicateId: pair.second.id })}
       />

@@ -42,7 +42,7 @@ export default function OnlineBookingScreen() {
         {business.onlineBooking && (
           <>
             <Divider />
-            <Fact label="Salon ID for the customer app" value={business.id} />
+            <Fact label="Business ID for the customer app" value={business.id} />
           </>
         )}
       </Card>
@@ -55,7 +55,7 @@ export default function OnlineBookingScreen() {
       {services.data && services.active.length === 0 ? (
         <Notice
           message="There is no service to book yet."
-          action={{ label: 'Add one', onPress: () => openScreen('Services') }}
+          action={{ label: 'Add one', isWrite: true, onPress: () => openScreen('ServiceForm') }}
         />
       ) : null}
       <ListCard title="How it works">

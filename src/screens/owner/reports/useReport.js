@@ -8,7 +8,7 @@ import { combineQueries } from '../../../utils/combineQueries';
 import { buildBreakdownSections } from './breakdownSections';
 import { buildFigureSections } from './figureSections';
 
-/** A query for the report of `period`, with labelled `figureSections` and `breakdownSections`. */
+/** A query for the report of `period`, with labeled `figureSections` and `breakdownSections`. */
 export default function useReport({ range, previousRange }) {
   const catalogs = {
     services: useServices(),

@@ -1,23 +1,20 @@
 import { QUANTITY_DECIMALS } from '@bluebell/functions/domain/quantity';
-import { sortBy } from 'remeda';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Field from '../../../components/form/Field';
 import NumberInput from '../../../components/form/NumberInput';
 import Grid from '../../../components/Grid';
 import IconButton from '../../../components/IconButton';
-import OptionSheet from '../../../components/overlay/OptionSheet';
 import { useProducts } from '../../../hooks/useCatalog';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useFormField from '../../../hooks/useFormField';
-import { toRecordOptions } from '../../../utils/options';
+import ProductPickerSheet from '../../manager/inventory/ProductPickerSheet';
 
 /** Edits the form's `consumables`. */
 export default function RecipeCard() {
   const products = useProducts();
   const picker = useDisclosure();
   const { value: consumables, onChange, error } = useFormField('consumables');
-  const unlistedProducts = products.active.filter(({ id }) => !consumables.some(({ productId }) => productId === id));
 
   function renderConsumable({ productId }, index) {
     const { name = 'Product', unit } = products.byId[productId] ?? {};
@@ -42,10 +39,9 @@ export default function RecipeCard() {
         {error ?? 'Products listed here leave the stock each time the service is done.'}
       </AppText>
       {picker.isOpen && (
-        <OptionSheet
-          title="Add a product"
-          options={toRecordOptions(sortBy(unlistedProducts, (product) => product.kind !== 'consumable'))}
-          emptyMessage="There are no more products. Add them in Inventory."
+        <ProductPickerSheet
+          excludedIds={consumables.map(({ productId }) => productId)}
+          preferredKind="consumable"
           onSelect={(productId) => onChange([...consumables, { productId, qtyPerSession: null }])}
           onClose={picker.close}
         />

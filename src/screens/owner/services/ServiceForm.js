@@ -16,8 +16,9 @@ import { useNamedRecords, useServices } from '../../../hooks/useCatalog';
 import useCommandForm from '../../../hooks/useCommandForm';
 import { ROOMS_QUERY } from '../../../services/queries/calendar';
 import { toRecordOptions } from '../../../utils/options';
+import ClinicalFields from './ClinicalFields';
 import RecipeCard from './RecipeCard';
-import { listCategoryOptions } from './serviceCategories';
+import { listCategoryOptions } from './serviceDisplay';
 
 const NEW_SERVICE = { ...SERVICE_DEFAULTS, name: '', durationMin: 60, price: null, commissionValue: null };
 
@@ -66,7 +67,7 @@ export default function ServiceForm({ service = NEW_SERVICE }) {
           amountType="fixed"
           valueName="commissionValue"
           label="Commission"
-          hint="Per session. A person’s own rate comes first."
+          hint="Per session, unless the person has a rate of their own."
         />
       </Card>
       <RecipeCard />
@@ -91,19 +92,7 @@ export default function ServiceForm({ service = NEW_SERVICE }) {
             />
           )}
         </Grid>
-        <SwitchField
-          name="isClinical"
-          label="Clinical service"
-          hint="Only a doctor with a valid licence may perform it."
-        />
-        {form.values.isClinical && (
-          <Field
-            name="consentText"
-            label="Consent text"
-            hint="The customer signs this. Leave it empty if no consent is needed."
-            multiline
-          />
-        )}
+        <ClinicalFields />
         {service.id ? (
           <SwitchField name="active" label="On offer" hint="Turn this off to archive the service. Its history stays." />
         ) : null}

@@ -10,13 +10,14 @@ import Sheet from '../../../components/overlay/Sheet';
 import { useNamedRecords, useProducts } from '../../../hooks/useCatalog';
 import useSalon from '../../../hooks/useSalon';
 import { ROOMS_QUERY } from '../../../services/queries/calendar';
+import { formatServiceCommission } from './serviceDisplay';
 
 /** A service's details, for whoever cannot edit it. */
 export default function ServiceSheet({ service, onClose }) {
-  const { formatMoney } = useSalon();
+  const { business, formatMoney } = useSalon();
   const products = useProducts().byId;
   const rooms = useNamedRecords(ROOMS_QUERY).byId;
-  const { commissionType, commissionValue, cleanupMin, roomIds, consumables, consentText } = service;
+  const { cleanupMin, roomIds, consumables, consentText } = service;
 
   const describeConsumable = ({ productId, qtyPerSession }) =>
     joinCaption(products[productId]?.name, formatQuantity(qtyPerSession, products[productId]?.unit));
@@ -26,10 +27,7 @@ export default function ServiceSheet({ service, onClose }) {
       <Grid columns={2}>
         <Fact label="Price" value={formatMoney(service.price)} />
         <Fact label="Duration" value={formatDuration(service.durationMin)} />
-        <Fact
-          label="Commission"
-          value={commissionType === 'fixed' ? formatMoney(commissionValue) : `${commissionValue}%`}
-        />
+        <Fact label="Commission" value={formatServiceCommission(service, business)} />
         {cleanupMin > 0 && <Fact label="Clean-up time" value={formatDuration(cleanupMin)} />}
       </Grid>
       {roomIds.length > 0 && <Fact label="Needs one of" value={joinCaption(...roomIds.map((id) => rooms[id]?.name))} />}

@@ -9,10 +9,11 @@ import RecordList from '../../../components/RecordList';
 import SearchInput from '../../../components/SearchInput';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useCatalog';
+import useIsWide from '../../../hooks/useIsWide';
 import useSalon from '../../../hooks/useSalon';
 import useWriteBlockReason from '../../../hooks/useWriteBlockReason';
 import { ARCHIVED_BADGE, getServiceSymbol } from '../../../utils/catalogDisplay';
-import { listCategoryOptions } from './serviceCategories';
+import { formatServiceCommission, listCategoryOptions } from './serviceDisplay';
 import ServiceSheet from './ServiceSheet';
 
 const CLINICAL_BADGE = { label: 'Clinical', hue: 'purple' };
@@ -24,7 +25,8 @@ const NO_MATCH_STATE = {
 };
 
 export default function ServicesScreen() {
-  const { formatMoney, hasPermission } = useSalon();
+  const { business, formatMoney, hasPermission } = useSalon();
+  const isWide = useIsWide();
   const { openScreen } = useAppNavigation();
   const isWriteBlocked = useWriteBlockReason() !== null;
   const services = useServices();
@@ -32,9 +34,9 @@ export default function ServicesScreen() {
   const [category, setCategory] = useState(null);
   const [viewedId, setViewedId] = useState(null);
 
-  const isOwner = hasPermission('manageServices');
+  const canEdit = hasPermission('manageServices');
   const openForm = (id) => openScreen('ServiceForm', { id });
-  const openService = isOwner && !isWriteBlocked ? openForm : setViewedId;
+  const openService = canEdit && !isWriteBlocked ? openForm : setViewedId;
   const categoryOptions = listCategoryOptions(services.data ?? []);
   const categoryServices = (services.data ?? []).filter((service) => !category || service.category === category);
   const matches = filterBySearchText(categoryServices, searchText, (service) => `${service.name} ${service.category}`);
@@ -42,14 +44,18 @@ export default function ServicesScreen() {
   const noServicesState = {
     icon: 'flower',
     title: 'No services yet',
-    message: isOwner ? 'Add what you offer, so that it can be booked and sold.' : 'The owner adds them here.',
-    action: isOwner && { label: 'Add a service', isWrite: true, onPress: openForm },
+    message: canEdit ? 'Add what you offer, so that it can be booked and sold.' : 'The owner adds them here.',
+    action: canEdit && { label: 'Add a service', isWrite: true, onPress: openForm },
   };
   const renderService = (service) => (
     <ListRow
       {...getServiceSymbol(service)}
       title={service.name}
-      caption={joinCaption(service.category, formatDuration(service.durationMin))}
+      caption={joinCaption(
+        service.category,
+        formatDuration(service.durationMin),
+        isWide && canEdit && service.commissionValue > 0 && `${formatServiceCommission(service, business)} commission`,
+      )}
       value={formatMoney(service.price)}
       badge={service.active ? service.isClinical && CLINICAL_BADGE : ARCHIVED_BADGE}
       onPress={() => openService(service.id)}
@@ -61,7 +67,7 @@ export default function ServicesScreen() {
       title="Services"
       subtitle={services.data && `${formatCount(services.active.length, 'service')} on offer`}
       isScrollable={false}
-      addAction={isOwner && { label: 'New service', onPress: openForm }}
+      addAction={canEdit && { label: 'New service', onPress: openForm }}
     >
       <SearchInput label="Search services" value={searchText} onChange={setSearchText} />
       {(categoryOptions.length > 1 || category !== null) && (

@@ -10,6 +10,7 @@ import useAppNavigation from '../../../hooks/useAppNavigation';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import useSalon from '../../../hooks/useSalon';
+import LicenceWarnings from '../../practitioner/profiles/LicenceWarnings';
 import ActivationButton from './ActivationButton';
 import ContactCard from './ContactCard';
 import HandOverSheet from './HandOverSheet';
@@ -52,6 +53,7 @@ export default function StaffMemberDetail({ member, payRates }) {
           action={{ label: 'Hand over', isWrite: true, onPress: handOverSheet.open }}
         />
       )}
+      {member.isDoctor && <LicenceWarnings staffId={staffId} />}
       <Grid>
         <Stack>
           {active && !member.userId && <InvitationCard member={member} />}

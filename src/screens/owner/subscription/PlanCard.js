@@ -16,7 +16,7 @@ export default function PlanCard() {
         icon="megaphone"
         hue="pink"
         title={`Up to ${formatCount(SUBSCRIBED_DAILY_SEND_LIMIT, 'message')} a day`}
-        caption={`A trial sends ${TRIAL_DAILY_SEND_LIMIT}, and texts only within your country.`}
+        caption={`The trial allows ${TRIAL_DAILY_SEND_LIMIT} a day, and no SMS abroad.`}
       />
       <ListRow
         icon="shield-checkmark"

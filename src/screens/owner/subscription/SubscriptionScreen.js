@@ -39,9 +39,9 @@ export default function SubscriptionScreen() {
         <Stack>
           <SubscriptionStatusCard now={now} />
           <QueryView query={statusQuery}>{renderOffer}</QueryView>
-          <PlanCard />
         </Stack>
         <Stack>
+          <PlanCard />
           <SubscriptionHistory />
           {SubscriptionFooter && <SubscriptionFooter statusQuery={statusQuery} />}
         </Stack>

@@ -47,6 +47,21 @@ export default function PractitionerForm({ practitioner }) {
 
   return (
     <FormScreen title="Edit profile" subtitle={practitioner.name} form={form} submit={{ label: 'Save profile' }}>
+      {canManage && practitioner.isDoctor && (
+        <Card title="Licence">
+          <Grid>
+            <Field name="licence.number" label="Licence number" autoCapitalize="characters" autoCorrect={false} />
+            <Field name="licence.issuer" label="Issued by" autoCapitalize="words" />
+            <Field
+              name="licence.expiresAt"
+              label="Valid through"
+              hint="You are warned 60 and 14 days before."
+              as={DateInput}
+              isClearable
+            />
+          </Grid>
+        </Card>
+      )}
       <Card>
         <Grid>
           <Field name="title" label="Title" placeholder="Such as Senior therapist" />
@@ -71,21 +86,6 @@ export default function PractitionerForm({ practitioner }) {
           />
         )}
       </Card>
-      {canManage && practitioner.isDoctor && (
-        <Card title="Licence">
-          <Grid>
-            <Field name="licence.number" label="Licence number" autoCapitalize="characters" autoCorrect={false} />
-            <Field name="licence.issuer" label="Issued by" autoCapitalize="words" />
-            <Field
-              name="licence.expiresAt"
-              label="Valid through"
-              hint="You are warned 60 and 14 days before."
-              as={DateInput}
-              isClearable
-            />
-          </Grid>
-        </Card>
-      )}
     </FormScreen>
   );
 }

@@ -12,8 +12,16 @@ import useAppNavigation from '../../../../hooks/useAppNavigation';
 import useCommandForm from '../../../../hooks/useCommandForm';
 import useSalon from '../../../../hooks/useSalon';
 import { askConfirmation } from '../../../../store/feedback';
+import OpeningBalancesNotice from '../OpeningBalancesNotice';
 import AmountLinesCard from './AmountLinesCard';
 import { describeDifference, listCountLines, listExpectedLines } from './closingLines';
+
+/** Repeats the difference under the field, because a phone's keyboard covers the card that shows it. */
+function getCountHint(count, business) {
+  if (!count) return 'All the notes and coins in the drawer.';
+  if (count.difference === 0) return 'That is exactly as expected.';
+  return `That is ${describeDifference(count.difference, business).label}.`;
+}
 
 export default function CloseDayForm({ drawer, lastClosing }) {
   const { business, today } = useSalon();
@@ -25,8 +33,8 @@ export default function CloseDayForm({ drawer, lastClosing }) {
     if (difference === 0) return true;
     return askConfirmation({
       title: `The drawer is ${describeDifference(difference, business).label}`,
-      message: `The difference will be posted as ${difference < 0 ? 'an expense' : 'other income'}.`,
-      confirmLabel: 'Post and close',
+      message: `The difference will be recorded as ${difference < 0 ? 'an expense' : 'other income'}.`,
+      confirmLabel: 'Record and close',
       cancelLabel: 'Count again',
     });
   }
@@ -41,6 +49,7 @@ export default function CloseDayForm({ drawer, lastClosing }) {
     onSaved: ({ id }) => replaceScreen('DayClosing', { id }),
   });
   const { data: validInput } = closeDaySchema.safeParse(form.values);
+  const count = validInput && computeCount(validInput, expected);
 
   return (
     <FormScreen
@@ -54,17 +63,16 @@ export default function CloseDayForm({ drawer, lastClosing }) {
           message={`Already counted today at ${formatTime(lastClosing.at, business.timezone)}. This count starts from there.`}
         />
       )}
+      <OpeningBalancesNotice />
       <Grid>
         <AmountLinesCard title="In the drawer" lines={listExpectedLines(drawer, business)} />
         <Stack>
           <Card>
-            <Field name="counted" label="Counted cash" hint="All the notes and coins in the drawer." as={AmountInput} />
+            <Field name="counted" label="Counted cash" hint={getCountHint(count, business)} as={AmountInput} />
             <Field name="banked" label="Goes to the bank" hint="The rest stays in the drawer." as={AmountInput} />
             <Field name="note" label="Note" placeholder="Optional" />
           </Card>
-          {validInput && (
-            <AmountLinesCard title="The count" lines={listCountLines(computeCount(validInput, expected), business)} />
-          )}
+          {count && <AmountLinesCard title="The count" lines={listCountLines(count, business)} />}
         </Stack>
       </Grid>
     </FormScreen>

@@ -82,7 +82,7 @@ export default function CashEntryDetail({ entry, reversal }) {
       </ButtonRow>
       {!isCorrectable(entry) && !entry.reversesId && (
         <AppText variant="caption" color="secondary" align="center">
-          This entry changes only through the record that made it.
+          Bluebell made this entry. To change it, correct what it came from.
         </AppText>
       )}
     </Screen>

@@ -24,13 +24,15 @@ export function pickEntryValues(entry) {
 }
 
 /** The fields of a manual entry, under `prefix` in the form's values. `dayField` is rendered in the same grid. */
-export default function EntryFields({ prefix = '', dayField, wideColumns, autoFocus = false }) {
+export default function EntryFields({ prefix = '', dayField, chipColumns, autoFocus = false }) {
   const { value: type } = useFormField(`${prefix}type`);
   return (
     <>
-      <Grid wideColumns={wideColumns}>
+      <Grid wideColumns={chipColumns}>
         <Field name={`${prefix}type`} label="Type" as={ChipGroup} options={TYPE_OPTIONS} />
         <Field name={`${prefix}account`} label="Account" as={ChipGroup} options={ACCOUNT_OPTIONS} />
+      </Grid>
+      <Grid>
         <Field name={`${prefix}amount`} label="Amount" as={AmountInput} autoFocus={autoFocus} />
         <CategoryField name={`${prefix}category`} type={type} />
         <Field

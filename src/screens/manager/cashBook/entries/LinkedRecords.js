@@ -22,7 +22,7 @@ export default function LinkedRecords({ entry, reversal }) {
   const sourceTitle = entry.refKind === 'dayClosing' ? 'Day closing' : entry.refLabel;
 
   const links = [
-    { icon: 'document-text', title: sourceTitle, caption: 'Made this entry', route: getSourceRoute(entry) },
+    { icon: 'document-text', title: sourceTitle, caption: 'Where this entry came from', route: getSourceRoute(entry) },
     payRecord && {
       icon: 'person',
       title: staff.byId[payRecord.staffId]?.name,

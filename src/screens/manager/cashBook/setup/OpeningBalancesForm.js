@@ -35,7 +35,7 @@ export default function OpeningBalancesForm({ recorded }) {
       <Card>
         <AppText color="secondary">
           Enter what you held before your first sale in Bluebell. It does not count as income. If you change an amount
-          later, only the difference is posted.
+          later, only the difference is recorded.
         </AppText>
         <Grid>
           {ACCOUNTS.map((account) => (

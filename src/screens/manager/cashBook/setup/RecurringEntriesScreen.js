@@ -38,7 +38,7 @@ export default function RecurringEntriesScreen() {
     icon: 'repeat',
     hue: 'green',
     title: 'No monthly entries yet',
-    message: 'Add rent once. The cash book then offers it every month, to post in one tap.',
+    message: 'Add rent once. The cash book then offers it every month, to record in one tap.',
     action: { label: 'Add a monthly entry', isWrite: true, onPress: openNewEntry },
   };
   return (

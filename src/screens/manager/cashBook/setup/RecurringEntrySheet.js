@@ -25,14 +25,14 @@ export default function RecurringEntrySheet({ entry, onClose }) {
       submit={{ label: 'Save monthly entry' }}
       onClose={onClose}
     >
-      <EntryFields dayField={dayField} wideColumns={1} />
+      <EntryFields dayField={dayField} chipColumns={1} />
       {entry.id ? (
         <DeleteRecordButton
           command="deleteRecurringEntry"
           id={entry.id}
           label="Remove monthly entry"
           title={`Stop offering ${entry.category}?`}
-          message="The months already posted stay in the cash book."
+          message="The months already recorded stay in the cash book."
           onDeleted={onClose}
         />
       ) : null}

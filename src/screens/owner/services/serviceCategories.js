@@ -1,6 +1,0 @@
-import { unique } from 'remeda';
-
-export function listCategoryOptions(services) {
-  const categories = unique(services.map((service) => service.category).filter(Boolean)).sort();
-  return categories.map((category) => ({ value: category, label: category }));
-}
