@@ -1,23 +1,49 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import axe from 'axe-core';
 import { getCasePath, SCREEN_CASES } from '../screens/index.js';
-import { openSignedIn, waitForScreen } from './appDriver.js';
+import { reopenSignedIn, waitForLoadingToEnd, waitForScreen } from './appDriver.js';
 import { expect, test } from './fixtures.js';
 import { OPEN_SIGN_IN_STEP_BY_NAME } from './signInSteps.js';
 
+const SERIOUS_IMPACTS = ['serious', 'critical'];
+
+/** Audits the topmost dialog, or the whole page when none is open. */
 async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  if (await page.evaluate(() => !globalThis.axe)) await page.addScriptTag({ content: axe.source });
+  const violations = await page.evaluate(async () => {
+    const dialog = [...document.querySelectorAll('[aria-modal]')].at(-1);
+    const results = await globalThis.axe.run(dialog ?? document, { resultTypes: ['violations'] });
+    return results.violations;
+  });
   return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
     .map(({ id, nodes }) => ({ id, elements: nodes.slice(0, 3).map((node) => node.html) }));
 }
 
-for (const screenCase of SCREEN_CASES) {
-  test(`${screenCase.name} has no serious accessibility violation`, async ({ page, demoSalon }) => {
-    await openSignedIn(page, demoSalon, { path: await getCasePath(screenCase, demoSalon), as: screenCase.as });
-    await waitForScreen(page, screenCase.readyText);
+async function openCase(page, demoSalon, screenCase) {
+  await reopenSignedIn(page, demoSalon, { path: await getCasePath(screenCase, demoSalon), as: screenCase.as });
+  await waitForScreen(page, screenCase.readyText);
+}
 
-    expect(await listSeriousViolations(page)).toEqual([]);
+for (const screenCase of SCREEN_CASES) {
+  test(`${screenCase.name} has no serious accessibility violation`, async ({ sharedPage, demoSalon }) => {
+    await openCase(sharedPage, demoSalon, screenCase);
+
+    expect(await listSeriousViolations(sharedPage)).toEqual([]);
   });
+
+  for (const [stateName, enterState] of Object.entries(screenCase.states ?? {})) {
+    test(`${screenCase.name}-${stateName} has no serious accessibility violation`, async ({
+      sharedPage,
+      demoSalon,
+    }) => {
+      await openCase(sharedPage, demoSalon, screenCase);
+
+      await enterState(sharedPage);
+      await waitForLoadingToEnd(sharedPage);
+
+      expect(await listSeriousViolations(sharedPage)).toEqual([]);
+    });
+  }
 }
 
 for (const [name, openStep] of Object.entries(OPEN_SIGN_IN_STEP_BY_NAME)) {
@@ -27,25 +53,3 @@ for (const [name, openStep] of Object.entries(OPEN_SIGN_IN_STEP_BY_NAME)) {
     expect(await listSeriousViolations(page)).toEqual([]);
   });
 }
-
-test.describe('a sheet opened by keyboard', () => {
-  const getOpener = (page) => page.getByRole('button', { name: 'Delete my account' });
-
-  test.beforeEach(async ({ page, demoSalon }) => {
-    await openSignedIn(page, demoSalon, { path: '/settings' });
-    await getOpener(page).press('Enter');
-    await page.getByRole('dialog').waitFor();
-  });
-
-  test('keeps the focus when tabbing past its last control', async ({ page }) => {
-    await page.getByRole('dialog').getByRole('button').last().press('Tab');
-
-    await expect(page.getByRole('dialog').getByRole('button', { name: 'Close' })).toBeFocused();
-  });
-
-  test('returns the focus to its opener', async ({ page }) => {
-    await page.keyboard.press('Escape');
-
-    await expect(getOpener(page)).toBeFocused();
-  });
-});

@@ -1,9 +1,32 @@
 import { APP_URL } from '../../dev/environment.js';
 
+/** Signs the loaded app in as the member of `salon` with `alias`. */
+export async function signInAs(page, salon, alias) {
+  await page.evaluate((token) => globalThis.signInWithToken(token), await salon.createSignInToken(alias));
+}
+
 /** Opens `path` in `page`, signed in as the member of `salon` with the alias `as`. */
 export async function openSignedIn(page, salon, { path = '/', as = 'owner' } = {}) {
   await page.goto(APP_URL + path);
-  await page.evaluate((token) => globalThis.signInWithToken(token), await salon.createSignInToken(as));
+  await signInAs(page, salon, as);
+}
+
+/** Clears the storage as another tab would, which signs the app out and unmounts every screen. */
+async function resetApp(page) {
+  await page.evaluate(() => {
+    localStorage.clear();
+    dispatchEvent(new StorageEvent('storage'));
+  });
+  await page.getByText('Sign in or sign up').waitFor();
+  // A confirmation dialog outlives the screen that opened it.
+  await page.keyboard.press('Escape');
+}
+
+/** As `openSignedIn`, without the cost of a page load, for a `page` that has loaded the app. */
+export async function reopenSignedIn(page, salon, { path, as }) {
+  await resetApp(page);
+  await page.evaluate((url) => history.replaceState(null, '', url), path);
+  await signInAs(page, salon, as);
 }
 
 /** Covered screens stay in the DOM, so a plain `getByText` can match more than the user sees. */
@@ -11,10 +34,14 @@ export function getVisibleText(page, text, options) {
   return page.getByText(text, options).filter({ visible: true }).first();
 }
 
+export function waitForLoadingToEnd(page) {
+  return page.getByLabel('Loading', { exact: true }).filter({ visible: true }).first().waitFor({ state: 'hidden' });
+}
+
 /** Resolves when the screen shows `readyText` and nothing on it is still loading. */
 export async function waitForScreen(page, readyText) {
   await getVisibleText(page.getByRole('main'), readyText).waitFor();
-  await page.getByLabel('Loading', { exact: true }).filter({ visible: true }).first().waitFor({ state: 'hidden' });
+  await waitForLoadingToEnd(page);
 }
 
 /** The body of the document that was last sent to the print dialog. */

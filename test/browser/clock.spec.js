@@ -1,6 +1,6 @@
 import { PORTS } from '../../dev/environment.js';
 import { HOUR_MS } from '../../functions/domain/time/durations.js';
-import { getVisibleText } from './appDriver.js';
+import { getVisibleText, signInAs } from './appDriver.js';
 import { expect, test } from './fixtures.js';
 
 const BACKEND_URL = new RegExp(`:(${PORTS.firestore}|${PORTS.functions})/`);
@@ -23,10 +23,6 @@ function listStoredEvents(page) {
 async function queueClockIn(page) {
   await page.getByRole('button', { name: 'Clock in' }).click();
   await expect(getVisibleText(page, 'Saved on this device')).toBeVisible();
-}
-
-async function switchUser(page, salon, alias) {
-  await page.evaluate((token) => globalThis.signInWithToken(token), await salon.createSignInToken(alias));
 }
 
 function clockInOnAnotherDevice(salon) {
@@ -68,14 +64,14 @@ test('queued events survive a restart and sync in order', async ({ page, salon }
 test('a queued event waits for its author while a colleague is signed in', async ({ page, salon }) => {
   await page.route(FUNCTIONS_URL, (route) => route.abort());
   await queueClockIn(page);
-  await switchUser(page, salon, 'manager');
+  await signInAs(page, salon, 'manager');
   await expect(getVisibleText(page, 'Not clocked in')).toBeVisible();
   await page.unroute(FUNCTIONS_URL);
   await page.reload();
   await expect(getVisibleText(page, 'No shifts on these days')).toBeVisible();
   expect(await salon.listRecords('timeEntries')).toEqual([]);
 
-  await switchUser(page, salon, 'practitioner');
+  await signInAs(page, salon, 'practitioner');
 
   await expect.poll(() => salon.listRecords('timeEntries')).toMatchObject([{ staffId: salon.staff.practitioner.id }]);
 });

@@ -24,6 +24,28 @@ test('a dialog holds the focus, and returns it to its opener', async ({ page, op
   await expect(opener).toBeFocused();
 });
 
+test.describe('a sheet opened by keyboard', () => {
+  const getOpener = (page) => page.getByRole('button', { name: 'Delete my account' });
+
+  test.beforeEach(async ({ page, openApp }) => {
+    await openApp('/settings');
+    await getOpener(page).press('Enter');
+    await page.getByRole('dialog').waitFor();
+  });
+
+  test('keeps the focus when tabbing past its last control', async ({ page }) => {
+    await page.getByRole('dialog').getByRole('button').last().press('Tab');
+
+    await expect(page.getByRole('dialog').getByRole('button', { name: 'Close' })).toBeFocused();
+  });
+
+  test('returns the focus to its opener', async ({ page }) => {
+    await page.keyboard.press('Escape');
+
+    await expect(getOpener(page)).toBeFocused();
+  });
+});
+
 test('nested sheets each hold the focus, and return it to their openers', async ({ page, openApp }) => {
   await openApp('/checkout');
   const outerOpener = page.getByRole('button', { name: 'Choose a customer' });
