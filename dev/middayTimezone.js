@@ -17,9 +17,9 @@ const TIMEZONES = [
 ];
 const MIDDAY_MINUTES = { from: 13 * 60, to: 15 * 60 };
 
-/** A zone in which `now` is in the middle of a working day: the machine's own if possible. */
-export function findMiddayTimezone(now) {
-  return [Intl.DateTimeFormat().resolvedOptions().timeZone, ...TIMEZONES].find((timezone) => {
+/** A zone in which `now` is in the middle of a working day: one of `preferredTimezones` if possible. */
+export function findMiddayTimezone(now, preferredTimezones = []) {
+  return [...preferredTimezones, ...TIMEZONES].find((timezone) => {
     const minuteOfDay = getMinuteOfDay(now, timezone);
     return minuteOfDay >= MIDDAY_MINUTES.from && minuteOfDay < MIDDAY_MINUTES.to;
   });

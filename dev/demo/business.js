@@ -19,7 +19,7 @@ export async function createVerifiedAuth(email) {
 /** Resolves to a salon client with what the demo steps also need: `today`, `startedAt`, `getInstant` and `setClock`. */
 export async function createDemoBusiness() {
   const startedAt = Date.now();
-  const timezone = findMiddayTimezone(startedAt);
+  const timezone = findMiddayTimezone(startedAt, [Intl.DateTimeFormat().resolvedOptions().timeZone]);
   const { dependencies } = createInProcessDependencies(startedAt - TRIAL_DAYS_USED * DAY_MS);
   const { businessId, staffId } = await createBusiness(dependencies, {
     auth: await createVerifiedAuth('owner@willow.example'),

@@ -1,3 +1,4 @@
+import { getMinuteOfDay } from '../../functions/domain/time/zonedTime.js';
 import { createEmailAddress } from '../support/authClient.js';
 import { getPrintedPage } from './appDriver.js';
 import { signInByEmail } from './authDriver.js';
@@ -7,7 +8,9 @@ import { addCatalogItem, clickButton, openMenuItem, openTab } from './journeyDri
 import { choosePaymentMode, enterVoucherCode } from './tillDriver.js';
 import { DESK_VIEWPORT, PHONE_VIEWPORT } from './viewports.js';
 
-test.use({ timezoneId: 'America/New_York' });
+// A US zone presets dollars. The test takes one in which it cannot run across midnight.
+const US_TIMEZONES = ['America/New_York', 'America/Los_Angeles'];
+test.use({ timezoneId: US_TIMEZONES.find((timezone) => getMinuteOfDay(Date.now(), timezone) < 23 * 60) });
 
 async function signUp(page) {
   await signInByEmail(page, createEmailAddress());

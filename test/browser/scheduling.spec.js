@@ -1,4 +1,5 @@
-import { addDays } from '../../functions/domain/time/days.js';
+import { addDays, getWeekday } from '../../functions/domain/time/days.js';
+import { formatDay } from '../../functions/domain/time/timeText.js';
 import { addAppointment } from '../support/appointmentBuilders.js';
 import { addService } from '../support/catalogBuilders.js';
 import { getVisibleText } from './appDriver.js';
@@ -83,8 +84,11 @@ test.describe('the week of everyone, scrolled to Sunday', () => {
   test.use({ viewport: { width: 820, height: 800 } });
   const getWeekSlot = (page, weekday) => page.getByLabel(`Book Dana Diaz on ${weekday} at 12:00`);
 
-  test.beforeEach(async ({ page, openApp }) => {
-    await openApp('/calendar?view=week&day=2027-03-07');
+  let sunday;
+  test.beforeEach(async ({ page, openApp, salon }) => {
+    // Of next week, so that neither it nor its Saturday is headed "Today" or "Tomorrow".
+    sunday = addDays(salon.today, 14 - getWeekday(salon.today));
+    await openApp(`/calendar?view=week&day=${sunday}`);
     await expect(getWeekSlot(page, 'Sunday')).toBeAttached();
     await expect(getWeekSlot(page, 'Monday')).not.toBeAttached();
   });
@@ -96,8 +100,10 @@ test.describe('the week of everyone, scrolled to Sunday', () => {
   });
 
   test('opens a day from its header', async ({ page }) => {
-    await page.getByRole('button', { name: 'Show Saturday 6 March' }).click();
+    const dateText = formatDay(addDays(sunday, -1), 'd MMM');
 
-    await expect(page.getByRole('heading', { name: /^Sat(urday)? 6 March/ })).toBeVisible();
+    await page.getByRole('button', { name: `Show Saturday ${dateText}` }).click();
+
+    await expect(page.getByRole('heading', { name: new RegExp(`^Sat(urday)? ${dateText}`) })).toBeVisible();
   });
 });
