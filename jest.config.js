@@ -19,6 +19,12 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+// Large CommonJS builds inside those packages, which Babel would spend a fifth of its time on.
+const PREBUILT_PATHS = [
+  '/node_modules/@firebase/firestore/',
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+];
+
 const nodeProject = {
   testEnvironment: 'node',
   transform: {
@@ -36,11 +42,13 @@ function createPhoneProject(platform) {
     // Firestore's React Native build talks through XMLHttpRequest, which Node lacks.
     moduleNameMapper: { '^@?firebase/firestore$': require.resolve('@firebase/firestore') },
     transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`, ...PREBUILT_PATHS],
   };
 }
 
 export default {
+  // The default, one less than the core count, would leave one of two cores idle.
+  maxWorkers: 3,
   testTimeout: 120_000,
   projects: [
     { ...nodeProject, displayName: 'domain', testMatch: ['<rootDir>/functions/domain/**/*.test.js'] },

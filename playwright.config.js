@@ -7,7 +7,8 @@ export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.js',
   globalSetup: './test/browser/globalSetup.js',
-  workers: '50%',
+  // Enough to keep two cores busy. More would only queue at the one Firestore emulator.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

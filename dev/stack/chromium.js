@@ -7,6 +7,8 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   'PreloadTopChromeWebUI',
+  // Otherwise every context starts a second renderer, which it never uses.
+  'SpareRendererForSitePerProcess',
   // Playwright disables these too, but a second --disable-features replaces its list.
   'DestroyProfileOnBrowserClose',
   'HttpsUpgrades',
@@ -17,7 +19,8 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
   'AimEnabled',
 ];
-const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell, which Playwright itself prefers, opens a page with a quarter less CPU time.
+const PROGRAM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Playwright's launch options for the installed Chromium, kept on loopback. */
 export function getChromiumOptions() {
