@@ -12,9 +12,8 @@ function postAdvance(context, { amount, account, reversesId }) {
 }
 
 /** Stores and logs a bonus, deduction or advance, or its reversal. Only an advance moves money immediately. */
-export async function postManualAdjustment(context, adjustment) {
-  const { staffId, kind, amount, reason, reversesId } = adjustment;
-  const member = await context.store.getRequired('staff', staffId);
+export async function postManualAdjustment(context, member, adjustment) {
+  const { kind, amount, reason, reversesId } = adjustment;
   const cashEntryIds = kind === 'advance' ? await postAdvance(context, adjustment) : [];
 
   const amountText = formatSignedMoney(amount, context.business);
@@ -22,7 +21,7 @@ export async function postManualAdjustment(context, adjustment) {
     action: 'payroll',
     summary: `${member.name}: ${kind} ${reversesId ? 'taken back' : 'recorded'}, ${amountText} on the payslip`,
     reason,
-    source: { kind: 'staff', id: staffId },
+    source: { kind: 'staff', id: member.id },
   });
   return createPayAdjustment(context, { ...adjustment, cashEntryIds });
 }

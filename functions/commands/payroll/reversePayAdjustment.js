@@ -9,6 +9,7 @@ import { postManualAdjustment } from './postManualAdjustment.js';
 export default {
   schema: idWithReasonSchema,
   permission: 'managePayroll',
+  listPrefetchIds: ({ input }) => ({ payAdjustments: [input.id, getReversalId(input.id)] }),
 
   async execute(context) {
     const { store, input } = context;
@@ -19,10 +20,13 @@ export default {
     ]);
     // A line with a `sourceMonth` was computed by the server, and changes only through its source.
     if (reversal || original.reversesId || original.sourceMonth) throw new Refusal('adjustment_not_reversible');
-    const payroll = await store.get('payrolls', getPayrollId(original.staffId, original.month));
+    const [member, payroll] = await Promise.all([
+      store.getRequired('staff', original.staffId),
+      store.get('payrolls', getPayrollId(original.staffId, original.month)),
+    ]);
     if (payroll) throw new Refusal('payroll_already_paid');
 
-    return postManualAdjustment(context, {
+    return postManualAdjustment(context, member, {
       ...pick(original, ['staffId', 'month', 'kind', 'account']),
       id: reversalId,
       amount: negate(original.amount),

@@ -2,6 +2,7 @@ import { Refusal } from '../../domain/refusal.js';
 import { getCurrentPeriod } from '../../domain/subscription/countdown.js';
 import { planClockEvent } from '../../domain/timekeeping/clockEvents.js';
 import { recordClockEventSchema } from '../../domain/timekeeping/schemas.js';
+import { listShiftPayrollIds } from './listShiftPayrollIds.js';
 import { loadNearbyShifts } from './loadNearbyShifts.js';
 import { writeShift } from './writeShift.js';
 
@@ -10,6 +11,7 @@ export default {
   permission: 'member',
   isAllowedWhenReadOnly: ({ business, input }) =>
     input.direction === 'out' || input.at < getCurrentPeriod(business).endsAt,
+  listPrefetchIds: ({ input, callerId }) => ({ payrolls: listShiftPayrollIds(callerId, input.at) }),
 
   async execute(context) {
     const { store, caller, input, now } = context;

@@ -6,14 +6,14 @@ import { writeShift } from './writeShift.js';
 export default {
   schema: idWithReasonSchema,
   permission: 'manageShifts',
+  listPrefetchIds: ({ input }) => ({ timeEntries: [input.id] }),
 
   async execute(context) {
     const { store, caller, input, now } = context;
     const existing = await store.getRequired('timeEntries', input.id);
-    const member = await store.getRequired('staff', existing.staffId);
     const shift = planShiftRemoval({ existing, reason: input.reason, editorId: caller.id, now });
 
-    await writeShift(context, shift);
+    const [member] = await Promise.all([store.getRequired('staff', shift.staffId), writeShift(context, shift)]);
     logShiftEdit(context, { verb: 'Removed', shift, member });
     return { id: shift.id };
   },

@@ -1,6 +1,7 @@
 import { saveTimeEntrySchema } from '../../domain/timekeeping/schemas.js';
 import { planShiftEdit } from '../../domain/timekeeping/shiftEdits.js';
 import { isOpenShift } from '../../domain/timekeeping/shifts.js';
+import { listShiftPayrollIds } from './listShiftPayrollIds.js';
 import { loadNearbyShifts } from './loadNearbyShifts.js';
 import { logShiftEdit } from './logShiftEdit.js';
 import { writeShift } from './writeShift.js';
@@ -14,6 +15,11 @@ export default {
   schema: saveTimeEntrySchema,
   permission: 'manageShifts',
   isAllowedWhenReadOnly: isClosingOpenShift,
+  listPrefetchIds: ({ input: { id, staffId, clockIn } }) => ({
+    staff: [staffId],
+    timeEntries: [id],
+    payrolls: listShiftPayrollIds(staffId, clockIn),
+  }),
 
   async execute(context) {
     const { store, business, caller, input, now } = context;
