@@ -52,12 +52,13 @@ service cloud.firestore {
 
         allow read: if collection in [
           'activity', 'chartAccessLog', 'commissions', 'commissionTotals', 'imports', 'payAdjustments', 'payRates',
-          'payrolls', 'subscriptionEvents', 'timeEntries'
+          'payrolls', 'subscriptionEvents', 'timeEntries', 'timesheets'
         ] && hasRole(['owner']);
 
         // A member's own records, by their staffId field.
-        allow read: if collection in ['appointments', 'commissions', 'payAdjustments', 'payrolls', 'timeEntries']
-          && isMember() && resource.data.staffId == request.auth.token.staffId;
+        allow read: if collection in [
+          'appointments', 'commissions', 'payAdjustments', 'payrolls', 'timeEntries', 'timesheets'
+        ] && isMember() && resource.data.staffId == request.auth.token.staffId;
 
         // A member's own records, by an id of the form {staffId} or {staffId}_{month}. These may not exist yet.
         allow get: if collection in ['commissionTotals', 'payRates', 'payrolls']

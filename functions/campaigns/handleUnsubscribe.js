@@ -1,3 +1,5 @@
+import { uniqueBy } from 'remeda';
+import { writeCustomers } from '../commands/customers/writeCustomer.js';
 import { ADDRESS_FIELD_BY_CHANNEL, getAddress } from '../domain/messages/contact.js';
 import { getBusinessRef, runBusinessTransaction } from '../pipeline/BusinessStore.js';
 import { toRecord } from '../pipeline/firestoreQuery.js';
@@ -21,9 +23,11 @@ function withdrawConsent(db, { businessId, customerId, channel }) {
     const customersWithAddress = address
       ? await store.query({ collection: 'customers', where, limit: MAX_CUSTOMERS_PER_ADDRESS })
       : [];
-    for (const id of new Set([recipient.id, ...customersWithAddress.map((customer) => customer.id)])) {
-      store.update('customers', id, { marketingOptIn: false });
-    }
+    const customers = uniqueBy([recipient, ...customersWithAddress], (customer) => customer.id);
+    writeCustomers(
+      store,
+      customers.map((customer) => ({ ...customer, marketingOptIn: false })),
+    );
   });
 }
 

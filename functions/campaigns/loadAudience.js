@@ -1,43 +1,40 @@
-import {
-  createCustomerFilter,
-  hasCardCondition,
-  matchesCardConditions,
-  selectRecipients,
-} from '../domain/campaigns/audience.js';
+import { createCustomerFilter, matchesCardConditions, selectRecipients } from '../domain/campaigns/audience.js';
+import { listCardQueries, listVisitQueries } from '../domain/campaigns/audienceQueries.js';
+import { assertCurrentFormat } from '../migrations/currentFormat.js';
 import { getBusinessRef } from '../pipeline/BusinessStore.js';
 import { buildQuery, iteratePages, toRecord } from '../pipeline/firestoreQuery.js';
+import { loadContacts } from './contactStore.js';
 
 const PAGE_SIZE = 1000;
-const CARD_FIELDS = ['customerId', 'kind', 'status', 'sessionsLeft', 'balance', 'expiresAt'];
-const CONTACT_FIELDS = ['name', 'phone', 'email', 'marketingOptIn'];
-const FILTER_FIELDS = ['birthMonth', 'lastVisitDay', 'serviceIds', 'createdAt', 'deletedAt'];
+const NO_VISITS = { lastVisitDay: null, serviceIds: [] };
 
-/** Reads in pages and keeps only the selected fields of the matching records, so that memory use stays small. */
-async function loadMatchingRecords(businessRef, descriptor, isMatch) {
+/** Reads outside the transaction, so that it locks nothing that the till writes, and in pages, to bound memory use. */
+async function loadRecords({ dependencies, business }, descriptors) {
+  const businessRef = getBusinessRef(dependencies.db, business.id);
   const records = [];
-  for await (const snapshots of iteratePages(buildQuery(businessRef, descriptor), PAGE_SIZE)) {
-    records.push(...snapshots.map(toRecord).filter(isMatch));
+  for (const descriptor of descriptors) {
+    for await (const snapshots of iteratePages(buildQuery(businessRef, descriptor), PAGE_SIZE)) {
+      records.push(...snapshots.map(toRecord));
+    }
   }
   return records;
 }
 
-async function loadCardHolderIds(businessRef, { filter, today }) {
-  if (!hasCardCondition(filter)) return new Set();
-  const descriptor = { collection: 'cards', where: [['status', '==', 'active']], select: CARD_FIELDS };
-  const cards = await loadMatchingRecords(businessRef, descriptor, (card) =>
-    matchesCardConditions(card, { filter, today }),
-  );
-  return new Set(cards.map((card) => card.customerId));
-}
-
 /** The one audience of both the preview and the sending. Resolves to the result of `selectRecipients`. */
-export async function loadAudience({ dependencies, business, now, today }, { channel, filter }) {
-  const businessRef = getBusinessRef(dependencies.db, business.id);
-  const cardHolderIds = await loadCardHolderIds(businessRef, { filter, today });
-  const customers = await loadMatchingRecords(
-    businessRef,
-    { collection: 'customers', select: [...CONTACT_FIELDS, ...FILTER_FIELDS] },
-    createCustomerFilter(filter, { business, today, cardHolderIds }),
-  );
+export async function loadAudience(context, { channel, filter }) {
+  const { store, business, now, today } = context;
+  assertCurrentFormat(business);
+  const [contacts, visitRecords, cards] = await Promise.all([
+    loadContacts(store),
+    loadRecords(context, listVisitQueries(filter, { business, today })),
+    loadRecords(context, listCardQueries(filter, today)),
+  ]);
+
+  const visitsById = new Map(visitRecords.map((record) => [record.id, record]));
+  const matchingCards = cards.filter((card) => matchesCardConditions(card, { filter, today }));
+  const cardHolderIds = new Set(matchingCards.map((card) => card.customerId));
+  const customers = contacts
+    .map((contact) => Object.assign(contact, visitsById.get(contact.id) ?? NO_VISITS))
+    .filter(createCustomerFilter(filter, { business, today, cardHolderIds }));
   return selectRecipients(customers, { channel, business, now });
 }

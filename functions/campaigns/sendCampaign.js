@@ -5,6 +5,7 @@ import { sendCampaignSchema } from '../domain/campaigns/schemas.js';
 import { assertPermission } from '../domain/permissions.js';
 import { parseInput, Refusal } from '../domain/refusal.js';
 import { isReadOnly } from '../domain/subscription/status.js';
+import { runWithCurrentFormat } from '../migrations/currentFormat.js';
 import { runBusinessTransaction } from '../pipeline/BusinessStore.js';
 import { getStaffClaims, loadMembership } from '../pipeline/loadMembership.js';
 import { loadServerContext } from '../pipeline/loadServerContext.js';
@@ -14,19 +15,21 @@ import { getSampleUnsubscribeUrl } from './unsubscribeTokens.js';
 /** Checks a draft against its current audience, and resolves to the fields that its first sending sets. */
 async function prepareDraft(context, draft) {
   const { dependencies, store, business, now, today } = context;
-  const voucher = await store.getIfGiven('vouchers', draft.voucherId);
+  const [voucher, { recipients }, { limit, remainingCount }] = await Promise.all([
+    store.getIfGiven('vouchers', draft.voucherId),
+    loadAudience(context, draft),
+    getSendQuota(context),
+  ]);
   if (voucher && !canAnnounceVoucher(voucher, today)) {
     throw new Refusal('campaign_voucher_ended', { field: 'voucherId' });
   }
   const voucherFields = { voucherCode: voucher?.code ?? null, voucherUsesAtStart: voucher?.used ?? 0 };
 
-  const { recipients } = await loadAudience(context, draft);
   if (recipients.length === 0) throw new Refusal('campaign_has_no_recipients');
   const campaign = { ...draft, ...voucherFields };
   const unsubscribeUrl = getSampleUnsubscribeUrl(dependencies.settings);
   for (const { name } of recipients) assertWithinSmsLimit(campaign, { business, customerName: name, unsubscribeUrl });
 
-  const { limit, remainingCount } = await getSendQuota(context);
   if (recipients.length > remainingCount) throw new Refusal('send_limit_reached', { limit, remainingCount });
   return { ...voucherFields, recipients: recipients.length, sentAt: now };
 }
@@ -43,15 +46,19 @@ async function markAsSending(context, campaign) {
 export async function sendCampaign(dependencies, { auth, data }) {
   const claims = getStaffClaims(auth);
   const { campaignId } = parseInput(sendCampaignSchema, data);
+  const { db } = dependencies;
+  const { businessId } = claims;
 
-  await runBusinessTransaction(dependencies.db, claims.businessId, async (store) => {
-    const { caller } = await loadMembership(store, claims);
+  async function startCampaign(store) {
+    // The campaign shares the caller's round trip, but `not_found` must not precede the permission check.
+    const [{ caller }] = await Promise.all([loadMembership(store, claims), store.get('campaigns', campaignId)]);
     assertPermission(caller, 'manageCampaigns');
     const campaign = await store.getRequired('campaigns', campaignId);
     if (['sending', 'sent'].includes(campaign.status)) return;
     await markAsSending(await loadServerContext(dependencies, store), campaign);
-  });
+  }
 
-  await dependencies.enqueueTask('sendCampaignChunk', { businessId: claims.businessId, campaignId });
+  await runWithCurrentFormat(db, businessId, () => runBusinessTransaction(db, businessId, startCampaign));
+  await dependencies.enqueueTask('sendCampaignChunk', { businessId, campaignId });
   return { id: campaignId };
 }

@@ -1,15 +1,23 @@
 import { chunk } from 'remeda';
 import { getRecipientId } from '../domain/campaigns/progress.js';
-import { getBusinessRef } from '../pipeline/BusinessStore.js';
+import { runWithCurrentFormat } from '../migrations/currentFormat.js';
+import { getBusinessRef, readBusinessSnapshot } from '../pipeline/BusinessStore.js';
+import { loadServerContext } from '../pipeline/loadServerContext.js';
 import { loadAudience } from './loadAudience.js';
 
 const BATCH_SIZE = 500;
+
+function loadCurrentAudience({ dependencies, business }, campaign) {
+  const { db } = dependencies;
+  const loadFromSnapshot = async (store) => loadAudience(await loadServerContext(dependencies, store), campaign);
+  return runWithCurrentFormat(db, business.id, () => readBusinessSnapshot(db, business.id, loadFromSnapshot));
+}
 
 /** Stores a pending record for each member of the audience, and resolves to their count. */
 export async function writeRecipientList(context, campaign) {
   const { db } = context.dependencies;
   const collectionRef = getBusinessRef(db, context.business.id).collection('campaignRecipients');
-  const { recipients } = await loadAudience(context, campaign);
+  const { recipients } = await loadCurrentAudience(context, campaign);
   const records = recipients.map(({ id }, index) => ({
     campaignId: campaign.id,
     index,

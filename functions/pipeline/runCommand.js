@@ -5,6 +5,7 @@ import { assertPermission } from '../domain/permissions.js';
 import { parseInput, Refusal } from '../domain/refusal.js';
 import { isReadOnly } from '../domain/subscription/status.js';
 import { getDay } from '../domain/time/zonedTime.js';
+import { runWithCurrentFormat } from '../migrations/currentFormat.js';
 import { readBusinessSnapshot, runBusinessTransaction } from './BusinessStore.js';
 import { getStoredResult, hashRequest, storeResult } from './idempotency.js';
 import { getStaffClaims, loadMembership } from './loadMembership.js';
@@ -49,9 +50,7 @@ async function executeOnce({ name, key, ...request }) {
   return { result, callbacks };
 }
 
-/** Runs one command for the signed-in staff member. docs/architecture.md describes a command's fields. */
-export async function runCommand(dependencies, { auth, data }) {
-  const claims = getStaffClaims(auth);
+async function handleRequest(dependencies, claims, data) {
   const { name, key, input } = parseInput(requestSchema, data);
   if (!Object.hasOwn(COMMANDS, name)) throw new Refusal('unknown_command', { name });
 
@@ -68,4 +67,10 @@ export async function runCommand(dependencies, { auth, data }) {
   );
   const callbackResults = await Promise.all(callbacks.map((callback) => callback()));
   return Object.assign(result, ...callbackResults);
+}
+
+/** Runs one command for the signed-in staff member. docs/architecture.md describes a command's fields. */
+export async function runCommand(dependencies, { auth, data }) {
+  const claims = getStaffClaims(auth);
+  return runWithCurrentFormat(dependencies.db, claims.businessId, () => handleRequest(dependencies, claims, data));
 }

@@ -19,12 +19,15 @@ export const ACCESS_TABLE = [
     { readers: FRONT_DESK },
   ),
   ...listRows('appointments', { readers: FRONT_DESK, ownRecordReaders: EVERY_MEMBER }),
-  ...listRows('commissions commissionTotals payAdjustments payRates payrolls timeEntries', {
+  ...listRows('commissions commissionTotals payAdjustments payRates payrolls timeEntries timesheets', {
     readers: OWNER,
     ownRecordReaders: EVERY_MEMBER,
   }),
   ...listRows('activity chartAccessLog imports subscriptionEvents', { readers: OWNER }),
-  ...listRows('charts commandKeys consents counters expiryNotices importedRows sendQuotas visitNotes', {
-    readers: NOBODY,
-  }),
+  ...listRows(
+    'campaignContacts charts commandKeys consents counters expiryNotices importedRows migrations sendQuotas visitNotes',
+    {
+      readers: NOBODY,
+    },
+  ),
 ];

@@ -6,6 +6,8 @@ import { createAuthUsers, createTestSalon } from '../support/testSalon.js';
 const LONG_NAME_LENGTH = 60;
 const NAME_FILLER = ' Nguyễn Hoàng Phương-Featherstonehaugh of the Riverside Gardens';
 const NAME_FIELDS = ['name', 'counterparty', 'supplier'];
+// The name in a campaign contact, or in a directory entry.
+const PACKED_NAME = /(?<=^\[")[^"]+|(?<=^\+?\d* ).+/;
 // Turns a price of 12,000 cents into ten digits of đồng.
 const MONEY_FACTOR = 100_000;
 const MONEY_FIELD =
@@ -15,7 +17,7 @@ const lengthenName = (name) => (name + NAME_FILLER).slice(0, LONG_NAME_LENGTH).t
 
 function exaggerateValue(value, fieldName, isMoney = false) {
   if (Array.isArray(value)) return value.map((item) => exaggerateValue(item));
-  if (fieldName === 'entries') return mapValues(value, (entry) => entry.replace(/(?<= ).+/, lengthenName));
+  if (fieldName === 'entries') return mapValues(value, (entry) => entry.replace(PACKED_NAME, lengthenName));
   if (isPlainObject(value)) {
     return mapValues(value, (item, key) => exaggerateValue(item, key, isMoney || MONEY_FIELD.test(key)));
   }

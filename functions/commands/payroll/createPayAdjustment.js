@@ -1,5 +1,7 @@
 import { getPayrollId } from '../../domain/payroll/payslip.js';
 import { addMonths } from '../../domain/time/days.js';
+import { planAdjustmentCopy } from '../../domain/timekeeping/timesheets.js';
+import { writeTimesheets } from '../timekeeping/timesheetStore.js';
 
 const ADJUSTMENT_DEFAULTS = { tipAmount: 0, sourceMonth: null, reversesId: null, account: null, cashEntryIds: [] };
 
@@ -13,5 +15,7 @@ async function findUnpaidMonth(store, staffId, fromMonth) {
 export async function createPayAdjustment({ store, caller, now, today }, adjustment) {
   const month = await findUnpaidMonth(store, adjustment.staffId, adjustment.month);
   const record = { ...ADJUSTMENT_DEFAULTS, ...adjustment, month, byStaffId: caller.id, at: now, day: today };
-  return { id: store.create('payAdjustments', record), month };
+  const id = store.create('payAdjustments', record);
+  writeTimesheets(store, [planAdjustmentCopy({ ...record, id })]);
+  return { id, month };
 }

@@ -1,14 +1,18 @@
 import { computeBasePay } from '../../domain/payroll/basePay.js';
 import { getPayrollId } from '../../domain/payroll/payslip.js';
 import { formatMonth } from '../../domain/time/timeText.js';
-import { buildMonthShiftsQuery } from '../../domain/timekeeping/queries.js';
 import { createPayAdjustment } from './createPayAdjustment.js';
 
+/** Reads the shifts themselves, not their timesheet, so that a clock event never waits for a migration. */
 async function loadBasePayFacts({ store, business }, { staffId, month }) {
+  const where = [
+    ['months', 'array-contains', month],
+    ['staffId', '==', staffId],
+  ];
   const [member, payRates, shifts] = await Promise.all([
     store.get('staff', staffId),
     store.get('payRates', staffId),
-    store.query(buildMonthShiftsQuery({ month, staffId })),
+    store.query({ collection: 'timeEntries', where }),
   ]);
   return { member, payRates, shifts, month, timezone: business.timezone };
 }

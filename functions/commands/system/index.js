@@ -1,1 +1,2 @@
 export { default as getServerTime } from './getServerTime.js';
+export { default as migrateBusiness } from './migrateBusiness.js';

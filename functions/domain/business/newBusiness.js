@@ -1,11 +1,10 @@
 import { STAFF_DEFAULTS } from '../staff/defaults.js';
 import { DAY_MS } from '../time/durations.js';
+import { DATA_FORMAT_VERSION } from './dataFormat.js';
 
 export const TRIAL_DAYS = 15;
 /** Counts the businesses that one address created and that never subscribed, until they are erased. */
 export const MAX_TRIALS_PER_USER = 3;
-/** The version of the stored records' format. A release that changes the format raises it and migrates. */
-const DATA_FORMAT_VERSION = 1;
 
 export const BUSINESS_DEFAULTS = {
   address: '',

@@ -17,19 +17,22 @@ export function matchesCardConditions(card, { filter, today }) {
   return card.expiresAt !== null && card.expiresAt <= addDays(today, filter.cardEndingDays);
 }
 
-/** A customer who has never visited counts from the day on which they were added. */
-function createAbsenceCondition(dayCount, { business, today }) {
+/** The last day that is at least `dayCount` days ago, and the instant at which it ends. */
+export function getAbsenceCutoff(dayCount, { business, today }) {
   const cutoffDay = addDays(today, -dayCount);
-  const cutoffTime = getDayEnd(cutoffDay, business.timezone);
+  return { cutoffDay, cutoffTime: getDayEnd(cutoffDay, business.timezone) };
+}
+
+/** A customer who has never visited counts from the day on which they were added. */
+function createAbsenceCondition({ cutoffDay, cutoffTime }) {
   return ({ lastVisitDay, createdAt }) => (lastVisitDay ? lastVisitDay <= cutoffDay : createdAt < cutoffTime);
 }
 
 /** `cardHolderIds` is the Set of customers with a card that passes `matchesCardConditions`. */
 export function createCustomerFilter(filter, { business, today, cardHolderIds }) {
   const conditions = [
-    (customer) => !customer.deletedAt,
     filter.birthdayThisMonth && ((customer) => customer.birthMonth === Number(today.slice(5, 7))),
-    filter.noVisitDays && createAbsenceCondition(filter.noVisitDays, { business, today }),
+    filter.noVisitDays && createAbsenceCondition(getAbsenceCutoff(filter.noVisitDays, { business, today })),
     filter.serviceId && ((customer) => customer.serviceIds.includes(filter.serviceId)),
     hasCardCondition(filter) && ((customer) => cardHolderIds.has(customer.id)),
   ].filter(Boolean);

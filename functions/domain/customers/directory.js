@@ -3,7 +3,7 @@
 import { normalizeSearchText, splitSearchTerms } from '../text.js';
 
 export const DELETED_CUSTOMER_NAME = 'Deleted customer';
-const DIRECTORY_SHARD_COUNT = 32;
+export const DIRECTORY_SHARD_COUNT = 32;
 
 const PHONE_SEARCH_TEXT = /^[\d\s()+.-]+$/;
 

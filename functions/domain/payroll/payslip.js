@@ -1,4 +1,4 @@
-import { partition, pick, sortBy, sumBy } from 'remeda';
+import { partition, pick, prop, sortBy, sumBy } from 'remeda';
 import { negate } from '../money/arithmetic.js';
 import { formatMonth } from '../time/timeText.js';
 import { isFlaggedShift } from '../timekeeping/shifts.js';
@@ -39,7 +39,7 @@ export function computePayslip(facts) {
   const tips = totals?.tip ?? 0;
   const total = basePay.base + commission;
 
-  const storedLines = sortBy(payAdjustments, ({ at }) => at).map((adjustment) => pick(adjustment, LINE_FIELDS));
+  const storedLines = sortBy(payAdjustments, prop('at'), prop('id')).map((adjustment) => pick(adjustment, LINE_FIELDS));
   const lines = [...listLateEarningLines(facts), ...storedLines];
   const [advanceLines, adjustmentLines] = partition(lines, (line) => line.kind === 'advance');
   const adjustments = sumBy(adjustmentLines, (line) => line.amount);

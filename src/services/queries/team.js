@@ -1,13 +1,10 @@
 import { getCommissionTotalsId } from '@bluebell/functions/domain/posting/runningTotals';
-import { listStaffConditions } from '@bluebell/functions/domain/queryConditions';
-import { addDays, getMonthRange } from '@bluebell/functions/domain/time/days';
+import { getMonthRange } from '@bluebell/functions/domain/time/days';
 import { getDayEnd, getDayStart } from '@bluebell/functions/domain/time/zonedTime';
 import { buildOpenShiftsQuery } from '@bluebell/functions/domain/timekeeping/queries';
 import { SHIFT_FLAGS } from '@bluebell/functions/domain/timekeeping/shifts';
 
-export const MAX_TABLE_SHIFT_COUNT = 2000;
 const MAX_FLAGGED_SHIFT_COUNT = 50;
-const SHIFT_LOOKBACK_DAYS = 2;
 
 export const FLAGGED_SHIFTS_QUERY = {
   collection: 'timeEntries',
@@ -24,17 +21,15 @@ export function buildShiftQuery(id) {
   return { collection: 'timeEntries', id };
 }
 
-/** Also returns shifts from the days before `range`, because one of them may extend into it. */
-export function buildShiftRangeQuery({ range, staffId, timezone }) {
+/** Without a `staffId` it returns the team's timesheets. */
+export function buildTimesheetsQuery({ staffId = null, fromMonth, toMonth }) {
   return {
-    collection: 'timeEntries',
+    collection: 'timesheets',
     where: [
-      ...listStaffConditions(staffId),
-      ['clockIn', '>=', getDayStart(addDays(range.fromDay, -SHIFT_LOOKBACK_DAYS), timezone)],
-      ['clockIn', '<', getDayEnd(range.toDay, timezone)],
+      ['staffId', '==', staffId],
+      ['month', '>=', fromMonth],
+      ['month', '<=', toMonth],
     ],
-    orderBy: [['clockIn', 'desc']],
-    limit: MAX_TABLE_SHIFT_COUNT,
   };
 }
 

@@ -84,6 +84,7 @@ test('the archive has a file for every collection except the server’s own', as
 
   const collections = (await salon.ref.listCollections()).map((collectionRef) => collectionRef.id);
   expect(collections.filter((collection) => !files[`records/${collection}.csv`])).toEqual([
+    'campaignContacts',
     'commandKeys',
     'counters',
     'customerDirectory',

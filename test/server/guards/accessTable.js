@@ -107,6 +107,7 @@ const REFUSED_AFTER_EXPIRY = {
 /** Reading and exporting, settings, taking away access, and settling what was under way at the expiry. */
 export const ACCEPTED_AFTER_EXPIRY = {
   getServerTime: MEMBER_ALIASES,
+  migrateBusiness: MEMBER_ALIASES,
   findFirstAvailable: ALL_BUT_COLLEAGUE,
   previewVoidInvoice: OWNER_AND_MANAGER,
   previewRefundInvoice: OWNER_AND_MANAGER,

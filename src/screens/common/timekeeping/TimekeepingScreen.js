@@ -3,14 +3,12 @@ import { formatWorkedTime, isFlaggedShift, sumWorkedMs } from '@bluebell/functio
 import { useState } from 'react';
 import FigureRow from '../../../components/FigureRow';
 import Screen from '../../../components/frame/Screen';
-import Notice from '../../../components/Notice';
 import RecordList from '../../../components/RecordList';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useIsWide from '../../../hooks/useIsWide';
 import useNow from '../../../hooks/useNow';
 import usePeriod from '../../../hooks/usePeriod';
 import useSalon from '../../../hooks/useSalon';
-import { MAX_TABLE_SHIFT_COUNT } from '../../../services/queries/team';
 import ClockCard from './ClockCard';
 import FlaggedShiftsNotice from './FlaggedShiftsNotice';
 import ShiftFilters from './ShiftFilters';
@@ -59,9 +57,6 @@ export default function TimekeepingScreen({ staffId: initialStaffId = null }) {
       <ClockCard />
       {canManage && <FlaggedShiftsNotice />}
       <ShiftFilters period={period} staffId={staffId} onStaffChange={setSelectedStaffId} />
-      {query.data?.length === MAX_TABLE_SHIFT_COUNT && (
-        <Notice message="Only the latest shifts are shown and totalled. Choose fewer days, or one person." />
-      )}
       {shifts.length > 0 && <FigureRow figures={totals} />}
       {shifts.length > 0 && <ShiftTableHeader columns={sortableColumns} />}
     </>

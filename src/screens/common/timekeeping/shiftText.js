@@ -7,6 +7,7 @@ import {
   isOpenShift,
   LONG_SHIFT_HOURS,
 } from '@bluebell/functions/domain/timekeeping/shifts';
+import { capitalize } from 'remeda';
 
 /** Each completes the sentence "This shift …". */
 const FLAG_TEXTS = {
@@ -43,11 +44,10 @@ export function formatShiftDuration(shift) {
   return isOpenShift(shift) || shift.isRemoved ? null : formatWorkedTime(shift.clockOut - shift.clockIn);
 }
 
-/** Returns null for an ordinary closed shift. */
+/** Returns null for an ordinary closed shift. Only a shift from a timesheet has `lastEdit`. */
 export function getShiftBadge(shift, now) {
   if (shift.isRemoved) return { label: 'Removed', hue: 'grey' };
   if (isFlaggedShift(shift, now)) return { label: 'Flagged', hue: 'red' };
   if (isOpenShift(shift)) return { label: 'Clocked in', hue: 'green' };
-  if (shift.revisions.length === 0) return null;
-  return { label: shift.revisions.at(-1).before ? 'Corrected' : 'Added', hue: 'purple' };
+  return shift.lastEdit ? { label: capitalize(shift.lastEdit), hue: 'purple' } : null;
 }

@@ -1,9 +1,8 @@
-import { buildMonthShiftsQuery } from '@bluebell/functions/domain/timekeeping/queries';
 import { sortBy } from 'remeda';
 import PagedListCard from '../../../components/PagedListCard';
-import useLiveQuery from '../../../hooks/useLiveQuery';
 import useNow from '../../../hooks/useNow';
 import ShiftRow from '../../common/timekeeping/ShiftRow';
+import useShifts from '../../common/timekeeping/useShifts';
 
 const NO_SHIFTS_STATE = {
   icon: 'time',
@@ -14,7 +13,7 @@ const NO_SHIFTS_STATE = {
 
 export default function MonthShifts({ staffId, month }) {
   const now = useNow();
-  const query = useLiveQuery(buildMonthShiftsQuery({ staffId, month }));
+  const query = useShifts({ staffId, fromMonth: month, toMonth: month });
   return (
     <PagedListCard
       query={{ ...query, data: query.data && sortBy(query.data, [(shift) => shift.clockIn, 'desc']) }}

@@ -1,5 +1,4 @@
 import { getMonth, getMonthRange } from '@bluebell/functions/domain/time/days';
-import { buildMonthShiftsQuery } from '@bluebell/functions/domain/timekeeping/queries';
 import { formatWorkedTime, sumWorkedMs } from '@bluebell/functions/domain/timekeeping/shifts';
 import { useState } from 'react';
 import FigureRow from '../../../components/FigureRow';
@@ -11,6 +10,7 @@ import useLiveQuery from '../../../hooks/useLiveQuery';
 import useSalon from '../../../hooks/useSalon';
 import { buildCommissionTotalsQuery } from '../../../services/queries/team';
 import { combineQueries } from '../../../utils/combineQueries';
+import useShifts from '../../common/timekeeping/useShifts';
 import BreakdownSheet from './BreakdownSheet';
 import CommissionLines from './CommissionLines';
 
@@ -23,7 +23,7 @@ export default function OwnMonthCard() {
   const [breakdown, setBreakdown] = useState(null);
   const scope = { staffId: member.id, month: getMonth(today) };
   const monthQuery = combineQueries({
-    shifts: useLiveQuery(buildMonthShiftsQuery(scope)),
+    shifts: useShifts({ staffId: member.id, fromMonth: scope.month, toMonth: scope.month }),
     totals: useLiveQuery(buildCommissionTotalsQuery(scope)),
   });
 

@@ -29,6 +29,7 @@ export function createSettingsInputs(ids) {
   const card = { name: 'Old card', customerId: ids.customer, pricePaid: 900_000, expiresAt: '2028-01-31' };
   return {
     getServerTime: {},
+    migrateBusiness: {},
     saveBusiness: BUSINESS_FIELDS,
     exportRecords: { collection: 'invoices', customerId: ids.customer, cursor: 'last-record' },
     checkBooks: { check: 'invoices', cursor: 'last-record' },
