@@ -7,7 +7,7 @@ import Grid from '../../../components/Grid';
 import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCommandForm from '../../../hooks/useCommandForm';
-import useCommandQuery from '../../../hooks/useCommandQuery';
+import useCachedCommandQuery from '../../../hooks/useCachedCommandQuery';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import useSalon from '../../../hooks/useSalon';
 import { buildVoucherQuery } from '../../../services/queries/catalog';
@@ -35,7 +35,7 @@ export default function CampaignForm({ id, source = {} }) {
 
   const { channel, voucherId } = form.values;
   const audienceQuery = useAudience(form.values);
-  const { data: messaging } = useCommandQuery('getMessagingStatus', {});
+  const { data: messaging } = useCachedCommandQuery('getMessagingStatus', {});
   const { data: voucher } = useLiveQuery(voucherId && buildVoucherQuery(voucherId));
   const campaign = { ...form.values, voucherCode: voucher?.code };
 

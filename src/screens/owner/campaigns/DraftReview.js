@@ -7,7 +7,7 @@ import Grid from '../../../components/Grid';
 import IconButton from '../../../components/IconButton';
 import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
-import useCommandQuery from '../../../hooks/useCommandQuery';
+import useCachedCommandQuery from '../../../hooks/useCachedCommandQuery';
 import { askConfirmation } from '../../../store/feedback';
 import AudienceSummary from './AudienceSummary';
 import CampaignPreview from './CampaignPreview';
@@ -20,7 +20,7 @@ import useSendCampaign from './useSendCampaign';
 export default function DraftReview({ campaign, title, subtitle }) {
   const { goBack, openScreen } = useAppNavigation();
   const audienceQuery = useAudience(campaign);
-  const { data: messaging } = useCommandQuery('getMessagingStatus', {});
+  const { data: messaging } = useCachedCommandQuery('getMessagingStatus', {});
   const sendCampaign = useSendCampaign(campaign.id);
   const { count = 0, sampleName } = audienceQuery.data ?? {};
   const sendLabel = count > 0 ? `Send to ${formatCount(count, 'customer')}` : 'Send';

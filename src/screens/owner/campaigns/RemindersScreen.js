@@ -12,7 +12,7 @@ import SwitchField from '../../../components/form/SwitchField';
 import Grid from '../../../components/Grid';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCommandForm from '../../../hooks/useCommandForm';
-import useCommandQuery from '../../../hooks/useCommandQuery';
+import useCachedCommandQuery from '../../../hooks/useCachedCommandQuery';
 import useSalon from '../../../hooks/useSalon';
 import { SMS_HOURS_TEXT } from './campaignText';
 import ChannelField from './ChannelField';
@@ -25,7 +25,7 @@ const SMS_HINT = `SMS goes out only between ${SMS_HOURS_TEXT}. Customers it cann
 export default function RemindersScreen() {
   const { business, today } = useSalon();
   const { goBack } = useAppNavigation();
-  const { data: messaging } = useCommandQuery('getMessagingStatus', {});
+  const { data: messaging } = useCachedCommandQuery('getMessagingStatus', {});
   const form = useCommandForm({
     command: 'saveBusiness',
     schema: saveBusinessSchema,

@@ -1,7 +1,7 @@
 import { audienceSchema } from '@bluebell/functions/domain/campaigns/schemas';
 import { useEffect, useState } from 'react';
 import { isDeepEqual } from 'remeda';
-import useCommandQuery from '../../../hooks/useCommandQuery';
+import useCachedCommandQuery from '../../../hooks/useCachedCommandQuery';
 
 // A preview reads every customer, so it waits until typing has paused.
 const DEBOUNCE_MS = 300;
@@ -16,6 +16,6 @@ export default function useAudience({ channel, filter }) {
 
   const isValid = audienceSchema.safeParse({ channel, filter }).success;
   const isSettled = isDeepEqual(filter, debouncedFilter);
-  const query = useCommandQuery('previewAudience', isValid && isSettled && { channel, filter });
+  const query = useCachedCommandQuery('previewAudience', isValid && isSettled && { channel, filter });
   return isValid ? query : null;
 }

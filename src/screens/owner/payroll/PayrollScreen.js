@@ -9,7 +9,7 @@ import QueryView from '../../../components/QueryView';
 import Skeleton from '../../../components/Skeleton';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import { useStaff } from '../../../hooks/useCatalog';
-import useCommandQuery from '../../../hooks/useCommandQuery';
+import useCachedCommandQuery from '../../../hooks/useCachedCommandQuery';
 import useSalon from '../../../hooks/useSalon';
 import { shareCsv } from '../../../services/csvSharing';
 import MonthStepper from '../../practitioner/earnings/MonthStepper';
@@ -29,7 +29,7 @@ export default function PayrollScreen() {
   const { business } = useSalon();
   const staff = useStaff();
   const [month, setMonth] = useMonthParam();
-  const payrollQuery = useCommandQuery('getPayroll', { month });
+  const payrollQuery = useCachedCommandQuery('getPayroll', { month });
   const payslips = joinStaffNames(payrollQuery.data?.payslips ?? [], staff.data);
   const csvExport = useAsyncAction(() =>
     shareCsv({ title: `Payroll ${formatMonth(month)}`, rows: buildPayrollRows(payslips, business) }),
