@@ -1,5 +1,5 @@
 import { CommonActions, getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
-import { Fragment } from 'react';
+import { Fragment, useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
@@ -21,6 +21,12 @@ function findActiveName([tabsRoute, ...stackRoutes], items) {
   return stackRoutes.map(findItem).findLast(Boolean)?.name ?? getFocusedRouteNameFromRoute(tabsRoute) ?? 'Home';
 }
 
+/** Each item starts a new stack, so that screens do not accumulate over a working day. */
+function createOpenAction(name) {
+  if (isTab(name)) return StackActions.popTo(TABS_ROUTE_NAME, { screen: name });
+  return (state) => CommonActions.reset({ ...state, index: 1, routes: [state.routes[0], { name }] });
+}
+
 /** `state` and `navigation` are the root stack's, whose first route is always the tabs. */
 export default function Sidebar({ state, navigation }) {
   const insets = useSafeAreaInsets();
@@ -28,18 +34,10 @@ export default function Sidebar({ state, navigation }) {
   const menuItems = sections.flatMap((section) => section.items);
   const activeName = findActiveName(state.routes, [...tabs, ...menuItems]);
 
-  // Each item starts a new stack, so that screens do not pile up over a working day.
-  function openItem(name) {
-    if (isTab(name)) navigation.dispatch(StackActions.popTo(TABS_ROUTE_NAME, { screen: name }));
-    else {
-      navigation.dispatch((currentState) =>
-        CommonActions.reset({ ...currentState, index: 1, routes: [currentState.routes[0], { name }] }),
-      );
-    }
-  }
+  const openItem = useCallback((name) => navigation.dispatch(createOpenAction(name)), [navigation]);
 
-  const renderItem = (item) => (
-    <SidebarItem key={item.name} item={item} isActive={item.name === activeName} onPress={() => openItem(item.name)} />
+  const renderItem = ({ name, title, icon }) => (
+    <SidebarItem key={name} name={name} title={title} icon={icon} isActive={name === activeName} onOpen={openItem} />
   );
 
   return (

@@ -16,3 +16,9 @@ for (const itemNames of [['Invoices'], ['Invoices', 'Debts']]) {
     await expect(page.getByRole('heading', { name: 'Lotus Spa' })).toBeVisible();
   });
 }
+
+test('an owner’s whole menu fits the desk’s window', async ({ page, openApp }) => {
+  await openApp('/');
+
+  await expect(page.getByRole('navigation').getByRole('button', { name: 'earnings' })).toBeInViewport({ ratio: 1 });
+});

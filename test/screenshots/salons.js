@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { chunk, isPlainObject, mapValues } from 'remeda';
 import { db } from '../../dev/emulatorAdmin.js';
 import { createSalonClient } from '../../dev/salonClient.js';
@@ -11,7 +12,7 @@ const PACKED_NAME = /(?<=^\[")[^"]+|(?<=^\+?\d* ).+/;
 // Turns a price of 12,000 cents into ten digits of đồng.
 const MONEY_FACTOR = 100_000;
 const MONEY_FIELD =
-  /^(amount|price|listPrice|unitPrice|cost|total|subtotal|discount|tax|paid|debt|tips?|change|refunded|writtenOff|balance|commission|base|baseRate|payable|revenue|minSpend|expected|counted|difference|banked|opening|accounts|byMethod|received|income|expenses)$|(Paid|Cost|Spent|stockValue|creditValue|unusedValue|Cleared)$/;
+  /^(amount|price|listPrice|unitPrice|cost|total|subtotal|discount|tax|paid|debt|tips?|change|refunded|writtenOff|balance|commission|base|baseRate|payable|revenue|minSpend|expected|counted|difference|banked|opening|accounts|byMethod|received|income|expenses|leftInDrawer|takings)$|(Paid|Cost|Spent|stockValue|creditValue|unusedValue|Cleared)$/;
 
 const lengthenName = (name) => (name + NAME_FILLER).slice(0, LONG_NAME_LENGTH).trim();
 
@@ -23,6 +24,18 @@ function exaggerateValue(value, fieldName, isMoney = false) {
   }
   if (typeof value === 'number') return isMoney ? value * MONEY_FACTOR : value;
   return value && NAME_FIELDS.includes(fieldName) ? lengthenName(value) : value;
+}
+
+/** Gives the copied members logins of their own, so that the demo's users keep one business each. */
+async function replaceUsers(businessRef, demoStaff) {
+  const staff = {};
+  for (const [alias, member] of Object.entries(demoStaff).filter(([, { userId }]) => userId)) {
+    const email = `${businessRef.id.toLowerCase()}.${member.email}`;
+    const loginFields = { businessId: businessRef.id, userId: randomUUID(), email };
+    await businessRef.collection('staff').doc(member.id).update(loginFields);
+    staff[alias] = { ...member, ...loginFields };
+  }
+  return staff;
 }
 
 /** A copy of the demo salon, with the same ids, that has 60-character names and ten-digit amounts. */
@@ -38,7 +51,10 @@ async function createExtremeSalon(demoSalon) {
       await batch.commit();
     }
   }
-  return createSalonClient({ businessId: businessRef.id, staff: demoSalon.staff, now: Date.now() });
+  const staff = await replaceUsers(businessRef, demoSalon.staff);
+  const salon = createSalonClient({ businessId: businessRef.id, staff, now: Date.now() });
+  await createAuthUsers(salon);
+  return salon;
 }
 
 async function createEmptySalon() {
