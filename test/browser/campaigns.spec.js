@@ -40,6 +40,28 @@ test('a campaign reaches each recipient once through the task queue', async ({ p
   expect(await countMessagesTo(customers)).toEqual([1, 1]);
 });
 
+test('the question before sending names the current count', async ({ page, openApp, salon }) => {
+  await addSubscriber(salon);
+  await openApp(`/campaigns/${await addDraft(salon)}`);
+  const sendButton = page.getByRole('button', { name: 'Send to 1 customer' });
+  await expect(sendButton).toBeEnabled();
+  await addSubscriber(salon);
+
+  await sendButton.click();
+
+  await expect(getVisibleText(page, 'Send to 2 customers?')).toBeVisible();
+});
+
+test('a chosen voucher’s code shows in the preview', async ({ page, openApp, salon }) => {
+  await addVoucher(salon, { code: 'TET10', type: 'percent', value: 10 });
+  await openApp('/campaigns/edit?template=offer');
+
+  await page.getByRole('button', { name: 'Voucher: None' }).click();
+  await page.getByRole('radio', { name: 'TET10' }).click();
+
+  await expect(getVisibleText(page, 'show the code TET10')).toBeVisible();
+});
+
 test('Retry sends a failed campaign only to those still waiting', async ({ page, openApp, salon }) => {
   test.slow();
   const customers = await addSubscribers(salon, 5);

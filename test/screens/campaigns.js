@@ -1,3 +1,7 @@
+import { chainSteps, clickButton, clickRadio } from './steps.js';
+
+const addCondition = (name) => (page) => page.getByRole('checkbox', { name }).click();
+
 async function findCampaignId(salon, name) {
   const [campaign] = await salon.listRecords('campaigns', { where: [['name', '==', name]], limit: 1 });
   return campaign.id;
@@ -19,7 +23,7 @@ export default [
     variant: 'draft',
     path: async (salon) => `/campaigns/${await findDraftId(salon)}`,
     readyText: /Send to \d/,
-    states: { excluded: (page) => page.getByRole('button', { name: 'Not agreed' }).click() },
+    states: { excluded: clickButton('Not agreed'), send: clickButton('Send to'), delete: clickButton('Delete draft') },
   },
   {
     route: 'CampaignForm',
@@ -27,13 +31,20 @@ export default [
     path: '/campaigns/edit?template=offer',
     readyText: 'Not agreed',
     states: {
-      sms: (page) => page.getByRole('radio', { name: 'SMS' }).click(),
-      voucher: (page) => page.getByRole('button', { name: 'Voucher: None' }).click(),
+      sms: clickRadio('SMS'),
+      service: chainSteps(addCondition('Had a service'), clickButton('Service: Choose')),
+      voucher: clickButton('Voucher: None'),
     },
   },
   { route: 'Reminders', path: '/settings/reminders', readyText: 'messages a day' },
   { route: 'OnlineBooking', path: '/settings/online-booking', readyText: 'How it works' },
-  { route: 'Requests', as: 'manager', path: '/calendar/requests', readyText: 'Tara Quinn' },
+  {
+    route: 'Requests',
+    as: 'manager',
+    path: '/calendar/requests',
+    readyText: 'Tara Quinn',
+    states: { decline: clickButton('Decline') },
+  },
   {
     route: 'Requests',
     variant: 'practitioner',

@@ -49,8 +49,10 @@ export default function CampaignForm({ id, source = {} }) {
     >
       <Grid>
         <Stack>
-          <Card title="Who gets it">
+          <Card>
             <Field name="name" label="Campaign name" placeholder="Optional. Only staff see it" />
+          </Card>
+          <Card title="Who gets it">
             <ChannelField name="channel" isSmsAvailable={messaging?.isSmsAvailable} />
             <AudienceFields />
           </Card>
@@ -61,7 +63,7 @@ export default function CampaignForm({ id, source = {} }) {
             <MessageFields
               bodyHint={describeSmsLength(campaign, { business, audience: audienceQuery?.data, messaging })}
             />
-            <VoucherField selectedVoucher={voucher} />
+            <VoucherField code={voucher?.code} />
           </Card>
           {campaign.body.trim() ? (
             <CampaignPreview campaign={campaign} customerName={audienceQuery?.data?.sampleName} messaging={messaging} />

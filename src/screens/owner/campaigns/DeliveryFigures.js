@@ -25,7 +25,7 @@ export default function DeliveryFigures({ campaign }) {
         label={joinCaption(getCampaignBadge(campaign).label, formatDateTime(sentAt, business.timezone))}
         value={`${formatNumber(delivered)} of ${formatNumber(recipients)} delivered`}
         valueVariant="title"
-        caption={`Delivered means that the ${campaign.channel === 'sms' ? 'SMS provider' : 'mail server'} accepted it.`}
+        caption={`Counted once the ${campaign.channel === 'sms' ? 'SMS provider' : 'mail server'} takes it`}
       >
         <ProgressBar label="Sending progress" fraction={nextIndex / recipients} isOnBrand />
       </MoneyCard>

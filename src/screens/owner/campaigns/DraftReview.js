@@ -1,6 +1,5 @@
 import { formatCount, joinCaption } from '@bluebell/functions/domain/text';
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
 import DeleteRecordButton from '../../../components/DeleteRecordButton';
 import Screen from '../../../components/frame/Screen';
 import Grid from '../../../components/Grid';
@@ -8,31 +7,19 @@ import IconButton from '../../../components/IconButton';
 import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCachedCommandQuery from '../../../hooks/useCachedCommandQuery';
-import { askConfirmation } from '../../../store/feedback';
 import AudienceSummary from './AudienceSummary';
 import CampaignPreview from './CampaignPreview';
 import DraftWarnings from './DraftWarnings';
 import QuietHoursNotice from './QuietHoursNotice';
+import SendButton from './SendButton';
 import SendTestButton from './SendTestButton';
 import useAudience from './useAudience';
-import useSendCampaign from './useSendCampaign';
 
 export default function DraftReview({ campaign, title, subtitle }) {
   const { goBack, openScreen } = useAppNavigation();
   const audienceQuery = useAudience(campaign);
   const { data: messaging } = useCachedCommandQuery('getMessagingStatus', {});
-  const sendCampaign = useSendCampaign(campaign.id);
   const { count = 0, sampleName } = audienceQuery.data ?? {};
-  const sendLabel = count > 0 ? `Send to ${formatCount(count, 'customer')}` : 'Send';
-
-  async function confirmAndSend() {
-    const isConfirmed = await askConfirmation({
-      title: `${sendLabel}?`,
-      message: 'Each of them gets it once. A message that has gone out cannot be taken back.',
-      confirmLabel: 'Send now',
-    });
-    if (isConfirmed) await sendCampaign.run();
-  }
 
   return (
     <Screen
@@ -46,16 +33,7 @@ export default function DraftReview({ campaign, title, subtitle }) {
           onPress={() => openScreen('CampaignForm', { id: campaign.id })}
         />
       }
-      footer={
-        <Button
-          label={sendLabel}
-          icon="paper-plane"
-          isWrite
-          disabled={count === 0}
-          isBusy={sendCampaign.isBusy}
-          onPress={confirmAndSend}
-        />
-      }
+      footer={<SendButton campaign={campaign} recipientCount={count} />}
     >
       {messaging && <DraftWarnings campaign={campaign} recipientCount={count} messaging={messaging} />}
       <QuietHoursNotice channel={campaign.channel} />

@@ -1,42 +1,28 @@
-import { canAnnounceVoucher } from '@bluebell/functions/domain/campaigns/campaignRecord';
-import { joinCaption } from '@bluebell/functions/domain/text';
-import { formatDay } from '@bluebell/functions/domain/time/timeText';
 import Field from '../../../components/form/Field';
-import SelectInput from '../../../components/form/SelectInput';
-import useLiveQuery from '../../../hooks/useLiveQuery';
-import useSalon from '../../../hooks/useSalon';
-import { VOUCHERS_QUERY } from '../../../services/queries/catalog';
+import InputButton from '../../../components/form/InputButton';
+import useDisclosure from '../../../hooks/useDisclosure';
+import VoucherSheet from './VoucherSheet';
 
-const MAX_LISTED_VOUCHERS = 200;
-
-export default function VoucherField({ selectedVoucher }) {
-  const { today, formatMoney } = useSalon();
-  const { data: vouchers = [] } = useLiveQuery({ ...VOUCHERS_QUERY, limit: MAX_LISTED_VOUCHERS });
-  const otherVouchers = vouchers.filter(
-    (voucher) => voucher.id !== selectedVoucher?.id && canAnnounceVoucher(voucher, today),
+function VoucherInput({ value, code, onChange, ...buttonProps }) {
+  const sheet = useDisclosure();
+  return (
+    <>
+      <InputButton text={code} onPress={sheet.open} onClear={() => onChange(null)} {...buttonProps} />
+      {sheet.isOpen && <VoucherSheet selectedId={value} onSelect={onChange} onClose={sheet.close} />}
+    </>
   );
+}
 
-  function toOption({ id, code, type, value, endsAt }) {
-    const discountText = type === 'percent' ? `${value}% off` : `${formatMoney(value)} off`;
-    return {
-      value: id,
-      label: code,
-      caption: joinCaption(discountText, endsAt && `until ${formatDay(endsAt)}`),
-      icon: 'pricetag',
-      hue: 'pink',
-    };
-  }
-
+/** `code` is that of the selected voucher. The list of vouchers is read only when it is opened. */
+export default function VoucherField({ code }) {
   return (
     <Field
       name="voucherId"
       label="Voucher"
       placeholder="None"
-      hint="Its uses show with the results."
-      as={SelectInput}
-      options={[selectedVoucher, ...otherVouchers].filter(Boolean).map(toOption)}
-      emptyMessage="No voucher is running. Add one under Cards and vouchers."
-      isClearable
+      hint="The results count how often it is used."
+      as={VoucherInput}
+      code={code}
     />
   );
 }

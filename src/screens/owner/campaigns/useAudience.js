@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { isDeepEqual } from 'remeda';
 import useCachedCommandQuery from '../../../hooks/useCachedCommandQuery';
 
-// A preview reads every customer, so it waits until typing has paused.
+// A preview takes dozens of reads or more, so it waits until typing has paused.
 const DEBOUNCE_MS = 300;
 
 /** A query for the server's summary of the audience, or null while `filter` is incomplete. */

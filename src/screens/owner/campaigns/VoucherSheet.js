@@ -1,0 +1,54 @@
+import { canAnnounceVoucher } from '@bluebell/functions/domain/campaigns/campaignRecord';
+import { joinCaption } from '@bluebell/functions/domain/text';
+import { formatDay } from '@bluebell/functions/domain/time/timeText';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import ListRow from '../../../components/ListRow';
+import LoadMoreButton from '../../../components/LoadMoreButton';
+import Sheet from '../../../components/overlay/Sheet';
+import QueryView from '../../../components/QueryView';
+import Stack from '../../../components/Stack';
+import usePagedQuery from '../../../hooks/usePagedQuery';
+import useSalon from '../../../hooks/useSalon';
+import { VOUCHERS_QUERY } from '../../../services/queries/catalog';
+
+/** Chooses among the vouchers that a campaign may announce, newest first. */
+export default function VoucherSheet({ selectedId, onSelect, onClose }) {
+  const { today, formatMoney } = useSalon();
+  const vouchersQuery = usePagedQuery(VOUCHERS_QUERY);
+
+  function selectVoucher(id) {
+    onClose();
+    onSelect(id);
+  }
+
+  function renderVoucher({ id, code, type, value, endsAt }) {
+    const discountText = type === 'percent' ? `${value}% off` : `${formatMoney(value)} off`;
+    return (
+      <ListRow
+        key={id}
+        role="radio"
+        aria-checked={id === selectedId}
+        icon="pricetag"
+        hue="pink"
+        title={code}
+        caption={joinCaption(discountText, endsAt && `until ${formatDay(endsAt)}`)}
+        trailing={id === selectedId && <Icon name="checkmark-circle" size={24} color="accent" isFilled />}
+        onPress={() => selectVoucher(id)}
+      />
+    );
+  }
+
+  function renderVouchers(vouchers) {
+    const rows = vouchers.filter((voucher) => canAnnounceVoucher(voucher, today)).map(renderVoucher);
+    if (rows.length > 0 || vouchersQuery.hasMore) return <Stack gap={0}>{rows}</Stack>;
+    return <AppText color="secondary">No voucher is running. Add one under Cards and vouchers.</AppText>;
+  }
+
+  return (
+    <Sheet title="Voucher" onClose={onClose}>
+      <QueryView query={vouchersQuery}>{renderVouchers}</QueryView>
+      <LoadMoreButton query={vouchersQuery} />
+    </Sheet>
+  );
+}
