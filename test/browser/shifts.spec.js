@@ -70,6 +70,15 @@ test.describe('the shift table', () => {
     await expect(total).toContainText('3 h');
   });
 
+  test('lists the shifts of a business in data format 1', async ({ page, openApp, salon }) => {
+    await salon.dependencies.db.recursiveDelete(salon.ref.collection('timesheets'));
+    await salon.ref.update({ dataFormatVersion: 1 });
+
+    await openApp('/timekeeping');
+
+    await expect(getRows(page)).toHaveText([/Dana Diaz/, /Priya Patel/]);
+  });
+
   test('shows a practitioner only their own shifts', async ({ page, openApp }) => {
     await openApp('/timekeeping', { as: 'practitioner' });
 

@@ -1,8 +1,7 @@
 import { getMonth } from '../../functions/domain/time/days.js';
 import { getDay } from '../../functions/domain/time/zonedTime.js';
 import { buildOpenShiftsQuery } from '../../functions/domain/timekeeping/queries.js';
-
-const clickButton = (name) => (page) => page.getByRole('button', { name }).first().click();
+import { clickButton } from './steps.js';
 
 async function getFlaggedShiftPath(salon) {
   const [shift] = await salon.listRecords('timeEntries', buildOpenShiftsQuery(salon.staff.stylist.id));
@@ -23,7 +22,12 @@ export default [
     states: { deactivate: clickButton('Deactivate') },
   },
   { route: 'StaffForm', path: (salon) => `/staff/edit?staffId=${salon.staff.practitioner.id}`, readyText: 'Base pay' },
-  { route: 'Timekeeping', path: '/timekeeping', readyText: 'Total hours', states: { add: clickButton('Add shift') } },
+  {
+    route: 'Timekeeping',
+    path: '/timekeeping',
+    readyText: 'Total hours',
+    states: { add: clickButton('Add shift'), person: clickButton('Whose shifts') },
+  },
   { route: 'Timekeeping', variant: 'own', as: 'practitioner', path: '/timekeeping', readyText: 'Total hours' },
   {
     route: 'Shift',
@@ -44,7 +48,9 @@ export default [
     states: {
       shifts: clickButton('Hours'),
       commission: clickButton('Commission'),
+      tips: clickButton('Tips'),
       adjustment: clickButton('Bonus, deduction or advance'),
+      takeBack: clickButton('Course fee'),
     },
   },
   { route: 'Earnings', as: 'practitioner', path: '/my-pay', readyText: 'How it adds up' },

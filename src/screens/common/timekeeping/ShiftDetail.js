@@ -24,6 +24,7 @@ export default function ShiftDetail({ shift }) {
   const removeSheet = useDisclosure();
   const day = getDay(shift.clockIn, timezone);
   const isOpen = isOpenShift(shift);
+  const canManage = hasPermission('manageShifts');
 
   return (
     <Screen
@@ -35,7 +36,7 @@ export default function ShiftDetail({ shift }) {
       {flagTexts.length > 0 && (
         <Notice
           icon="flag"
-          message={`This shift ${flagTexts.join(' and ')}. It counts towards pay once the owner has checked and saved its times.`}
+          message={`This shift ${flagTexts.join(' and ')}. It counts towards pay once ${canManage ? 'you have' : 'the owner has'} checked and saved its times.`}
         />
       )}
       <FigureRow
@@ -45,7 +46,7 @@ export default function ShiftDetail({ shift }) {
           { label: 'Hours', value: formatShiftDuration(shift) ?? '–' },
         ]}
       />
-      {hasPermission('manageShifts') && !shift.isRemoved && (
+      {canManage && !shift.isRemoved && (
         <ButtonRow>
           <Button label="Correct" icon="create" isWrite isAllowedWhenReadOnly={isOpen} onPress={correctSheet.open} />
           <Button label="Remove" icon="trash" variant="danger" isWrite onPress={removeSheet.open} />

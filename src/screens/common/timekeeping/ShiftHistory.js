@@ -25,7 +25,7 @@ export default function ShiftHistory({ shift }) {
       icon: direction === 'in' ? 'log-in' : 'log-out',
       hue: 'orange',
       title: `Clocked ${direction} at ${formatClockTime(at, getDay(shift.clockIn, timezone), timezone)}`,
-      caption: isDelayed ? `Reached Bluebell on ${formatDateTime(receivedAt, timezone)}` : 'Recorded at once',
+      caption: isDelayed && `Reached Bluebell on ${formatDateTime(receivedAt, timezone)}`,
     };
   }
 

@@ -5,7 +5,7 @@ export const TABLE_BREAKPOINT = 960;
 
 /** By column id. */
 export const cellStyles = StyleSheet.create({
-  person: { flex: 3 },
+  person: { flex: 5 },
   day: { flex: 2 },
   time: { flex: 3 },
   hours: { flex: 3 },

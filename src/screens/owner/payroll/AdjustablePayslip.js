@@ -24,7 +24,7 @@ export default function AdjustablePayslip({ payslip, onChanged }) {
 
   function getLineAction(line) {
     if (!isUnpaid || isWriteBlocked || !isReversible(line, payslip.lines)) return null;
-    return { label: 'Take back', onPress: () => setLineToReverse(line) };
+    return { label: 'Tap to take back', onPress: () => setLineToReverse(line) };
   }
 
   return (

@@ -1,5 +1,6 @@
 import { addMonths, getMonth } from '@bluebell/functions/domain/time/days';
 import { formatMonth } from '@bluebell/functions/domain/time/timeText';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
@@ -9,7 +10,7 @@ import useSalon from '../../../hooks/useSalon';
 export default function MonthStepper({ month, onChange }) {
   const { today } = useSalon();
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" style={styles.row}>
       <IconButton icon="chevron-back" label="Previous month" onPress={() => onChange(addMonths(month, -1))} />
       <AppText variant="section" aria-live="polite">
         {formatMonth(month)}
@@ -23,3 +24,7 @@ export default function MonthStepper({ month, onChange }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignSelf: 'center', width: '100%', maxWidth: 400 },
+});

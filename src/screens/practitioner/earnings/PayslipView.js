@@ -34,7 +34,7 @@ export default function PayslipView({ payslip, getLineAction }) {
   function renderLine(line) {
     const lineBreakdown = getLineBreakdown(payslip, line);
     const action = lineBreakdown
-      ? { label: 'Details', onPress: () => setBreakdown(lineBreakdown) }
+      ? { label: 'Tap for details', onPress: () => setBreakdown(lineBreakdown) }
       : getLineAction?.(line);
     return (
       <ListRow
