@@ -4,13 +4,14 @@ export function toRecord(snapshot) {
 
 /**
  * Builds a query under `parentRef` from a descriptor, the same plain object that the app uses:
- * `{ collection, where: [[field, operator, value]], orderBy: [[field, direction]], startAfter, limit, select }`.
+ * `{ collection, where: [[field, operator, value]], orderBy: [[field, direction]], startAfter, endAt, limit, select }`.
  */
-export function buildQuery(parentRef, { collection, where = [], orderBy = [], startAfter, limit, select }) {
+export function buildQuery(parentRef, { collection, where = [], orderBy = [], startAfter, endAt, limit, select }) {
   let query = parentRef.collection(collection);
   for (const condition of where) query = query.where(...condition);
   for (const order of orderBy) query = query.orderBy(...order);
   if (startAfter) query = query.startAfter(...startAfter);
+  if (endAt) query = query.endAt(...endAt);
   if (limit) query = query.limit(limit);
   return select ? query.select(...select) : query;
 }

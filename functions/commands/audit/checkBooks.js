@@ -1,13 +1,17 @@
 import { checkBooksSchema } from '../../domain/audit/schemas.js';
-import { checkAccounts, checkCards, checkCustomers, checkStock, checkVouchers } from './balanceChecks.js';
+import {
+  checkAccounts,
+  checkCards,
+  checkCustomers,
+  checkStock,
+  checkStockMoves,
+  checkVouchers,
+} from './balanceChecks.js';
 import { checkDays } from './dayChecks.js';
 import { checkCreditNoteNumbers, checkInvoiceNumbers, checkInvoices } from './invoiceChecks.js';
 import { checkEarnings, checkPayrolls } from './payChecks.js';
 
-/**
- * Each function takes `(store, cursor)` and resolves to `{ page, comparisons }`: a result of `loadPage`, and
- * `{ refKind, refId, label, mismatches }` for each record that it checked.
- */
+/** Each function takes `(store, cursor)` and resolves to `{ page, findings }`, with a `page` from `loadPage`. */
 const CHECK_BY_NAME = {
   invoices: checkInvoices,
   invoiceNumbers: checkInvoiceNumbers,
@@ -16,6 +20,7 @@ const CHECK_BY_NAME = {
   cards: checkCards,
   vouchers: checkVouchers,
   stock: checkStock,
+  stockMoves: checkStockMoves,
   accounts: checkAccounts,
   earnings: checkEarnings,
   payrolls: checkPayrolls,
@@ -32,9 +37,9 @@ export default {
   isQuery: true,
 
   async execute({ store, input }) {
-    const { page, comparisons } = await CHECK_BY_NAME[input.check](store, input.cursor ?? null);
+    const { page, findings } = await CHECK_BY_NAME[input.check](store, input.cursor ?? null);
     return {
-      findings: comparisons.filter(({ mismatches }) => mismatches.length > 0),
+      findings,
       checkedCount: page.records.length,
       totalCount: page.totalCount,
       nextCursor: page.nextCursor,

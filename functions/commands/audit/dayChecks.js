@@ -1,32 +1,29 @@
 import { indexBy } from 'remeda';
 import { listDayMismatches } from '../../domain/audit/dayInvariants.js';
-import { sumDayTotals } from '../../domain/posting/dayTotals.js';
-import { formatDay } from '../../domain/time/timeText.js';
-import { loadPageById, scanRecords } from './pagedReads.js';
+import { DAY_TOTAL_LEDGERS, sumDayTotals } from '../../domain/posting/dayTotals.js';
+import { checkRecords } from './checkRecords.js';
+import { loadPageById } from './loadPage.js';
+import { buildRangeQuery, scanLedger } from './scanLedger.js';
 
 const DAY_PAGE_SIZE = 14;
-const DAY_TOTAL_LEDGERS = ['revenueEntries', 'payments', 'debtMoves', 'cashEntries', 'visitMoves'];
 
 export async function checkDays(store, cursor) {
-  const page = await loadPageById(store, { collection: 'dayTotals', cursor, limit: DAY_PAGE_SIZE });
-  // The ranges of consecutive pages touch and both ends are open, so a day whose totals are missing is rebuilt too.
-  const where = [cursor && ['day', '>', cursor], page.nextCursor && ['day', '<=', page.nextCursor]].filter(Boolean);
+  const collection = 'dayTotals';
+  const page = await loadPageById(store, { collection, cursor, limit: DAY_PAGE_SIZE });
   const rebuiltByDay = {};
-  await Promise.all(
-    DAY_TOTAL_LEDGERS.map((collection) =>
-      scanRecords(store, { collection, where, orderBy: [['day']] }, (records) =>
-        sumDayTotals({ [collection]: records }, rebuiltByDay),
-      ),
-    ),
-  );
+  function sumLedger(ledger) {
+    const addRecord = (record) => sumDayTotals({ [ledger]: [record] }, rebuiltByDay);
+    return scanLedger(store, buildRangeQuery(ledger, 'day', page), { addRecord });
+  }
+  const ledgerFindings = (await Promise.all(DAY_TOTAL_LEDGERS.map(sumLedger))).flat();
 
+  // A day that has ledger records but no stored totals is compared as if they were empty.
   const storedByDay = indexBy(page.records, (totals) => totals.id);
   const days = Object.keys({ ...storedByDay, ...rebuiltByDay }).sort();
-  const comparisons = days.map((day) => ({
-    refKind: 'day',
-    refId: day,
-    label: formatDay(day),
-    mismatches: listDayMismatches(storedByDay[day] ?? {}, rebuiltByDay[day] ?? {}),
-  }));
-  return { page, comparisons };
+  const findings = await checkRecords(store, {
+    collection,
+    records: days.map((day) => storedByDay[day] ?? { id: day }),
+    listMismatches: (totals) => listDayMismatches(totals, rebuiltByDay[totals.id] ?? {}),
+  });
+  return { page, findings: [...findings, ...ledgerFindings] };
 }

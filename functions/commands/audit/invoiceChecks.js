@@ -1,35 +1,31 @@
 import { fromKeys, mapToObj } from 'remeda';
+import { describeRecord, listFindings } from '../../domain/audit/findings.js';
 import { listInvoiceMismatches } from '../../domain/audit/invoiceInvariants.js';
 import { listCounterMismatches, listNumberMismatches } from '../../domain/audit/numberInvariants.js';
-import { formatInvoiceTitle } from '../../domain/invoices/invoiceRecord.js';
-import { formatCreditNoteTitle } from '../../domain/receipts/creditNoteReceipt.js';
-import { loadPage, loadPageById, scanLinkedRecords } from './pagedReads.js';
+import { checkRecords } from './checkRecords.js';
+import { loadPage, loadPageById } from './loadPage.js';
+import { scanLinkedLedgers } from './scanLedger.js';
 
 const INVOICE_PAGE_SIZE = 150;
 const NUMBER_PAGE_SIZE = 2000;
 const LINKED_COLLECTIONS = ['payments', 'debtMoves', 'revenueEntries', 'creditNotes'];
 
 export async function checkInvoices(store, cursor) {
-  const page = await loadPageById(store, { collection: 'invoices', cursor, limit: INVOICE_PAGE_SIZE });
+  const collection = 'invoices';
+  const page = await loadPageById(store, { collection, cursor, limit: INVOICE_PAGE_SIZE });
   const recordsByInvoiceId = mapToObj(page.records, ({ id }) => [id, fromKeys(LINKED_COLLECTIONS, () => [])]);
-  await Promise.all(
-    LINKED_COLLECTIONS.map((collection) =>
-      scanLinkedRecords(store, { collection, field: 'invoiceId', parents: page.records }, (records) =>
-        records.forEach((record) => recordsByInvoiceId[record.invoiceId][collection].push(record)),
-      ),
-    ),
+  const link = { collections: LINKED_COLLECTIONS, field: 'invoiceId', page };
+  const ledgerFindings = await scanLinkedLedgers(store, link, (ledger, record) =>
+    recordsByInvoiceId[record.invoiceId][ledger].push(record),
   );
 
-  const comparisons = page.records.map((invoice) => ({
-    refKind: 'invoice',
-    refId: invoice.id,
-    label: formatInvoiceTitle(invoice.number),
-    mismatches: listInvoiceMismatches(invoice, recordsByInvoiceId[invoice.id]),
-  }));
-  return { page, comparisons };
+  const listMismatches = (invoice) => listInvoiceMismatches(invoice, recordsByInvoiceId[invoice.id]);
+  const findings = await checkRecords(store, { collection, records: page.records, listMismatches });
+  return { page, findings: [...findings, ...ledgerFindings] };
 }
 
-async function checkNumbers(store, cursor, { collection, refKind, formatTitle }) {
+/** The query skips a record whose number is unreadable, which therefore shows as a gap. `checkInvoices` names it. */
+async function checkNumbers(store, cursor, collection) {
   const [cursorRecord, counter] = await Promise.all([
     store.getIfGiven(collection, cursor),
     store.get('counters', collection),
@@ -43,28 +39,21 @@ async function checkNumbers(store, cursor, { collection, refKind, formatTitle })
     limit: NUMBER_PAGE_SIZE,
   });
 
-  const comparisons = page.records.map((record, index) => ({
-    refKind,
-    refId: record.id,
-    label: formatTitle(record.number),
-    mismatches: listNumberMismatches(record, page.records[index - 1] ?? cursorRecord),
-  }));
-  if (!page.nextCursor) {
-    comparisons.push({
-      refKind: 'counter',
-      refId: collection,
-      label: 'End of the numbering',
-      mismatches: listCounterMismatches(counter, page.records.at(-1) ?? cursorRecord),
-    });
-  }
-  return { page, comparisons };
+  const findings = page.records.flatMap((record, index) => {
+    const mismatches = listNumberMismatches(record, page.records[index - 1] ?? cursorRecord);
+    return mismatches.length > 0 ? listFindings(describeRecord(collection, record), { mismatches }) : [];
+  });
+  if (page.nextCursor) return { page, findings };
+
+  const counterSubject = { refKind: 'counter', refId: collection, label: 'End of the numbering' };
+  const mismatches = listCounterMismatches(counter, page.records.at(-1) ?? cursorRecord);
+  return { page, findings: [...findings, ...listFindings(counterSubject, { mismatches })] };
 }
 
 export function checkInvoiceNumbers(store, cursor) {
-  return checkNumbers(store, cursor, { collection: 'invoices', refKind: 'invoice', formatTitle: formatInvoiceTitle });
+  return checkNumbers(store, cursor, 'invoices');
 }
 
 export function checkCreditNoteNumbers(store, cursor) {
-  const sequence = { collection: 'creditNotes', refKind: 'creditNote', formatTitle: formatCreditNoteTitle };
-  return checkNumbers(store, cursor, sequence);
+  return checkNumbers(store, cursor, 'creditNotes');
 }

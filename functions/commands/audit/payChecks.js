@@ -1,75 +1,77 @@
 import { indexBy } from 'remeda';
 import { listEarningMismatches } from '../../domain/audit/balanceInvariants.js';
+import { describePayslip, describeRecord } from '../../domain/audit/findings.js';
 import { listPayrollMismatches } from '../../domain/audit/payrollInvariants.js';
-import { getCommissionTotalsId, sumRunningTotals } from '../../domain/posting/runningTotals.js';
-import { joinCaption } from '../../domain/text.js';
-import { formatMonth } from '../../domain/time/timeText.js';
-import { loadPageById, scanLinkedRecords } from './pagedReads.js';
+import { listUnreadableFields } from '../../domain/audit/recordShapes.js';
+import { parseCommissionTotalsId, sumRunningTotals } from '../../domain/posting/runningTotals.js';
+import { checkRecords } from './checkRecords.js';
+import { loadPageById } from './loadPage.js';
+import { scanLedger } from './scanLedger.js';
 
-// A page scans every commission that its members have ever earned.
-const STAFF_PAGE_SIZE = 2;
+// Each record of a page is one person's month, whose commissions are scanned.
+const EARNINGS_PAGE_SIZE = 12;
 const PAYROLL_PAGE_SIZE = 50;
-const MIN_MONTH = '0000-01';
-const MAX_MONTH = '9999-12';
 
-function createPayslipComparison({ member, month, mismatches }) {
-  return {
-    refKind: 'payslip',
-    refId: member.id,
-    month,
-    label: joinCaption(member.name, formatMonth(month)),
-    mismatches,
-  };
+async function describePayslipRecord(store, collection, record) {
+  const isIdentified = !listUnreadableFields(collection, record).some((field) => ['staffId', 'month'].includes(field));
+  if (!isIdentified) return describeRecord(collection, record);
+  return describePayslip(record, await store.get('staff', record.staffId));
 }
 
-async function compareEarnings(store, member) {
-  const rebuiltTotals = { commissionTotals: {} };
-  const [storedTotals] = await Promise.all([
-    store.query({
-      collection: 'commissionTotals',
-      where: [
-        ['__name__', '>=', getCommissionTotalsId(member.id, MIN_MONTH)],
-        ['__name__', '<=', getCommissionTotalsId(member.id, MAX_MONTH)],
-      ],
-    }),
-    scanLinkedRecords(store, { collection: 'commissions', field: 'staffId', parents: [member] }, (commissions) =>
-      sumRunningTotals({ commissions }, rebuiltTotals),
-    ),
-  ]);
+function checkPayslipRecords(store, options) {
+  const describeSubject = (collection, record) => describePayslipRecord(store, collection, record);
+  return checkRecords(store, { ...options, describeSubject });
+}
 
-  const storedById = indexBy(storedTotals, (totals) => totals.id);
-  const rebuiltById = rebuiltTotals.commissionTotals;
-  return Object.keys({ ...storedById, ...rebuiltById }).map((id) =>
-    createPayslipComparison({
-      member,
-      month: id.slice(-MIN_MONTH.length),
-      mismatches: listEarningMismatches(storedById[id], rebuiltById[id]),
-    }),
-  );
+/** Returns the `[staffId, day]` that sorts at or after every commission of a `commissionTotals` record. */
+function toCommissionCursor(totalsId) {
+  const { staffId, month } = parseCommissionTotalsId(totalsId);
+  return [staffId, `${month}-31`];
 }
 
 export async function checkEarnings(store, cursor) {
-  const page = await loadPageById(store, { collection: 'staff', cursor, limit: STAFF_PAGE_SIZE });
-  const comparisonLists = await Promise.all(page.records.map((member) => compareEarnings(store, member)));
-  return { page, comparisons: comparisonLists.flat() };
-}
+  const collection = 'commissionTotals';
+  const page = await loadPageById(store, { collection, cursor, limit: EARNINGS_PAGE_SIZE });
+  const rebuiltById = {};
+  // The ranges of consecutive pages touch and the outer ends are open, so a month without totals is rebuilt too.
+  const commissionsQuery = {
+    collection: 'commissions',
+    orderBy: [['staffId'], ['day']],
+    startAfter: page.cursor && toCommissionCursor(page.cursor),
+    endAt: page.nextCursor && toCommissionCursor(page.nextCursor),
+  };
+  const addRecord = (commission) => sumRunningTotals({ commissions: [commission] }, { [collection]: rebuiltById });
+  const ledgerFindings = await scanLedger(store, commissionsQuery, { addRecord });
 
-async function comparePayroll(store, payroll) {
-  const { staffId, month, cashEntryIds } = payroll;
-  const where = [
-    ['month', '==', month],
-    ['staffId', '==', staffId],
-  ];
-  const [member, payAdjustments, ...cashEntries] = await Promise.all([
-    store.getRequired('staff', staffId),
-    store.query({ collection: 'payAdjustments', where }),
-    ...cashEntryIds.map((id) => store.get('cashEntries', id)),
-  ]);
-  const mismatches = listPayrollMismatches(payroll, { payAdjustments, cashEntries: cashEntries.filter(Boolean) });
-  return createPayslipComparison({ member, month, mismatches });
+  const storedById = indexBy(page.records, (totals) => totals.id);
+  const ids = Object.keys({ ...storedById, ...rebuiltById });
+  const findings = await checkPayslipRecords(store, {
+    collection,
+    records: ids.map((id) => ({ ...storedById[id], ...parseCommissionTotalsId(id), id })),
+    listMismatches: (totals) => listEarningMismatches(totals, rebuiltById[totals.id]),
+  });
+  return { page, findings: [...findings, ...ledgerFindings] };
 }
 
 export async function checkPayrolls(store, cursor) {
-  const page = await loadPageById(store, { collection: 'payrolls', cursor, limit: PAYROLL_PAGE_SIZE });
-  return { page, comparisons: await Promise.all(page.records.map((payroll) => comparePayroll(store, payroll))) };
+  const adjustmentFindings = [];
+  async function listMismatches(payroll) {
+    const where = [
+      ['month', '==', payroll.month],
+      ['staffId', '==', payroll.staffId],
+    ];
+    const payAdjustments = [];
+    const addRecord = (adjustment) => payAdjustments.push(adjustment);
+    const [damagedAdjustments, ...cashEntries] = await Promise.all([
+      scanLedger(store, { collection: 'payAdjustments', where }, { addRecord }),
+      ...payroll.cashEntryIds.map((id) => store.get('cashEntries', id)),
+    ]);
+    adjustmentFindings.push(...damagedAdjustments);
+    return listPayrollMismatches(payroll, { payAdjustments, cashEntries });
+  }
+
+  const collection = 'payrolls';
+  const page = await loadPageById(store, { collection, cursor, limit: PAYROLL_PAGE_SIZE });
+  const findings = await checkPayslipRecords(store, { collection, records: page.records, listMismatches });
+  return { page, findings: [...findings, ...adjustmentFindings] };
 }

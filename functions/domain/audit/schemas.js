@@ -9,6 +9,7 @@ export const CHECK_NAMES = [
   'cards',
   'vouchers',
   'stock',
+  'stockMoves',
   'accounts',
   'earnings',
   'payrolls',

@@ -42,6 +42,8 @@ const LIST_DELTAS_BY_LEDGER = {
   visitMoves: ({ status, count }) => [[['visits', status], count]],
 };
 
+export const DAY_TOTAL_LEDGERS = Object.keys(LIST_DELTAS_BY_LEDGER);
+
 /**
  * Adds `{ ledger: records }` into `totalsByDay` and returns it. A posting passes its own records to get
  * its increments; a rebuild passes all stored records, in as many calls as it needs.

@@ -11,6 +11,11 @@ export function getCommissionTotalsId(staffId, month) {
   return `${staffId}_${month}`;
 }
 
+export function parseCommissionTotalsId(id) {
+  const [staffId, month = ''] = id.split('_');
+  return { staffId, month };
+}
+
 /** For each ledger, what one record adds to other documents, as `[[collection, id, ...field], delta]` pairs. */
 const LIST_DELTAS_BY_LEDGER = {
   revenueEntries: ({ customerId, voucherId, invoiceCount, lines }) => [

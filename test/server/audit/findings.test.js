@@ -1,64 +1,11 @@
-import { INITIAL_RESULTS, runBookCheck } from '../../../functions/domain/audit/bookCheck.js';
-import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../../support/catalogBuilders.js';
 import { listBookFindings } from '../../support/bookCheck.js';
-import { addProduct } from '../../support/inventoryBuilders.js';
-import { addOpeningDebt, refundInvoice, voidInvoice } from '../../support/invoiceBuilders.js';
-import { addPayAdjustment, payPayroll } from '../../support/payrollBuilders.js';
-import { checkOut, createProductLine, createServiceLine, sellCard } from '../../support/saleBuilders.js';
-import { createTestSalon } from '../../support/testSalon.js';
+import { createSalonWithBooks, getRefToCorrupt, listFindings, restoreRecords } from './salonWithBooks.js';
 
 let salon;
-let corruptedSnapshots = [];
-
-// Invoices 1 and 2 sell cards. Invoice 3 has a voucher, a tip, debt and a refund. Invoice 4 is void.
 beforeAll(async () => {
-  salon = await createTestSalon({ acceptsTips: true });
-  const { id: customerId } = await salon.runCommand('saveCustomer', { name: 'Linh Tran' });
-  const service = await addService(salon, { price: 500_000, commissionType: 'fixed', commissionValue: 50_000 });
-  const product = await addProduct(salon, { name: 'Argan oil', price: 300_000, stock: 5 });
-  await addVoucher(salon, { code: 'SPRING10', value: 10 });
-  await sellCard(salon, await addCourseTemplate(salon, { name: 'Ten massages', serviceId: service.id }), customerId);
-  await sellCard(salon, await addPrepaidTemplate(salon, { name: 'Silver card' }), customerId);
-  const invoice = await checkOut(salon, {
-    customerId,
-    lines: [
-      createProductLine(product, { qty: 2 }),
-      createServiceLine(service, { performerId: salon.staff.practitioner.id }),
-    ],
-    voucherCode: 'SPRING10',
-    payments: [{ method: 'card', amount: 600_000 }],
-    tip: { amount: 20_000, method: 'cash' },
-  });
-  await refundInvoice(salon, invoice.id, { lines: [{ index: 0, qty: 1, restock: true }] });
-  await voidInvoice(salon, (await checkOut(salon, { lines: [createServiceLine(service)] })).id);
-  await salon.runCommand('writeOffDebt', { customerId, amount: 10_000, reason: 'Goodwill' });
-  await addOpeningDebt(salon, { customerId, amount: 70_000 });
-  await addPayAdjustment(salon, { kind: 'bonus', amount: 100_000 });
-  await payPayroll(salon, '2027-03');
+  salon = await createSalonWithBooks();
 });
-
-afterEach(async () => {
-  await Promise.all(corruptedSnapshots.map((snapshot) => snapshot.ref.set(snapshot.data())));
-  corruptedSnapshots = [];
-});
-
-/** Returns the reference of the only record in `collection` that has `fields`. It is restored after the test. */
-async function getRefToCorrupt(collection, fields) {
-  const where = Object.entries(fields).map(([fieldName, value]) => [fieldName, '==', value]);
-  const records = await salon.listRecords(collection, { where });
-  expect(records).toHaveLength(1);
-  const snapshot = await salon.ref.collection(collection).doc(records[0].id).get();
-  corruptedSnapshots.push(snapshot);
-  return snapshot.ref;
-}
-
-async function listFindings(check) {
-  const [{ findings }] = await runBookCheck({
-    fetchPage: (input) => salon.runCommand('checkBooks', input),
-    startResults: INITIAL_RESULTS.filter((result) => result.check === check),
-  });
-  return findings;
-}
+afterEach(() => restoreRecords(salon));
 
 test('books that only commands have written have no findings', async () => {
   expect(await listBookFindings(salon)).toEqual([]);
@@ -93,9 +40,9 @@ test.each`
   ${'days'}              | ${'dayTotals'}        | ${{}}                  | ${'received.transfer'} | ${'1 March 2027'}             | ${'received'}     | ${0}
 `('a wrong $collection $field is a finding of $check', async ({ check, collection, match, field, ...finding }) => {
   const { label, figure, expected } = finding;
-  await (await getRefToCorrupt(collection, match)).update({ [field]: 7 });
+  await (await getRefToCorrupt(salon, collection, match)).update({ [field]: 7 });
 
-  expect(await listFindings(check)).toMatchObject([
+  expect(await listFindings(salon, check)).toMatchObject([
     { label, mismatches: expect.arrayContaining([expect.objectContaining({ figure, stored: 7, expected })]) },
   ]);
 });
@@ -116,24 +63,24 @@ test.each`
   ${'payrolls'}       | ${'cashEntries'}      | ${{ countsAs: 'expense' }} | ${{ month: '2027-03' }}
   ${'days'}           | ${'dayTotals'}        | ${{}}                      | ${{ label: '1 March 2027' }}
 `('a record missing from $collection is a finding of $check', async ({ check, collection, match, finding }) => {
-  await (await getRefToCorrupt(collection, match)).delete();
+  await (await getRefToCorrupt(salon, collection, match)).delete();
 
-  expect(await listFindings(check)).toMatchObject([finding]);
+  expect(await listFindings(salon, check)).toMatchObject([finding]);
 });
 
 test('a repeated invoice number is a finding', async () => {
-  await (await getRefToCorrupt('invoices', { number: 2 })).update({ number: 1 });
+  await (await getRefToCorrupt(salon, 'invoices', { number: 2 })).update({ number: 1 });
 
-  const [finding] = await listFindings('invoiceNumbers');
+  const [finding] = await listFindings(salon, 'invoiceNumbers');
 
   expect(finding).toMatchObject({ label: 'Invoice 1', mismatches: [{ stored: 1, expected: 2 }] });
 });
 
 test('money received that revenue does not explain is a finding even when the day totals include it', async () => {
-  await (await getRefToCorrupt('payments', { method: 'card' })).update({ amount: 600_001 });
-  await (await getRefToCorrupt('dayTotals', {})).update({ 'received.card': 600_001, 'byMethod.card': 600_001 });
+  await (await getRefToCorrupt(salon, 'payments', { method: 'card' })).update({ amount: 600_001 });
+  await (await getRefToCorrupt(salon, 'dayTotals', {})).update({ 'received.card': 600_001, 'byMethod.card': 600_001 });
 
-  expect(await listFindings('days')).toMatchObject([
+  expect(await listFindings(salon, 'days')).toMatchObject([
     { mismatches: [{ figure: 'receivedAgainstRevenue', stored: 5_620_001, expected: 5_620_000 }] },
   ]);
 });

@@ -1,10 +1,12 @@
 import { range } from 'remeda';
 import { runBookCheck } from '../../../functions/domain/audit/bookCheck.js';
+import { getMonthRange, listMonths } from '../../../functions/domain/time/days.js';
 import { DAY_MS } from '../../../functions/domain/time/durations.js';
 import { listBookFindings } from '../../support/bookCheck.js';
 import { addCashEntry } from '../../support/cashBookBuilders.js';
+import { addService } from '../../support/catalogBuilders.js';
 import { addProduct } from '../../support/inventoryBuilders.js';
-import { checkOut, createProductLine } from '../../support/saleBuilders.js';
+import { checkOut, createProductLine, createServiceLine } from '../../support/saleBuilders.js';
 import { createTestSalon } from '../../support/testSalon.js';
 
 let salon;
@@ -78,4 +80,26 @@ test('fractional quantities that cancel out cause no finding', async () => {
   for (let saleIndex = 0; saleIndex < 3; saleIndex += 1) await checkOut(salon, { lines });
 
   expect((await fetchPage({ check: 'stock' })).findings).toEqual([]);
+});
+
+test('a month without commission totals is found between two pages of earnings', async () => {
+  const service = await addService(salon, { commissionType: 'fixed', commissionValue: 50_000 });
+  const lines = [createServiceLine(service, { performerId: salon.staff.practitioner.id })];
+  for (const month of listMonths('2027-03', '2028-04')) {
+    salon.clock.now = Date.parse(getMonthRange(month).toDay);
+    await checkOut(salon, { lines });
+  }
+  await salon.ref.collection('commissionTotals').doc(`${salon.staff.practitioner.id}_2028-03`).delete();
+
+  expect(await listBookFindings(salon)).toMatchObject([{ check: 'earnings', month: '2028-03' }]);
+});
+
+test('ledger records are matched to their cards on every page', async () => {
+  const { id: customerId } = await salon.runCommand('saveCustomer', { name: 'Linh Tran' });
+  const fields = { kind: 'prepaid', name: 'Old card', customerId, creditValue: 5000, balance: 5000 };
+  const rows = range(0, 151).map((index) => ({ fingerprint: `card-${index}`, fields }));
+  const { id: importId } = await salon.runCommand('startImport', { kind: 'cards', fileName: 'a.csv', rowCount: 151 });
+  await salon.runCommand('importRows', { kind: 'cards', importId, rows });
+
+  expect(await listBookFindings(salon)).toEqual([]);
 });

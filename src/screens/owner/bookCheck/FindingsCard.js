@@ -4,7 +4,7 @@ import useAppNavigation from '../../../hooks/useAppNavigation';
 import useSalon from '../../../hooks/useSalon';
 import { CHECK_DISPLAY } from './checkDisplay';
 import { getFindingRoute } from './findingRoute';
-import { describeMismatches, getFindingTitle } from './findingText';
+import { describeFinding, getFindingTitle } from './findingText';
 
 export default function FindingsCard({ result: { check, findings, findingCount } }) {
   const { formatMoney } = useSalon();
@@ -19,8 +19,8 @@ export default function FindingsCard({ result: { check, findings, findingCount }
         icon={icon}
         hue="red"
         title={getFindingTitle(finding)}
-        caption={describeMismatches(finding.mismatches, formatMoney)}
-        onPress={() => openScreen(route.name, route.params)}
+        caption={describeFinding(finding, formatMoney)}
+        onPress={route ? () => openScreen(route.name, route.params) : undefined}
       />
     );
   }

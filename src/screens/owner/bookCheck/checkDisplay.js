@@ -6,6 +6,7 @@ export const CHECK_DISPLAY = {
   cards: { icon: 'albums', title: 'Cards', caption: 'Sessions and balances against their uses' },
   vouchers: { icon: 'gift', title: 'Vouchers', caption: 'How often each was used' },
   stock: { icon: 'cube', title: 'Stock', caption: 'Levels and value against their history' },
+  stockMoves: { icon: 'swap-vertical', title: 'Stock history', caption: 'Each move is complete and has its product' },
   accounts: { icon: 'book', title: 'Accounts', caption: 'Drawer, bank and card terminal' },
   earnings: { icon: 'trending-up', title: 'Commission and tips', caption: 'Each person’s months against their sales' },
   payrolls: { icon: 'cash', title: 'Paid payslips', caption: 'Each against its lines and what was paid out' },

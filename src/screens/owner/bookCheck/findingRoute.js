@@ -1,8 +1,10 @@
 import { getSourceRoute } from '../../../utils/sourceRoutes';
 
-/** Returns `{ name, params }` of the screen that shows a finding's record. */
+/** Returns `{ name, params }` of the screen that shows a finding's record, or null when it has none. */
 export function getFindingRoute(finding) {
-  const { refKind, refId, month } = finding;
+  const { refKind, refId, month, defect } = finding;
+  // A record's screen relies on its shape and references.
+  if (defect) return null;
   switch (refKind) {
     case 'account':
       return { name: 'CashBook' };

@@ -45,12 +45,17 @@ const FIGURE_LABELS = {
   writtenOff: 'Written off',
 };
 
+const PROBLEM_TEXTS = {
+  unreadable: 'is missing or cannot be read',
+  dangling: 'points to a record that is gone',
+};
+
 export function getFindingTitle({ refKind, refId, label }) {
   return refKind === 'account' ? ACCOUNT_LABELS[refId] : label;
 }
 
 /** Returns one line per mismatch, up to `MAX_LINE_COUNT`. */
-export function describeMismatches(mismatches, formatMoney) {
+function describeMismatches(mismatches, formatMoney) {
   function describeMismatch({ figure, unit, stored, expected }) {
     const formatNumber = unit === 'money' ? formatMoney : formatQuantity;
     const formatValue = (value) => (value === null ? 'no figure' : formatNumber(value));
@@ -60,4 +65,13 @@ export function describeMismatches(mismatches, formatMoney) {
   const lines = mismatches.slice(0, MAX_LINE_COUNT).map(describeMismatch);
   if (mismatches.length > MAX_LINE_COUNT) lines.push(`and ${mismatches.length - MAX_LINE_COUNT} more`);
   return lines.join('\n');
+}
+
+/** Gives the stored names, which support needs to repair the record. */
+function describeDefect({ collection, id, field, problem }) {
+  return `“${field}” ${PROBLEM_TEXTS[problem]}\nRecord: ${collection}/${id}`;
+}
+
+export function describeFinding({ defect, mismatches }, formatMoney) {
+  return defect ? describeDefect(defect) : describeMismatches(mismatches, formatMoney);
 }
