@@ -1,6 +1,6 @@
-// The rate limits on one e-mail address's one-time codes, as transitions of a stored state.
+// The rate limits on one-time codes, per e-mail address and per network, as transitions of a stored state.
 import { Refusal } from '../refusal.js';
-import { DAY_MS, MINUTE_MS } from '../time/durations.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations.js';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
@@ -8,6 +8,8 @@ const LOCK_DURATION_MS = 15 * MINUTE_MS;
 const MAX_CONSECUTIVE_FAILURES = 5;
 const MAX_DAILY_REQUESTS = 20;
 const MAX_DAILY_FAILURES = 20;
+// A salon's whole staff, or many customers of a mobile carrier, share one IP address.
+const MAX_HOURLY_NETWORK_REQUESTS = 100;
 
 const INITIAL_STATE = { code: null, consecutiveFailureCount: 0, lockedUntil: 0, windowEndsAt: 0 };
 
@@ -42,6 +44,16 @@ export function planCodeRequest({ storedState, hashedCode, now }) {
   }
   const code = { ...hashedCode, expiresAt: now + CODE_LIFETIME_MINUTES * MINUTE_MS };
   return { ...state, code, dailyRequestCount: state.dailyRequestCount + 1 };
+}
+
+/** Returns a network's `{ requestCount, windowEndsAt }` after one more request. */
+export function planNetworkRequest({ storedState, now }) {
+  if (!storedState || now >= storedState.windowEndsAt) return { requestCount: 1, windowEndsAt: now + HOUR_MS };
+  const { requestCount, windowEndsAt } = storedState;
+  if (requestCount >= MAX_HOURLY_NETWORK_REQUESTS) {
+    throw new Refusal('network_limit_reached', { retryAfterMs: windowEndsAt - now });
+  }
+  return { requestCount: requestCount + 1, windowEndsAt };
 }
 
 /**

@@ -9,6 +9,8 @@ export default {
   address_locked: (details) => `Too many wrong codes. Ask for a new one in ${formatRetryDelay(details)}.`,
   code_limit_reached: (details) =>
     `Too many codes were sent to this address. Try again in ${formatRetryDelay(details)}.`,
+  network_limit_reached: (details) =>
+    `Too many codes were asked for from this network. Try again in ${formatRetryDelay(details)}, or switch between Wi-Fi and mobile data.`,
   code_not_sent: 'We could not send the code just now. Try again in a moment.',
   email_rejected: 'This address does not accept mail. Check its spelling.',
   trial_limit_reached: ({ limit }) =>
