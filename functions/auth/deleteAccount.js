@@ -1,3 +1,4 @@
+import { unlinkRequester } from '../bookings/unlinkRequester.js';
 import { codeInputSchema } from '../domain/auth/schemas.js';
 import { parseInput } from '../domain/refusal.js';
 import { runWriteTransaction } from '../pipeline/runWriteTransaction.js';
@@ -25,6 +26,7 @@ export async function deleteAccount(dependencies, { auth, data }) {
 
   await redeemCode(dependencies, { email, code, purpose: 'delete_account' }, async () => {
     await eraseUserDocuments(dependencies.db, uid);
+    await unlinkRequester(dependencies, { uid, email });
     await dependencies.auth.deleteUser(uid);
   });
   return {};
