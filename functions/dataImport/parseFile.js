@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { detect } from 'chardet';
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
@@ -12,7 +13,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const UNSUPPORTED_EXTENSION = /\.(xls|ods|numbers|pdf|zip)$/i;
 
 function parseDelimitedText(bytes, kind) {
-  const text = iconv.decode(bytes, detect(bytes));
+  // `detect` takes 0.4 s per megabyte, and ranks Latin-1 above UTF-8 for English prose with few accents.
+  const text = iconv.decode(bytes, isUtf8(bytes) ? 'utf-8' : detect(bytes));
   // Title rows mislead a guess from field counts, so the delimiter is the one that yields known headers.
   const scoreDelimiter = (delimiter) =>
     findHeader(kind, Papa.parse(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data).score;

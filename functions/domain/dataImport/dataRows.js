@@ -3,16 +3,17 @@ import { normalizeSearchText } from '../text.js';
 import { cleanCell } from './cells/index.js';
 import { parseTextCell } from './cells/textCells.js';
 import { countFilledCells, isEmptyCell } from './headers.js';
+import { IMPORT_FIELDS } from './importFields.js';
 
 const EXAMPLE_SEARCH_ROW_COUNT = 100;
 const MAX_EXAMPLE_LENGTH = 40;
 const TOTAL_LABEL = /^((grand |sub ?)?totals?|sum|summe|gesamt|tong cong|tong)[\s:]*(\(?\d.*)?$/;
 
 /** When several columns hold one field, the first filled one is used, except that notes are joined. */
-function pickFieldCells(cells, columns) {
+function pickFieldCells(cells, { kind, columns }) {
   const cellsByField = {};
   columns.forEach((fieldName, index) => {
-    const cell = fieldName && cleanCell(cells[index]);
+    const cell = fieldName && cleanCell(cells[index], IMPORT_FIELDS[kind][fieldName].type);
     if (cell === null) return;
     if (fieldName === 'notes' && cellsByField.notes) cellsByField.notes += `\n${cell}`;
     else cellsByField[fieldName] ??= cell;
@@ -38,13 +39,13 @@ function findFooterIndex(table, headerIndex) {
  * Lists the rows below the header as `{ rowNumber, cells, cellsByField, isFooter }`, without blank rows, totals and
  * repeats of the header. `rowNumber` is the one that a spreadsheet shows.
  */
-export function listDataRows(table, { headerIndex, columns }) {
+export function listDataRows(table, { kind, headerIndex, columns }) {
   const footerIndex = findFooterIndex(table, headerIndex);
   return table
     .map((cells, index) => ({
       rowNumber: index + 1,
       cells,
-      cellsByField: pickFieldCells(cells, columns),
+      cellsByField: pickFieldCells(cells, { kind, columns }),
       isFooter: index >= footerIndex,
     }))
     .slice(headerIndex + 1)

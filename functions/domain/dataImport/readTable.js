@@ -53,7 +53,7 @@ export function readTable(table, { kind, business, today, columns: chosenColumns
 
   const toKnownField = (name) => (Object.hasOwn(IMPORT_FIELDS[kind], name) ? name : null);
   const columns = chosenColumns?.map(toKnownField) ?? matchColumns(kind, headers);
-  const dataRows = listDataRows(table, { headerIndex, columns });
+  const dataRows = listDataRows(table, { kind, headerIndex, columns });
   if (dataRows.length > MAX_ROW_COUNT_BY_KIND[kind]) {
     throw new Refusal('import_too_many_rows', { limit: MAX_ROW_COUNT_BY_KIND[kind] });
   }

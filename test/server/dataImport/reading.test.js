@@ -116,6 +116,14 @@ test('a column’s example is its first filled cell', async () => {
   expect(examples).toEqual(['Mia Ortega', 'Cork', '']);
 });
 
+test('reads UTF-8 with a single accent among English notes', async () => {
+  const note = 'She is allergic to the oil that is in the cream and wants to be seen in the morning';
+
+  const { fields } = await readContent(`Name,Notes\nJosé Ruiz,${note}\nAnn Stone,${note}`);
+
+  expect(fields[0].name).toBe('José Ruiz');
+});
+
 describe('ambiguous files', () => {
   const unclearDates = readSampleBytes('customers-unclear-dates.csv');
 

@@ -7,7 +7,7 @@ const OPTIONS = {
   decimalMark: '.',
 };
 
-const parseCell = (type, cell) => CELL_TYPES[type].parse(cleanCell(cell), OPTIONS);
+const parseCell = (type, cell) => CELL_TYPES[type].parse(cleanCell(cell, type), OPTIONS);
 
 test.each([
   ...[
@@ -31,6 +31,12 @@ test.each([
   ['phone', '202-555-0141 ::: 202-555-0199', '+12025550141'],
   ...['$1,250.50', '1.250,50', '1 250,5 USD', '1250.5000', 1250.5].map((cell) => ['amount', cell, 125_050]),
   ['amount', '(12.00)', -1200],
+  ...['1.2505E+03', '1,2505e3', '＄１，２５０．５０'].map((cell) => ['amount', cell, 125_050]),
+  ['quantity', '2.5E-01', 0.25],
+  ['percent', '1E+01', 10],
+  ['phone', '（２０２）５５５－０１４１', '+12025550141'],
+  ['expiry', '２０２８／０６／３０', '2028-06-30'],
+  ['text', 'サロン１', 'サロン１'],
   ...['90', '90 min', '1h30', '1 hr 30 mins', '1.5 hours', '1:30', '01:30:00'].map((cell) => ['duration', cell, 90]),
   ['flag', 'SUBSCRIBED', true],
   ['text', '="00123"', '00123'],
@@ -46,6 +52,8 @@ test.each([
   ['amount', '€12.00'],
   ['amount', '10-20'],
   ['amount', '50k'],
+  ['amount', '1.23457E+11'],
+  ['amount', '10²'],
   ['duration', 'varies'],
 ])('rejects the %s cell %j', (type, cell) => {
   expect(parseCell(type, cell)).toBeUndefined();

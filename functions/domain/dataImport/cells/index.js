@@ -15,6 +15,9 @@ import {
 const TEXT_MARKER = /^'(?=[\d=+\-@(])/;
 const QUOTED_TEXT_FORMULA = /^="(.*)"$/;
 const PLACEHOLDER = /^([-–—]+|#?n\/a|null)$/i;
+// Only this block is normalized, because NFKC would also turn "10²" into "102".
+const FULL_WIDTH_FORMS = /[\uff00-\uffef]+/g;
+const FREE_TEXT_TYPES = ['text', 'note'];
 
 /** `parse(cell, options)` returns undefined for a bad cell; `description` completes "… is not" for the user. */
 export const CELL_TYPES = {
@@ -34,9 +37,15 @@ export const CELL_TYPES = {
   duration: { parse: parseDurationCell, description: 'a duration, such as 45 min' },
 };
 
-/** Returns the cell without padding or spreadsheet markers, or null when it holds no value. */
-export function cleanCell(cell) {
+/**
+ * Returns the cell without padding or spreadsheet markers, or null when it holds no value. Unless its `type` is free
+ * text, full-width digits and punctuation become ASCII.
+ */
+export function cleanCell(cell, type) {
   if (typeof cell !== 'string') return cell ?? null;
-  const text = cell.trim().replace(TEXT_MARKER, '').replace(QUOTED_TEXT_FORMULA, '$1');
+  const narrowText = FREE_TEXT_TYPES.includes(type)
+    ? cell
+    : cell.replace(FULL_WIDTH_FORMS, (run) => run.normalize('NFKC'));
+  const text = narrowText.trim().replace(TEXT_MARKER, '').replace(QUOTED_TEXT_FORMULA, '$1');
   return text === '' || PLACEHOLDER.test(text) ? null : text;
 }

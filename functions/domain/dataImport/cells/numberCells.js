@@ -2,7 +2,7 @@ import { parseDecimal } from '../../decimalText.js';
 import { getCurrencySymbol, parseAmount } from '../../money/amountText.js';
 import { negate } from '../../money/arithmetic.js';
 import { getCurrencyDecimals } from '../../money/currency.js';
-import { QUANTITY_DECIMALS } from '../../quantity.js';
+import { fromThousandths, QUANTITY_DECIMALS } from '../../quantity.js';
 
 // A sign or bracket, the digits, and whatever stands before and after them.
 const DECORATED_NUMBER = /^([^\d.,]*)([\d.,](?:[\d.,\s'’]*\d)?)([^\d]*)$/;
@@ -10,6 +10,17 @@ const NEGATIVE_MARKS = /[-−()]/g;
 const SURPLUS_ZEROS = /([.,]\d{2})0{2,}$|[.,]0{1,2}$/;
 const THOUSAND_OR_FRACTION = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 const LOCAL_SYMBOLS = { VND: ['đ', 'vnđ', 'd'] };
+const EXPONENT_NOTATION = /^[-+]?\d([.,]\d+)?e[-+]?\d+$/i;
+// From this size on, a spreadsheet switches to exponent notation by itself, and drops digits.
+const MIN_ROUNDED_MAGNITUDE = 1e11;
+
+/** Returns the value of a workbook's own number or of text such as "1.25E+03", and undefined for any other cell. */
+function getNumericValue(cell) {
+  if (typeof cell === 'number') return cell;
+  if (!EXPONENT_NOTATION.test(cell)) return undefined;
+  const value = Number(cell.replace(',', '.'));
+  return Math.abs(value) < MIN_ROUNDED_MAGNITUDE ? value : undefined;
+}
 
 /** Returns `{ digits, unit, isNegative }`, or null when `cell` holds no single number. */
 function splitNumberCell(cell) {
@@ -25,9 +36,9 @@ function applySign(value, isNegative) {
   return isNegative ? negate(value) : value;
 }
 
-/** A workbook's own number has no spelling, but may carry floating-point noise. */
-function roundNumericCell(cell, decimals) {
-  return Math.round(Number((cell * 10 ** decimals).toPrecision(15)));
+/** Returns `value` × 10^`decimals` as an integer, ignoring floating-point noise. */
+function scaleNumericValue(value, decimals) {
+  return Math.round(Number((value * 10 ** decimals).toPrecision(15)));
 }
 
 function isOwnCurrency(unit, business) {
@@ -39,7 +50,8 @@ function isOwnCurrency(unit, business) {
 }
 
 export function parseAmountCell(cell, { business }) {
-  if (typeof cell === 'number') return roundNumericCell(cell, getCurrencyDecimals(business.currency));
+  const value = getNumericValue(cell);
+  if (value !== undefined) return scaleNumericValue(value, getCurrencyDecimals(business.currency));
   const number = splitNumberCell(cell);
   if (!number || (number.unit && !isOwnCurrency(number.unit, business))) return undefined;
 
@@ -49,7 +61,8 @@ export function parseAmountCell(cell, { business }) {
 }
 
 export function parseQuantityCell(cell, { decimalMark }) {
-  if (typeof cell === 'number') return roundNumericCell(cell, QUANTITY_DECIMALS) / 10 ** QUANTITY_DECIMALS;
+  const value = getNumericValue(cell);
+  if (value !== undefined) return fromThousandths(scaleNumericValue(value, QUANTITY_DECIMALS));
   const number = splitNumberCell(cell);
   if (!number || number.unit) return undefined;
   const isGrouped = THOUSAND_OR_FRACTION.test(number.digits) && !number.digits.includes(decimalMark);
@@ -57,9 +70,10 @@ export function parseQuantityCell(cell, { decimalMark }) {
 }
 
 export function parsePercentCell(cell) {
-  const percent = parseDecimal(String(cell).replace('%', ''), QUANTITY_DECIMALS);
+  const value = getNumericValue(cell);
+  const percent = parseDecimal(String(value ?? cell).replace('%', ''), QUANTITY_DECIMALS);
   // A workbook stores 10% as 0.1, which cannot be told from a rate of 0.1%.
-  const isAmbiguous = typeof cell === 'number' && cell > 0 && cell < 1;
+  const isAmbiguous = value > 0 && value < 1;
   return Number.isNaN(percent) || isAmbiguous ? undefined : percent;
 }
 
