@@ -1,6 +1,7 @@
 import { unique } from 'remeda';
 
-const INSTANT_FIELD = /^(at|start|end|clockIn|clockOut)$|At$/;
+// A product's `lowStockAt` is a quantity.
+const INSTANT_FIELD = /^(at|start|end|cleanupEnd|clockIn|clockOut|(?!lowStockAt).+At)$/;
 
 function formatCell(fieldName, value) {
   if (typeof value === 'number' && INSTANT_FIELD.test(fieldName)) return new Date(value).toISOString();
