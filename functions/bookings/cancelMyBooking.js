@@ -8,6 +8,7 @@ import { describeBooking } from './loadOwnBookings.js';
 /** Works while online booking is off or paused, so that the salon does not wait for someone who is not coming. */
 export const cancelMyBooking = createCustomerHandler({
   schema: cancelBookingSchema,
+  listPrefetchIds: ({ input }) => ({ appointments: [input.id] }),
 
   async execute(context) {
     const { store, requester, input, now } = context;

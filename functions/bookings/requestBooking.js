@@ -56,10 +56,11 @@ export const requestBooking = createCustomerHandler({
     if (sameRequest) return { booking: await describeBooking(context, sameRequest) };
     assertWithinRequestLimits({ openRequests, recentBookings, now });
 
+    const [staffId, customerId] = await Promise.all([findFreeStaffId(context), findOrCreateCustomerId(context)]);
     const appointment = await writeRequest(context, {
       ...pick(input, ['serviceIds', 'start', 'note']),
-      staffId: await findFreeStaffId(context),
-      customerId: await findOrCreateCustomerId(context),
+      staffId,
+      customerId,
       status: 'requested',
       source: 'customer_app',
       requesterId: requester.uid,

@@ -78,6 +78,12 @@ class BusinessStore {
     return indexBy(records, (record) => record.id);
   }
 
+  /** Caches `{ collection: ids }` in one round trip, for later reads that would wait for one another. Skips null ids. */
+  async prefetch(idsByCollection) {
+    const loadRecords = ([collection, ids]) => ids.filter(Boolean).map((id) => this.get(collection, id));
+    await Promise.all(Object.entries(idsByCollection).flatMap(loadRecords));
+  }
+
   /** Runs a query descriptor (see `buildQuery`) against committed data. */
   async query(descriptor) {
     const { docs } = await this.#getTransaction().get(buildQuery(this.#businessRef, descriptor));

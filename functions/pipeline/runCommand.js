@@ -17,10 +17,8 @@ const requestSchema = z.strictObject({
 });
 
 /** Caches the records that the input names, so that they share the round trip that loads the caller. */
-function prefetchRecords({ store, claims, command, input }) {
-  const idsByCollection = command.listPrefetchIds?.({ input, callerId: claims.staffId }) ?? {};
-  const loadRecords = ([collection, ids]) => ids.filter(Boolean).map((id) => store.get(collection, id));
-  return Promise.all(Object.entries(idsByCollection).flatMap(loadRecords));
+async function prefetchRecords({ store, claims, command, input }) {
+  return store.prefetch(command.listPrefetchIds?.({ input, callerId: claims.staffId }) ?? {});
 }
 
 async function createContext(request) {

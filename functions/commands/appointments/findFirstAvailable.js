@@ -13,6 +13,11 @@ const SEARCH_DAY_COUNT = 28;
 export default {
   schema: findFirstAvailableSchema,
   permission: 'manageOwnAppointments',
+  listPrefetchIds: ({ input }) => ({
+    services: input.serviceIds,
+    staff: [input.staffId],
+    practitionerProfiles: [input.staffId],
+  }),
   isQuery: true,
 
   async execute(context) {

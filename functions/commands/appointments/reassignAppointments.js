@@ -5,6 +5,11 @@ import { writeBookings } from './writeBookings.js';
 export default {
   schema: reassignAppointmentsSchema,
   permission: 'manageAllAppointments',
+  listPrefetchIds: ({ input }) => ({
+    staff: [input.fromStaffId, input.toStaffId],
+    practitionerProfiles: [input.toStaffId],
+    staffSchedules: [input.toStaffId],
+  }),
 
   async execute(context) {
     const { store, input, today } = context;

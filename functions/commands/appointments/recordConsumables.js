@@ -8,6 +8,10 @@ import { loadManagedAppointment } from './loadAppointments.js';
 export default {
   schema: recordConsumablesSchema,
   permission: 'manageOwnAppointments',
+  listPrefetchIds: ({ input }) => ({
+    appointments: [input.id],
+    products: input.consumables.map((consumable) => consumable.productId),
+  }),
 
   async execute(context) {
     const { store, input } = context;

@@ -8,6 +8,12 @@ const ENTRY_DEFAULTS = { staffId: null, dayPart: 'any', note: '' };
 export default {
   schema: saveWaitlistEntrySchema,
   permission: 'manageAllAppointments',
+  listPrefetchIds: ({ input }) => ({
+    waitlist: [input.id],
+    customers: [input.customerId],
+    services: input.serviceIds,
+    staff: [input.staffId],
+  }),
 
   async execute({ store, input, now, today }) {
     const { id: existingId, ...fields } = input;

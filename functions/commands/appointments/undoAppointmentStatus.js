@@ -23,7 +23,11 @@ async function restoreCustomer(store, appointment) {
 }
 
 async function reversePostings(context, appointment) {
-  const stockMovesById = await context.store.getMany('stockMoves', appointment.stockMoveIds);
+  const { store } = context;
+  const [stockMovesById] = await Promise.all([
+    store.getMany('stockMoves', appointment.stockMoveIds),
+    store.prefetch({ products: (appointment.consumables ?? []).map((consumable) => consumable.productId) }),
+  ]);
   await commitVisitPosting(context, appointment, {
     event: 'correction',
     ...reverseRecords({ stockMoves: Object.values(stockMovesById) }),
@@ -34,6 +38,7 @@ async function reversePostings(context, appointment) {
 export default {
   schema: undoAppointmentStatusSchema,
   permission: 'manageAllAppointments',
+  listPrefetchIds: ({ input }) => ({ appointments: [input.id] }),
 
   async execute(context) {
     const { store, business, input } = context;
@@ -43,8 +48,10 @@ export default {
     // A cancellation released the slot, which may have been booked since.
     const [after] = before.status === 'cancelled' ? await reserveSlots(context, [restored]) : [restored];
 
-    if (before.status === 'completed') await restoreCustomer(store, before);
-    await reversePostings(context, before);
+    await Promise.all([
+      before.status === 'completed' && restoreCustomer(store, before),
+      reversePostings(context, before),
+    ]);
     await writeAppointment(context, { before, after });
 
     const startText = formatDateTime(before.start, business.timezone);

@@ -6,6 +6,7 @@ import { logActivity } from '../../pipeline/logActivity.js';
 export default {
   schema: idWithReasonSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input }) => ({ cards: [input.id] }),
 
   async execute(context) {
     const { store, input } = context;

@@ -7,6 +7,7 @@ import { logActivity } from '../../pipeline/logActivity.js';
 export default {
   schema: extendCardSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input }) => ({ cards: [input.id] }),
 
   async execute(context) {
     const { store, input, today } = context;

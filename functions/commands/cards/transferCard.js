@@ -6,6 +6,7 @@ import { logActivity } from '../../pipeline/logActivity.js';
 export default {
   schema: transferCardSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input }) => ({ cards: [input.id], customers: [input.customerId] }),
 
   async execute(context) {
     const { store, input } = context;

@@ -7,6 +7,7 @@ import { loadCategories } from './loadCategories.js';
 export default {
   schema: addCashEntrySchema,
   permission: 'manageCashBook',
+  listPrefetchIds: () => ({ totals: [LAST_CLOSING_ID] }),
 
   async execute(context) {
     const { store, input, today } = context;

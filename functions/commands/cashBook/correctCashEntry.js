@@ -1,3 +1,4 @@
+import { getReversalId } from '../../domain/cashBook/correction.js';
 import { buildManualEntries } from '../../domain/cashBook/entries.js';
 import { correctCashEntrySchema } from '../../domain/cashBook/schemas.js';
 import { commitCorrection } from './commitCorrection.js';
@@ -6,6 +7,7 @@ import { loadCategories } from './loadCategories.js';
 export default {
   schema: correctCashEntrySchema,
   permission: 'manageCashBook',
+  listPrefetchIds: ({ input }) => ({ cashEntries: [input.id, getReversalId(input.id)] }),
 
   async execute(context) {
     const { store, input, today } = context;

@@ -7,6 +7,7 @@ import { loadCategories } from './loadCategories.js';
 export default {
   schema: occurrenceSchema,
   permission: 'manageCashBook',
+  listPrefetchIds: ({ input }) => ({ recurringEntries: [input.id] }),
 
   async execute(context) {
     const { store, input, today } = context;

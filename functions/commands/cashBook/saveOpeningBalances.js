@@ -7,6 +7,7 @@ import { logActivity } from '../../pipeline/logActivity.js';
 export default {
   schema: saveOpeningBalancesSchema,
   permission: 'manageCashBook',
+  listPrefetchIds: () => ({ totals: [OPENING_BALANCES_ID, LAST_CLOSING_ID] }),
 
   async execute(context) {
     const { store, input, today } = context;

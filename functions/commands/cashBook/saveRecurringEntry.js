@@ -11,6 +11,7 @@ async function assertBelowLimit(store) {
 export default {
   schema: saveRecurringEntrySchema,
   permission: 'manageCashBook',
+  listPrefetchIds: ({ input }) => ({ recurringEntries: [input.id] }),
 
   async execute({ store, input }) {
     const { id: existingId, ...fields } = input;

@@ -4,6 +4,7 @@ import { occurrenceSchema } from '../../domain/cashBook/schemas.js';
 export default {
   schema: occurrenceSchema,
   permission: 'manageCashBook',
+  listPrefetchIds: ({ input }) => ({ recurringEntries: [input.id] }),
 
   async execute({ store, input }) {
     const recurringEntry = await store.getRequired('recurringEntries', input.id);

@@ -6,6 +6,7 @@ import { commitPosting } from '../../pipeline/commitPosting.js';
 export default {
   schema: transferCashSchema,
   permission: 'manageCashBook',
+  listPrefetchIds: () => ({ totals: [LAST_CLOSING_ID] }),
 
   async execute(context) {
     const { store, input, today } = context;

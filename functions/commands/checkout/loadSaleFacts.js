@@ -40,7 +40,7 @@ export function listSaleRecordIds({ input, callerId }) {
     products: listItemIds('product'),
     cardTemplates: templateIds,
     appointments: listLineValues('appointmentId'),
-    cards: [...courseCardIds, ...input.payments.map((payment) => payment.customerCardId)],
+    cards: [...courseCardIds, ...(input.payments ?? []).map((payment) => payment.customerCardId)],
     ...fromKeys(['staff', 'practitionerProfiles', 'payRates'], () => staffIds),
     ...fromKeys(['customers', 'customerAccounts'], () => [input.customerId]),
   };

@@ -1,17 +1,18 @@
 import { Refusal } from '../../domain/refusal.js';
 import { MAX_PARKED_CARTS, parkCartSchema } from '../../domain/sale/schemas.js';
-import { loadSaleFacts } from './loadSaleFacts.js';
+import { listSaleRecordIds, loadSaleFacts } from './loadSaleFacts.js';
 
 export default {
   schema: parkCartSchema,
   permission: 'manageSales',
+  listPrefetchIds: listSaleRecordIds,
 
   async execute(context) {
     const { store, caller, input, now } = context;
     const [parkedCarts, facts] = await Promise.all([
       store.query({ collection: 'parkedCarts', select: [], limit: MAX_PARKED_CARTS }),
       // Refuses a cart that names a missing record, which no till could open.
-      loadSaleFacts({ ...context, input: { ...input, payments: [] } }),
+      loadSaleFacts(context),
     ]);
     if (input.id && !parkedCarts.some((cart) => cart.id === input.id)) throw new Refusal('parked_cart_gone');
     if (!input.id && parkedCarts.length >= MAX_PARKED_CARTS) {

@@ -10,6 +10,7 @@ const NOT_CHARGED = { id: null };
 export default {
   schema: resolveCheckoutSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input }) => ({ commandKeys: [input.checkoutKey] }),
   isAllowedWhenReadOnly: () => true,
 
   async execute(context) {

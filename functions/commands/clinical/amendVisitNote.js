@@ -4,6 +4,7 @@ import { planAmendment } from '../../domain/clinical/visitNote.js';
 export default {
   schema: amendVisitNoteSchema,
   permission: 'writeCharts',
+  listPrefetchIds: ({ input }) => ({ visitNotes: [input.id] }),
 
   async execute({ store, caller, input, now }) {
     const note = await store.getRequired('visitNotes', input.id);

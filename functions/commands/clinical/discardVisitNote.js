@@ -1,10 +1,11 @@
 import { visitNoteAddressSchema } from '../../domain/clinical/schemas.js';
 import { assertEditable } from '../../domain/clinical/visitNote.js';
-import { loadVisitNote, updateVisitNoteStatus } from './visitNoteStore.js';
+import { listNoteRecordIds, loadVisitNote, updateVisitNoteStatus } from './visitNoteStore.js';
 
 export default {
   schema: visitNoteAddressSchema,
   permission: 'writeCharts',
+  listPrefetchIds: listNoteRecordIds,
 
   async execute(context) {
     const { store, caller } = context;

@@ -19,6 +19,7 @@ function queryTimeline(store, collection, { customerId, cursor }) {
 export default {
   schema: getChartSchema,
   permission: 'readCharts',
+  listPrefetchIds: ({ input }) => ({ customers: [input.customerId], charts: [input.customerId] }),
   isQuery: true,
 
   async execute(context) {

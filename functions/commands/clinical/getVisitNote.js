@@ -1,7 +1,7 @@
 import { CHART_DEFAULTS } from '../../domain/clinical/chart.js';
 import { visitNoteAddressSchema } from '../../domain/clinical/schemas.js';
 import { logChartAccess } from './logChartAccess.js';
-import { loadVisitNote } from './visitNoteStore.js';
+import { listNoteRecordIds, loadVisitNote } from './visitNoteStore.js';
 
 async function findPreviousNote(store, note) {
   const [previousNote = null] = await store.query({
@@ -21,6 +21,7 @@ async function findPreviousNote(store, note) {
 export default {
   schema: visitNoteAddressSchema,
   permission: 'writeCharts',
+  listPrefetchIds: ({ input }) => ({ ...listNoteRecordIds({ input }), charts: [input.customerId] }),
   isQuery: true,
 
   async execute(context) {

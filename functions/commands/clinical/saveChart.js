@@ -5,6 +5,7 @@ import { mergeFields } from '../../domain/mergeFields.js';
 export default {
   schema: saveChartSchema,
   permission: 'writeCharts',
+  listPrefetchIds: ({ input }) => ({ customers: [input.customerId], charts: [input.customerId] }),
 
   async execute({ store, caller, input, now }) {
     const { customerId, alert, ...fields } = input;

@@ -14,6 +14,11 @@ function logLicenceChange(context, { member, licence }) {
 export default {
   schema: savePractitionerProfileSchema,
   permission: 'member',
+  listPrefetchIds: ({ input }) => ({
+    staff: [input.staffId],
+    practitionerProfiles: [input.staffId],
+    services: input.serviceIds ?? [],
+  }),
 
   async execute(context) {
     const { store, caller, input } = context;

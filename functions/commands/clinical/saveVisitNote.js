@@ -1,10 +1,11 @@
 import { saveVisitNoteSchema } from '../../domain/clinical/schemas.js';
 import { planDraftUpdate } from '../../domain/clinical/visitNote.js';
-import { loadVisitNote, writeVisitNote } from './visitNoteStore.js';
+import { listNoteRecordIds, loadVisitNote, writeVisitNote } from './visitNoteStore.js';
 
 export default {
   schema: saveVisitNoteSchema,
   permission: 'writeCharts',
+  listPrefetchIds: listNoteRecordIds,
 
   async execute(context) {
     const { store, caller, input, now } = context;

@@ -6,6 +6,7 @@ import { loadManagedAppointment } from '../appointments/loadAppointments.js';
 export default {
   schema: signConsentSchema,
   permission: 'manageOwnAppointments',
+  listPrefetchIds: ({ input }) => ({ appointments: [input.appointmentId], services: [input.serviceId] }),
 
   async execute(context) {
     const { store, caller, input, now } = context;

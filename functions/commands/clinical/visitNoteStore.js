@@ -26,6 +26,11 @@ function createUnsavedNote({ store, caller, input, now, today }, appointment) {
   return appointment ? attachToVisit(draft, appointment) : draft;
 }
 
+/** Returns `{ collection: ids }` for the records that `loadVisitNote` reads by id. */
+export function listNoteRecordIds({ input }) {
+  return { visitNotes: [input.id], appointments: [input.appointmentId], customers: [input.customerId] };
+}
+
 /** Resolves to the note that `context.input` addresses, or to an empty draft when none is stored yet. */
 export async function loadVisitNote(context) {
   const { store, input } = context;

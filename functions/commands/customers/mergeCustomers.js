@@ -1,8 +1,8 @@
-import { unique } from 'remeda';
+import { fromKeys, unique } from 'remeda';
 import { anonymizeCustomer } from '../../domain/customers/customerRecord.js';
 import { mergeAccounts, mergeCharts, mergeCustomerRecords } from '../../domain/customers/merge.js';
 import { mergeCustomersSchema } from '../../domain/customers/schemas.js';
-import { CUSTOMER_LINKED_COLLECTIONS } from '../../domain/dataExport/collections.js';
+import { CUSTOMER_KEYED_COLLECTIONS, CUSTOMER_LINKED_COLLECTIONS } from '../../domain/dataExport/collections.js';
 import { Refusal } from '../../domain/refusal.js';
 import { logActivity } from '../../pipeline/logActivity.js';
 import { writeCustomers } from './writeCustomer.js';
@@ -31,6 +31,7 @@ async function moveReferences(store, { collection, field, isArray }, { keptId, d
 export default {
   schema: mergeCustomersSchema,
   permission: 'manageBusiness',
+  listPrefetchIds: ({ input }) => fromKeys(CUSTOMER_KEYED_COLLECTIONS, () => [input.keptId, input.duplicateId]),
 
   async execute(context) {
     const { store, input, now } = context;

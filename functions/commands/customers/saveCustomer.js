@@ -6,6 +6,7 @@ import { writeCustomer } from './writeCustomer.js';
 export default {
   schema: saveCustomerSchema,
   permission: 'addCustomers',
+  listPrefetchIds: ({ input }) => ({ customers: [input.id] }),
 
   async execute({ store, business, caller, input, now }) {
     const { id: existingId, ...fields } = input;

@@ -44,6 +44,10 @@ async function listNewRows(store, rows) {
 export default {
   schema: importRowsSchema,
   permission: 'manageBusiness',
+  listPrefetchIds: ({ input }) => ({
+    imports: [input.importId],
+    importedRows: input.rows.map((row) => row.fingerprint),
+  }),
 
   async execute(context) {
     const { store, business, caller, input, now, today } = context;

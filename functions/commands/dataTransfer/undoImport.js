@@ -23,6 +23,7 @@ function loadNextRows(store, { id, undoCursor }) {
 export default {
   schema: idInputSchema,
   permission: 'manageBusiness',
+  listPrefetchIds: ({ input }) => ({ imports: [input.id] }),
 
   async execute(context) {
     const { store, input } = context;

@@ -12,6 +12,7 @@ async function loadPlan({ store, input }) {
 export default {
   schema: correctCollectionMethodSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input }) => ({ debtCollections: [input.id] }),
   loadPlan,
 
   async execute(context) {

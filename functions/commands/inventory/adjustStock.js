@@ -7,6 +7,7 @@ import { logActivity } from '../../pipeline/logActivity.js';
 export default {
   schema: adjustStockSchema,
   permission: 'manageStock',
+  listPrefetchIds: ({ input }) => ({ products: [input.productId] }),
 
   async execute(context) {
     const { productId, qty, reason } = context.input;

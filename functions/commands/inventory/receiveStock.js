@@ -5,6 +5,7 @@ import { commitPosting } from '../../pipeline/commitPosting.js';
 export default {
   schema: receiveStockSchema,
   permission: 'manageStock',
+  listPrefetchIds: ({ input }) => ({ products: input.lines.map((line) => line.productId) }),
 
   async execute(context) {
     const { store, caller, input, now, today } = context;

@@ -26,6 +26,7 @@ async function isProductReferenced(store, productId) {
 export default {
   schema: idInputSchema,
   permission: 'manageStock',
+  listPrefetchIds: ({ input }) => ({ products: [input.id] }),
 
   async execute({ store, input }) {
     const [{ id }, isReferenced] = await Promise.all([

@@ -7,6 +7,7 @@ import { logPriceChange } from '../services/logPriceChange.js';
 export default {
   schema: saveProductSchema,
   permission: 'manageStock',
+  listPrefetchIds: ({ input }) => ({ products: [input.id] }),
 
   async execute(context) {
     const { store, input, now } = context;

@@ -12,6 +12,7 @@ async function loadPlan({ store, input }) {
 export default {
   schema: correctPaymentMethodSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input }) => ({ invoices: [input.id] }),
   loadPlan,
 
   async execute(context) {

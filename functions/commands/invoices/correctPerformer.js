@@ -7,16 +7,15 @@ import { commitInvoicePlan } from './commitInvoicePlan.js';
 import { loadInvoiceFacts } from './loadInvoiceFacts.js';
 
 async function loadPlan({ store, input }) {
-  const [{ invoice, records }, member, profile, payRates] = await Promise.all([
+  const line = getInvoiceLine(await store.getRequired('invoices', input.id), input.index);
+  const [{ invoice, records }, service, member, profile, payRates] = await Promise.all([
     loadInvoiceFacts(store, input.id, ['revenueEntries', 'commissions']),
+    line.kind === 'service' && store.getRequired('services', line.refId),
     store.getRequired('staff', input.performerId),
     store.get('practitionerProfiles', input.performerId),
     store.get('payRates', input.performerId),
   ]);
-  const line = getInvoiceLine(invoice, input.index);
-  if (line.kind === 'service') {
-    assertCanPerform({ service: await store.getRequired('services', line.refId), member, profile, day: invoice.day });
-  }
+  if (service) assertCanPerform({ service, member, profile, day: invoice.day });
   return {
     ...planPerformerCorrection({ invoice, records, commissionRates: payRates?.commissionRates, input }),
     summary: `Credited ${line.name} on Invoice ${invoice.number} to ${member.name}`,
@@ -26,6 +25,12 @@ async function loadPlan({ store, input }) {
 export default {
   schema: correctPerformerSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input }) => ({
+    invoices: [input.id],
+    staff: [input.performerId],
+    practitionerProfiles: [input.performerId],
+    payRates: [input.performerId],
+  }),
   loadPlan,
 
   async execute(context) {

@@ -9,16 +9,17 @@ import { listStaff } from '../staff/listStaff.js';
 export default {
   schema: emailReceiptSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input }) => ({ [RECEIPT_KINDS[input.kind].collection]: [input.id] }),
 
   async execute(context) {
     const { store, business, input, dependencies, afterCommit } = context;
     const { collection, buildReceipt } = RECEIPT_KINDS[input.kind];
-    const [record, staff] = await Promise.all([
-      store.getRequired(collection, input.id),
+    const record = await store.getRequired(collection, input.id);
+    const [customer, staff] = await Promise.all([
+      record.customerId && store.get('customers', record.customerId),
       listStaff(store),
       reserveMessages(context, 1),
     ]);
-    const customer = record.customerId && (await store.get('customers', record.customerId));
     const staffById = indexBy(staff, (member) => member.id);
     const receipt = buildReceipt(record, { business, customerName: customer?.name, staffById });
 

@@ -10,16 +10,17 @@ async function loadLiveRecords(store, invoiceId, ledgers) {
   return Object.fromEntries(await Promise.all(ledgers.map(loadEntry)));
 }
 
-async function loadInvoiceAndCards(store, invoiceId) {
-  const invoice = await store.getRequired('invoices', invoiceId);
-  return { invoice, cardsById: await store.getMany('cards', listInvoiceCardIds(invoice)) };
+function listSoldProductIds(invoice) {
+  return invoice.lines.filter((line) => line.kind === 'product').map((line) => line.refId);
 }
 
 /** Loads an invoice, its live records in `ledgers`, and the cards that it sold or was paid with. */
 export async function loadInvoiceFacts(store, invoiceId, ledgers) {
-  const [facts, records] = await Promise.all([
-    loadInvoiceAndCards(store, invoiceId),
+  const invoice = await store.getRequired('invoices', invoiceId);
+  const [cardsById, records] = await Promise.all([
+    store.getMany('cards', listInvoiceCardIds(invoice)),
     loadLiveRecords(store, invoiceId, ledgers),
+    ledgers.includes('stockMoves') && store.prefetch({ products: listSoldProductIds(invoice) }),
   ]);
-  return { ...facts, records };
+  return { invoice, cardsById, records };
 }

@@ -15,6 +15,7 @@ async function loadPlan({ store, input }) {
 export default {
   schema: refundInvoiceSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input }) => ({ invoices: [input.id], counters: ['creditNotes'] }),
   loadPlan,
 
   async execute(context) {

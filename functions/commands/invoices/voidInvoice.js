@@ -1,5 +1,4 @@
 import { idWithReasonSchema } from '../../domain/fieldSchemas.js';
-import { buildInvoicesQuery } from '../../domain/invoices/invoiceQuery.js';
 import { planVoid } from '../../domain/invoices/planVoid.js';
 import { formatMoney } from '../../domain/money/amountText.js';
 import { logActivity } from '../../pipeline/logActivity.js';
@@ -12,7 +11,16 @@ const LATEST_INVOICE_COUNT = 5;
 
 async function loadLatestInvoices(store, invoiceId) {
   const { customerId } = await store.getRequired('invoices', invoiceId);
-  return customerId ? store.query({ ...buildInvoicesQuery({ customerId }), limit: LATEST_INVOICE_COUNT }) : [];
+  if (!customerId) return [];
+  return store.query({
+    collection: 'invoices',
+    where: [
+      ['customerId', '==', customerId],
+      ['status', 'in', ['paid', 'partial']],
+    ],
+    orderBy: [['createdAt', 'desc']],
+    limit: LATEST_INVOICE_COUNT,
+  });
 }
 
 async function loadFacts({ store, input }) {

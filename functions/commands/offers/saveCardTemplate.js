@@ -5,6 +5,7 @@ import { logPriceChange } from '../services/logPriceChange.js';
 export default {
   schema: saveCardTemplateSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input }) => ({ cardTemplates: [input.id], services: [input.serviceId] }),
 
   async execute(context) {
     const { store, input } = context;

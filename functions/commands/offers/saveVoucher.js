@@ -5,6 +5,7 @@ import { findVoucher } from './findVoucher.js';
 export default {
   schema: saveVoucherSchema,
   permission: 'manageSales',
+  listPrefetchIds: ({ input }) => ({ vouchers: [input.id] }),
 
   async execute({ store, input, now }) {
     const { id: existingId, ...fields } = input;

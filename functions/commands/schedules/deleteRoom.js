@@ -4,6 +4,7 @@ import { setRoomServices } from './setRoomServices.js';
 export default {
   schema: idInputSchema,
   permission: 'manageServices',
+  listPrefetchIds: ({ input }) => ({ rooms: [input.id] }),
 
   async execute({ store, input }) {
     const { id } = await store.getRequired('rooms', input.id);

@@ -11,6 +11,7 @@ async function assertBelowRoomLimit(store) {
 export default {
   schema: saveRoomSchema,
   permission: 'manageServices',
+  listPrefetchIds: ({ input }) => ({ rooms: [input.id], services: input.serviceIds ?? [] }),
 
   async execute({ store, input }) {
     const existing = await store.getIfGiven('rooms', input.id);

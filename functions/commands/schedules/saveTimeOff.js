@@ -8,6 +8,7 @@ const TIME_OFF_DEFAULTS = { hours: null, note: '' };
 export default {
   schema: saveTimeOffSchema,
   permission: 'manageAllAppointments',
+  listPrefetchIds: ({ input }) => ({ timeOff: [input.id], staff: [input.staffId] }),
 
   async execute({ store, input }) {
     const { id: existingId, ...fields } = input;

@@ -2,17 +2,25 @@ import { saveServiceSchema } from '../../domain/services/schemas.js';
 import { planService } from '../../domain/services/serviceRecord.js';
 import { logPriceChange } from './logPriceChange.js';
 
+function listProductIds({ consumables }) {
+  return (consumables ?? []).map((consumable) => consumable.productId);
+}
+
 export default {
   schema: saveServiceSchema,
   permission: 'manageServices',
+  listPrefetchIds: ({ input }) => ({
+    services: [input.id],
+    products: listProductIds(input),
+    rooms: input.roomIds ?? [],
+  }),
 
   async execute(context) {
     const { store, input } = context;
     const { id: existingId, ...fields } = input;
-    const productIds = (fields.consumables ?? []).map((consumable) => consumable.productId);
     const [existing] = await Promise.all([
       store.getIfGiven('services', existingId),
-      store.getMany('products', productIds),
+      store.getMany('products', listProductIds(fields)),
       store.getMany('rooms', fields.roomIds ?? []),
     ]);
 

@@ -5,6 +5,7 @@ import { sendInvitation } from './sendInvitation.js';
 export default {
   schema: idInputSchema,
   permission: 'manageStaff',
+  listPrefetchIds: ({ input }) => ({ staff: [input.id] }),
 
   async execute(context) {
     const { store, input } = context;

@@ -8,9 +8,20 @@ function listBookableStaff(store) {
   return store.query({ collection: 'staff', where, limit: MAX_STAFF_COUNT });
 }
 
-/** Resolves to `{ staff, profiles }` of `staffId`, or without it of all active members who take bookings. */
+async function loadOnePerformer(store, staffId) {
+  const [member, profile] = await Promise.all([
+    store.getRequired('staff', staffId),
+    store.get('practitionerProfiles', staffId),
+  ]);
+  return { staff: [member], profiles: profile ? [profile] : [] };
+}
+
+/** Resolves to `{ staff, profiles }` for `staffId`, or without it for all active members who take bookings. */
 export async function loadPerformers(store, staffId) {
-  const staff = staffId ? [await store.getRequired('staff', staffId)] : await listBookableStaff(store);
-  const profiles = await Promise.all(staff.map((member) => store.get('practitionerProfiles', member.id)));
-  return { staff, profiles: profiles.filter(Boolean) };
+  if (staffId) return loadOnePerformer(store, staffId);
+  const [staff, profiles] = await Promise.all([
+    listBookableStaff(store),
+    store.query({ collection: 'practitionerProfiles', limit: MAX_STAFF_COUNT }),
+  ]);
+  return { staff, profiles };
 }

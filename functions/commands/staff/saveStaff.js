@@ -24,6 +24,7 @@ async function planSave({ store, business, input, today, now }) {
 export default {
   schema: saveStaffSchema,
   permission: 'manageStaff',
+  listPrefetchIds: ({ input }) => ({ staff: [input.id], payRates: [input.id] }),
   isAllowedWhenReadOnly: async (context) =>
     context.input.active === false && isOnlyDeactivation(await planSave(context)),
 

@@ -4,6 +4,7 @@ import { Refusal } from '../../domain/refusal.js';
 export default {
   schema: idInputSchema,
   permission: 'manageStaff',
+  listPrefetchIds: ({ input }) => ({ staff: [input.id] }),
   isAllowedWhenReadOnly: () => true,
 
   async execute({ store, input }) {

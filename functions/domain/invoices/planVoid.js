@@ -23,16 +23,14 @@ function planAccountRewind({ invoice, records, latestInvoices }) {
   const hasCountedCustomer = records.revenueEntries.some(
     (entry) => entry.newCustomerCount + entry.returningCustomerCount > 0,
   );
-  const latestSale = latestInvoices.find(
-    ({ id, status, number }) => id !== invoice.id && status !== 'void' && number !== null,
-  );
+  const latestSale = latestInvoices.find(({ id, number }) => id !== invoice.id && number !== null);
   if (!hasCountedCustomer || latestSale?.day >= invoice.day) return null;
   return latestSale ? { lastInvoiceDay: latestSale.day } : { firstInvoiceDay: null, lastInvoiceDay: null };
 }
 
 /**
  * `records` holds the invoice's live records by ledger, later collections, write-offs and corrections included.
- * `latestInvoices` are the customer's, newest first.
+ * `latestInvoices` are the customer's that are not void, newest first.
  */
 export function planVoid({ invoice, records, cardsById, latestInvoices, input }) {
   assertNotVoid(invoice);

@@ -168,6 +168,18 @@ describe('appointments', () => {
   });
 });
 
+test('keeps an earlier sale on the account however many later ones are voided', async () => {
+  const cart = { customerId, lines: [createServiceLine(service)] };
+  await checkOut(salon, cart);
+
+  for (let voidCount = 0; voidCount < 6; voidCount += 1) {
+    salon.clock.now += DAY_MS;
+    await voidInvoice(salon, (await checkOut(salon, cart)).id);
+  }
+
+  expect(await salon.getRecord('customerAccounts', customerId)).toMatchObject({ lastInvoiceDay: '2027-03-01' });
+});
+
 describe('cards', () => {
   const paySession = (courseCardId) =>
     checkOut(salon, { customerId, lines: [createServiceLine(service, { courseCardId })] });
