@@ -1,5 +1,5 @@
 import { chunk, uniqueBy } from 'remeda';
-import { planImportedRow } from '../../domain/dataImport/planImportedRow.js';
+import { getGiftCode, planImportedRow } from '../../domain/dataImport/planImportedRow.js';
 import { importRowsSchema } from '../../domain/dataImport/schemas.js';
 import { MAX_DISJUNCTION_SIZE } from '../../domain/queryConditions.js';
 import { Refusal } from '../../domain/refusal.js';
@@ -9,7 +9,7 @@ import { writeCustomers } from '../customers/writeCustomer.js';
 /** A gift code must find exactly one card, so a row whose code is in use counts as already imported. */
 async function dropUsedGiftCodes(store, rows) {
   const codeChunks = chunk(
-    rows.flatMap(({ fields }) => fields.code ?? []),
+    rows.flatMap(({ fields }) => getGiftCode(fields) ?? []),
     MAX_DISJUNCTION_SIZE,
   );
   const cards = await Promise.all(
@@ -17,8 +17,8 @@ async function dropUsedGiftCodes(store, rows) {
   );
   const usedCodes = new Set(cards.flat().map((card) => card.code));
   return uniqueBy(
-    rows.filter(({ fields }) => !usedCodes.has(fields.code)),
-    ({ fields, fingerprint }) => fields.code ?? fingerprint,
+    rows.filter(({ fields }) => !usedCodes.has(getGiftCode(fields))),
+    ({ fields, fingerprint }) => getGiftCode(fields) ?? fingerprint,
   );
 }
 

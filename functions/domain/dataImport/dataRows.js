@@ -21,10 +21,15 @@ function pickFieldCells(cells, { kind, columns }) {
   return cellsByField;
 }
 
+function isTotalLabel(cell) {
+  return TOTAL_LABEL.test(normalizeSearchText(String(cell ?? '')));
+}
+
 /** Contact details tell a customer called Tong, and a code a product called Total, from a total row. */
-function isTotalRow({ cells, cellsByField: { phone, email, sku } }) {
+function isTotalRow({ cells, cellsByField: { name, phone, email, sku } }) {
   const firstCell = cells.find((cell) => !isEmptyCell(cell));
-  return !phone && !email && !sku && TOTAL_LABEL.test(normalizeSearchText(String(firstCell)));
+  const isIdentified = [phone, email, sku].some((cell) => cell && !isTotalLabel(cell));
+  return !isIdentified && [firstCell, name].some(isTotalLabel);
 }
 
 /** The index of the first of the trailing one-cell rows that a blank or total row separates from the data. */

@@ -68,9 +68,18 @@ export function linkCardRows(rows, { customers, services }) {
   const findHolder = createHolderFinder(customers);
   const servicesByName = groupIntoMap(services, (service) => normalizeSearchText(service.name));
 
+  const giftCodes = new Set();
+
+  function resolveGiftRow(fields) {
+    if (fields.kind === 'course') return { problem: 'A course needs the customer’s phone or name' };
+    if (giftCodes.has(fields.code)) return { problem: `An earlier row has the gift code ${fields.code}` };
+    giftCodes.add(fields.code);
+    return { fields: { ...fields, customerId: null } };
+  }
+
   return resolveRows(rows, (fields) => {
-    const isGift = fields.kind === 'prepaid' && !fields.phone && !fields.customerName;
-    const { customerId = null, problem } = isGift ? {} : findHolder(fields);
+    if (!fields.phone && !fields.customerName) return resolveGiftRow(fields);
+    const { customerId, problem } = findHolder(fields);
     if (problem) return { problem };
     if (fields.kind === 'prepaid') return { fields: { ...fields, customerId } };
 

@@ -51,6 +51,11 @@ function createOpeningInvoice({ id, debt, staffId, now, today }) {
   };
 }
 
+/** Only a gift voucher keeps its row's `code`. A customer's card is found through its customer. */
+export function getGiftCode({ customerId, code = null }) {
+  return customerId ? null : code;
+}
+
 const PLAN_BY_KIND = {
   customers({ debt, ...fields }, facts) {
     const record = planCustomer({ fields, country: facts.country, now: facts.now });
@@ -75,7 +80,7 @@ const PLAN_BY_KIND = {
       ...EMPTY_CARD,
       ...pick(fields, ['kind', 'name', 'customerId', 'serviceId', 'sessions', 'creditValue']),
       ...(kind === 'course' ? { sessionsLeft: 0 } : { balance: 0 }),
-      code: customerId ? null : code,
+      code: getGiftCode(fields),
       pricePaid: fields.pricePaid ?? 0,
       expiresAt: fields.expiresAt ?? null,
       createdAt: now,

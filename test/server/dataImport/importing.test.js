@@ -204,3 +204,28 @@ describe('undoImport', () => {
 test('a manager cannot read a file', async () => {
   await expect(readFileAs(salon, { ...DEBTORS, as: 'manager' })).rejects.toMatchObject({ reason: 'permission_denied' });
 });
+
+describe('gift codes', () => {
+  test('customers’ own cards are all imported when they share a code', async () => {
+    await importFile(salon, DEBTORS);
+    const content = 'Phone,Balance,Voucher code\n2025550141,50,SUMMER\n2025550142,70,SUMMER';
+
+    await importFile(salon, { kind: 'cards', content });
+
+    expect(await salon.listRecords('cards')).toMatchObject([{ code: null }, { code: null }]);
+  });
+
+  test('a repeated gift code is reported', async () => {
+    const { problems } = await readFileAs(salon, { kind: 'cards', content: 'Gift code,Balance\nAB12,50\nab-12,70' });
+
+    expect(problems).toMatchObject([{ row: 3, message: 'An earlier row has the gift code AB12', isSkipped: true }]);
+  });
+
+  test('a course with only a gift code is reported', async () => {
+    const content = 'Gift code,Service,Sessions left\nAB12,Facial,3';
+
+    const { problems } = await readFileAs(salon, { kind: 'cards', content });
+
+    expect(problems).toMatchObject([{ row: 2, message: 'A course needs the customer’s phone or name' }]);
+  });
+});

@@ -124,6 +124,13 @@ test('reads UTF-8 with a single accent among English notes', async () => {
   expect(fields[0].name).toBe('José Ruiz');
 });
 
+test.each([
+  ['the last column', 'Debt,Name\n40.00,Mia Ortega\n40.00,Total'],
+  ['the phone column', 'Phone,Name,Debt\n2025550141,Mia Ortega,40.00\nTotal,,40.00'],
+])('skips a total row whose label is in %s', async (_position, content) => {
+  expect(await readContent(content)).toMatchObject({ fields: [{ name: 'Mia Ortega' }], problems: [] });
+});
+
 describe('ambiguous files', () => {
   const unclearDates = readSampleBytes('customers-unclear-dates.csv');
 

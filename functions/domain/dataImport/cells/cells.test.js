@@ -37,6 +37,7 @@ test.each([
   ['phone', '（２０２）５５５－０１４１', '+12025550141'],
   ['expiry', '２０２８／０６／３０', '2028-06-30'],
   ['text', 'サロン１', 'サロン１'],
+  ['text', 'Mia Ortega\0\0', 'Mia Ortega'],
   ...['90', '90 min', '1h30', '1 hr 30 mins', '1.5 hours', '1:30', '01:30:00'].map((cell) => ['duration', cell, 90]),
   ['flag', 'SUBSCRIBED', true],
   ['text', '="00123"', '00123'],

@@ -46,6 +46,6 @@ export function cleanCell(cell, type) {
   const narrowText = FREE_TEXT_TYPES.includes(type)
     ? cell
     : cell.replace(FULL_WIDTH_FORMS, (run) => run.normalize('NFKC'));
-  const text = narrowText.trim().replace(TEXT_MARKER, '').replace(QUOTED_TEXT_FORMULA, '$1');
+  const text = narrowText.replaceAll('\0', '').trim().replace(TEXT_MARKER, '').replace(QUOTED_TEXT_FORMULA, '$1');
   return text === '' || PLACEHOLDER.test(text) ? null : text;
 }
