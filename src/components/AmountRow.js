@@ -7,8 +7,8 @@ import Row from './Row';
 /** One line of a sum. `isTotal` puts it under a rule, in blue; `children` follow the label. */
 export default function AmountRow({ label, value, color, isTotal = false, children }) {
   return (
-    <Row style={isTotal && styles.total}>
-      <Row fill wrap>
+    <Row wrap justify="flex-end" style={isTotal && styles.total}>
+      <Row wrap style={styles.label}>
         <AppText variant={isTotal ? 'rowTitle' : 'body'} color={isTotal ? 'text' : 'secondary'}>
           {label}
         </AppText>
@@ -22,5 +22,7 @@ export default function AmountRow({ label, value, color, isTotal = false, childr
 }
 
 const styles = StyleSheet.create({
+  // An amount that would squeeze the label moves below it.
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
   total: { paddingTop: SPACE.sm, borderTopWidth: 1, borderTopColor: palette.divider },
 });

@@ -9,6 +9,8 @@ import Row from './Row';
 import Stack from './Stack';
 import Touchable from './Touchable';
 
+const MAX_SHORT_TEXT_LENGTH = 100;
+
 /**
  * Initials (`avatarName`) or a tinted `icon`, a title and a caption, then a `value`, a `badge` or a chevron.
  * `trailing` sits outside the tappable area, so it may hold buttons of its own.
@@ -29,12 +31,13 @@ export default function ListRow({
   ...touchableProps
 }) {
   const hasSummary = Boolean(value || badge);
+  const isTextLong = `${title}${caption}`.length > MAX_SHORT_TEXT_LENGTH;
   const content = (
     <>
       {avatarName ? <Avatar name={avatarName} hue={hue} /> : null}
       {icon ? <IconBadge icon={icon} hue={hue} /> : null}
       <View style={styles.texts}>
-        <Stack gap={1} style={styles.titles}>
+        <Stack gap={1} style={[styles.titles, isTextLong && styles.longTitles]}>
           <AppText variant="rowTitle" numberOfLines={maxTitleLines}>
             {title}
           </AppText>
@@ -91,4 +94,5 @@ const styles = StyleSheet.create({
     columnGap: SPACE.md,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  longTitles: { flexBasis: 200 },
 });

@@ -1,5 +1,5 @@
 import { switchBusiness } from '../../../functions/auth/switchBusiness.js';
-import { countDaysBetween, getMonth } from '../../../functions/domain/time/days.js';
+import { addDays, countDaysBetween, getMonth } from '../../../functions/domain/time/days.js';
 import { createVerifiedAuth } from '../business.js';
 
 const MEMBERS = {
@@ -46,7 +46,12 @@ export async function runPastDay(salon, day) {
     await recordClockEvent(salon, { alias, direction: 'in', day, minuteOfDay: START_MINUTE + offsetMinutes });
     // The stylist did not clock out yesterday, so the owner has a flagged shift to correct.
     if (alias === 'stylist' && daysAgo === 1) continue;
-    await recordClockEvent(salon, { alias, direction: 'out', day, minuteOfDay: END_MINUTE + offsetMinutes * 3 });
+    // Three days ago they remembered only after midnight, which flags a second shift.
+    const isLate = alias === 'stylist' && daysAgo === 3;
+    const time = isLate
+      ? { day: addDays(day, 1), minuteOfDay: 90 }
+      : { day, minuteOfDay: END_MINUTE + offsetMinutes * 3 };
+    await recordClockEvent(salon, { alias, direction: 'out', ...time });
   }
 }
 

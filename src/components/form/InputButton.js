@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/layout';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
@@ -23,7 +24,7 @@ export default function InputButton({
         style={[getInputSurfaceStyle({ error }), styles.fill]}
         {...touchableProps}
       >
-        <AppText variant="input" color={text ? 'text' : 'muted'} numberOfLines={2} style={styles.fill}>
+        <AppText variant="input" color={text ? 'text' : 'muted'} numberOfLines={2} style={styles.text}>
           {text || placeholder}
         </AppText>
         <Icon name={icon} size={18} />
@@ -37,4 +38,5 @@ export default function InputButton({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  text: { flex: 1, marginVertical: SPACE.sm },
 });

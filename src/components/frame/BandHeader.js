@@ -7,6 +7,7 @@ import AppText from '../AppText';
 import CornerDisc from '../CornerDisc';
 import Row from '../Row';
 import Stack from '../Stack';
+import ScreenTitle from './ScreenTitle';
 
 export default function BandHeader({ title, subtitle, actions, children }) {
   const isWide = useIsWide();
@@ -16,9 +17,7 @@ export default function BandHeader({ title, subtitle, actions, children }) {
       <CornerDisc />
       <Row wrap={isWide}>
         <Stack gap={2} style={styles.titles}>
-          <AppText variant="title" color="onBrand" role="heading" numberOfLines={2}>
-            {title}
-          </AppText>
+          <ScreenTitle title={title} color="onBrand" />
           {subtitle ? <AppText color="onBrand">{subtitle}</AppText> : null}
         </Stack>
         <Row wrap={isWide} style={styles.actions}>

@@ -5,6 +5,7 @@ import AppText from '../AppText';
 import IconButton from '../IconButton';
 import Row from '../Row';
 import Stack from '../Stack';
+import ScreenTitle from './ScreenTitle';
 
 export default function StackHeader({ title, subtitle, actions }) {
   const { goBack } = useAppNavigation();
@@ -12,9 +13,7 @@ export default function StackHeader({ title, subtitle, actions }) {
     <Row style={styles.header}>
       <IconButton icon="arrow-back" label="Back" color="text" onPress={goBack} />
       <Stack gap={0} fill style={styles.titles}>
-        <AppText variant="title" role="heading" numberOfLines={2}>
-          {title}
-        </AppText>
+        <ScreenTitle title={title} />
         {subtitle ? (
           <AppText variant="caption" color="secondary" numberOfLines={2}>
             {subtitle}

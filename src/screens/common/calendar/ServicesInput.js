@@ -8,6 +8,7 @@ import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
 import OptionSheet from '../../../components/overlay/OptionSheet';
 import Row from '../../../components/Row';
+import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useCatalog';
 import useSalon from '../../../hooks/useSalon';
 import { getServiceSymbol } from '../../../utils/catalogDisplay';
@@ -21,7 +22,8 @@ function formatServiceCaption(service) {
  * Services among `bookedItems` show the price at which they were booked.
  */
 export default function ServicesInput({ label, value, onChange, error, sheet, bookedItems }) {
-  const { formatMoney } = useSalon();
+  const { formatMoney, hasPermission } = useSalon();
+  const { openScreen } = useAppNavigation();
   const catalog = useServices();
   const services = listBookedServices({ serviceIds: value, servicesById: catalog.byId, bookedItems });
   const options = catalog.active.map((service) => ({
@@ -46,6 +48,18 @@ export default function ServicesInput({ label, value, onChange, error, sheet, bo
     );
   }
 
+  if (catalog.data && options.length === 0 && value.length === 0 && hasPermission('manageServices')) {
+    return (
+      <Button
+        label="Add your first service"
+        icon="add"
+        variant="secondary"
+        isCompact
+        isWrite
+        onPress={() => openScreen('ServiceForm')}
+      />
+    );
+  }
   return (
     <View>
       {services.map(renderService)}

@@ -55,5 +55,5 @@ export default function BirthdayInput({ value, onChange, error }) {
 
 const styles = StyleSheet.create({
   picker: { flex: 1 },
-  year: { width: 76 },
+  year: { width: 76, paddingRight: 0 },
 });

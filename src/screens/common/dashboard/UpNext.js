@@ -60,7 +60,7 @@ export default function UpNext({ query }) {
           {upcoming.length === 0 && (
             <ListRow
               icon="calendar"
-              title="No more visits today"
+              title={appointments.length > 0 ? 'No more visits today' : 'No visits today'}
               caption="Book an appointment"
               isWrite
               onPress={() => openScreen('AppointmentForm')}

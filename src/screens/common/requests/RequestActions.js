@@ -37,6 +37,7 @@ export default function RequestActions({ request, customerName }) {
         isWrite
         isBusy={declineCommand.isBusy}
         onPress={declineRequest}
+        style={styles.button}
       />
       <Button
         label="Move"
@@ -44,6 +45,7 @@ export default function RequestActions({ request, customerName }) {
         isCompact
         isWrite
         onPress={() => openScreen('AppointmentForm', { id: request.id })}
+        style={styles.button}
       />
       <Button
         label="Confirm"
@@ -52,10 +54,10 @@ export default function RequestActions({ request, customerName }) {
         isWrite
         isBusy={confirmCommand.isBusy}
         onPress={() => answerRequest(confirmCommand, { status: 'confirmed', outcomeText: 'Confirmed' })}
-        style={styles.confirm}
+        style={styles.button}
       />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ confirm: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Stack from '../../../components/Stack';
 import { SPACE } from '../../../constants/layout';
@@ -46,13 +47,13 @@ export default function Cart({ onAddItem }) {
             icon="cart"
             title="The cart is empty"
             message="Add a service, product or card, scan a barcode, or check out a visit from the calendar."
-            action={onAddItem && { label: 'Add item', icon: 'add-circle', variant: 'primary', onPress: onAddItem }}
           />
         )}
         {needsPayment && <PaymentDetails onChange={updatePayment} />}
       </ScrollView>
       {needsPayment && <PaymentModes value={cart.payment.mode} onChange={chooseMode} />}
       {hasLines && <ChargeButton />}
+      {!hasLines && onAddItem ? <Button label="Add item" icon="add-circle" onPress={onAddItem} /> : null}
     </Stack>
   );
 }

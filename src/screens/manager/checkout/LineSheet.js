@@ -4,11 +4,11 @@ import { useDispatch } from 'react-redux';
 import { sortBy, uniqueBy } from 'remeda';
 import Button from '../../../components/Button';
 import ChipGroup from '../../../components/ChipGroup';
+import AmountFieldRow from '../../../components/form/AmountFieldRow';
 import AmountInput from '../../../components/form/AmountInput';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import SelectInput from '../../../components/form/SelectInput';
-import Grid from '../../../components/Grid';
 import useSalon from '../../../hooks/useSalon';
 import { cartActions } from '../../../store/cartSlice';
 import QuantityStepper from './QuantityStepper';
@@ -63,10 +63,10 @@ export default function LineSheet({ line, onClose }) {
         <Field name="courseCardId" label="Pay with a course" as={ChipGroup} options={listCourseOptions(courses)} />
       )}
       {!form.values.courseCardId && (
-        <Grid columns={2}>
+        <AmountFieldRow>
           <Field name="unitPrice" label="Price" as={AmountInput} />
           <Field name="discount" label="Discount" as={AmountInput} />
-        </Grid>
+        </AmountFieldRow>
       )}
       {needsReason && <Field name="reason" label="Reason" hint="The owner sees this in the activity log." />}
       <Button

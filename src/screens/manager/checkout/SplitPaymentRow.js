@@ -1,4 +1,5 @@
 import { isMoneyMethod } from '@bluebell/functions/domain/posting/accounts';
+import AmountFieldRow from '../../../components/form/AmountFieldRow';
 import AmountInput from '../../../components/form/AmountInput';
 import Labeled from '../../../components/form/Labeled';
 import PickerInput from '../../../components/form/PickerInput';
@@ -14,20 +15,20 @@ export default function SplitPaymentRow({ row, number, sourceOptions, onChange, 
     <Labeled hint={cardLabel} error={error}>
       <Row gap={6}>
         <Stack fill>
-          <PickerInput
-            label={`Method of payment ${number}`}
-            options={sourceOptions}
-            value={row.source}
-            onChange={(source) => onChange({ ...row, source })}
-          />
-        </Stack>
-        <Stack fill>
-          <AmountInput
-            label={`Amount of payment ${number}`}
-            value={row.amount}
-            onChange={(amount) => onChange({ ...row, amount })}
-            error={error}
-          />
+          <AmountFieldRow>
+            <PickerInput
+              label={`Method of payment ${number}`}
+              options={sourceOptions}
+              value={row.source}
+              onChange={(source) => onChange({ ...row, source })}
+            />
+            <AmountInput
+              label={`Amount of payment ${number}`}
+              value={row.amount}
+              onChange={(amount) => onChange({ ...row, amount })}
+              error={error}
+            />
+          </AmountFieldRow>
         </Stack>
         <IconButton icon="close" label={`Remove payment ${number}`} variant="plain" onPress={onRemove} />
       </Row>

@@ -4,10 +4,10 @@ import { splitTip } from '@bluebell/functions/domain/sale/tips';
 import { useDispatch } from 'react-redux';
 import { isDeepEqual, uniqueBy } from 'remeda';
 import ChipGroup from '../../../components/ChipGroup';
+import AmountFieldRow from '../../../components/form/AmountFieldRow';
 import AmountInput from '../../../components/form/AmountInput';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
-import Grid from '../../../components/Grid';
 import useForm from '../../../hooks/useForm';
 import { cartActions } from '../../../store/cartSlice';
 import useTill from './useTill';
@@ -59,7 +59,7 @@ export default function TipSheet({ onClose }) {
       />
       <Field name="amount" label="Tip amount" as={AmountInput} onChange={setAmount} />
       {values.shares.length > 1 && (
-        <Grid columns={2}>
+        <AmountFieldRow>
           {values.shares.map((share, index) => (
             <Field
               key={share.staffId}
@@ -69,7 +69,7 @@ export default function TipSheet({ onClose }) {
               onChange={(amount) => setShare(share.staffId, amount)}
             />
           ))}
-        </Grid>
+        </AmountFieldRow>
       )}
     </FormSheet>
   );

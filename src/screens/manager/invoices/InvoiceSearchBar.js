@@ -36,5 +36,5 @@ export default function InvoiceSearchBar({ numberText, status, onNumberChange, o
 
 const styles = StyleSheet.create({
   search: { flex: 1 },
-  status: { width: 150 },
+  status: { width: 164 },
 });

@@ -51,7 +51,7 @@ export default function InvoicesScreen(params) {
       title="Invoices"
       subtitle="Newest first"
       isScrollable={false}
-      actions={<Button label="Credit notes" variant="secondary" isCompact onPress={() => openScreen('CreditNotes')} />}
+      actions={<Button label="Credit notes" variant="link" onPress={() => openScreen('CreditNotes')} />}
     >
       <InvoiceSearchBar
         numberText={numberText}

@@ -14,8 +14,8 @@ export default function ReceiptRow({ label, caption, code, value, isTotal, sourc
   const route = source && getSourceRoute(source);
 
   const content = (
-    <Row gap={SPACE.md} align={isTotal ? 'center' : 'flex-start'}>
-      <Stack gap={1} fill>
+    <Row wrap gap={0} align={isTotal ? 'center' : 'flex-start'} justify="flex-end">
+      <Stack gap={1} style={styles.labels}>
         <AppText variant={isTotal ? 'rowTitle' : 'body'} color={route ? 'accent' : 'text'}>
           {label}
         </AppText>
@@ -50,7 +50,8 @@ export default function ReceiptRow({ label, caption, code, value, isTotal, sourc
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '70%' },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 88, paddingRight: SPACE.md },
+  value: { maxWidth: '100%' },
   plainValue: { lineHeight: typography.body.lineHeight },
   link: { minHeight: TOUCH_TARGET },
 });

@@ -27,7 +27,7 @@ export default function SaleReceipt({ invoice }) {
       subtitle={joinCaption(receipt.title, receiptContext.customerName)}
       actions={<IconButton icon="document-text" label="Open invoice" onPress={() => openScreen('Invoice', { id })} />}
       footer={
-        <Row gap={SPACE.md}>
+        <Row gap={SPACE.md} align="stretch">
           <BookAgainButton invoice={invoice} style={styles.button} />
           <Button label="Done" onPress={goBack} style={styles.button} />
         </Row>

@@ -11,7 +11,7 @@ const SERIES_OPTIONS = [
 const REQUEST_TEXT = { label: 'Decline', title: 'Decline this request?', confirmLabel: 'Yes, decline' };
 const VISIT_TEXT = { label: 'Cancel visit', title: 'Cancel this visit?', confirmLabel: 'Yes, cancel' };
 
-export default function CancelButton({ appointment, disabled, onCancel }) {
+export default function CancelButton({ appointment, onCancel, ...buttonProps }) {
   const seriesSheet = useDisclosure();
   const { label, ...question } = appointment.status === 'requested' ? REQUEST_TEXT : VISIT_TEXT;
 
@@ -28,7 +28,7 @@ export default function CancelButton({ appointment, disabled, onCancel }) {
         variant="danger"
         isCompact
         isWrite
-        disabled={disabled}
+        {...buttonProps}
         onPress={appointment.seriesId ? seriesSheet.open : confirmCancellation}
       />
       {seriesSheet.isOpen && (
