@@ -88,7 +88,7 @@ export default [
     readyText: 'Last day',
     states: {
       active: clickRadio('Active'),
-      cancelImported: chainSteps(clickRadio('Active'), clickButton('Nadia Karim'), clickButton('Cancel card')),
+      cancelImported: chainSteps(clickRadio('Active'), clickButton('Paper card'), clickButton('Cancel card')),
     },
   },
   {

@@ -18,20 +18,22 @@ function createCustomerInput(name, index) {
   };
 }
 
-/** Imports a few customers from an earlier system, one of whom duplicates a customer that the desk added. */
+async function importRecords(salon, { kind, fileName }, records) {
+  const rows = records.map((fields, index) => ({ fingerprint: `demo-${kind}-${index}`, fields }));
+  const { id: importId } = await salon.runCommand('startImport', { kind, fileName, rowCount: rows.length });
+  await salon.runCommand('importRows', { kind, importId, rows });
+}
+
+/** Imports a card and a few customers from an earlier system. One duplicates a customer that the desk added. */
 export async function runToday(salon) {
-  const kind = 'customers';
-  const rows = [
+  await importRecords(salon, { kind: 'cards', fileName: 'Old cards.csv' }, [
+    { kind: 'prepaid', name: 'Paper card', customerId: salon.customers[22].id, creditValue: 10_000, balance: 4500 },
+  ]);
+  await importRecords(salon, { kind: 'customers', fileName: 'Old client list.xlsx' }, [
     { name: 'Helen Marsh', phone: '(201) 555-0180', debt: 6500 },
     { name: 'Victor Lam', phone: '(201) 555-0181', debt: 0 },
     { name: 'Weber, Tom', phone: salon.customers.find(({ name }) => name === 'Tom Weber').phone, debt: 0 },
-  ].map((fields, index) => ({ fingerprint: `demo-${index}`, fields }));
-  const { id: importId } = await salon.runCommand('startImport', {
-    kind,
-    fileName: 'Old client list.xlsx',
-    rowCount: rows.length,
-  });
-  await salon.runCommand('importRows', { kind, importId, rows });
+  ]);
 }
 
 export async function setUp(salon) {

@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween } from '../../../functions/domain/time/days.js';
+import { sellOpeningCards } from '../sales.js';
 
 /** Courses sold on instalments before the demo's history begins: `[customer index, days ago, amount paid]`. */
 const OLD_DEBTS = [
@@ -81,10 +82,13 @@ const STEP_BY_DAYS_AGO = {
 };
 
 export async function setUp(salon) {
+  const historyStart = salon.clock.now;
   for (const [customerIndex, daysAgo, paid] of OLD_DEBTS) {
     salon.setClock(addDays(salon.today, -daysAgo), 14 * 60);
     await sellItem(salon, { customerIndex, kind: 'card', item: salon.cardTemplates.hotStoneCourse, paid });
   }
+  salon.clock.now = historyStart;
+  await sellOpeningCards(salon);
 }
 
 export async function runPastDay(salon, day) {

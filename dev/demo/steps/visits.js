@@ -1,7 +1,7 @@
 import { range, sortBy } from 'remeda';
 import { addDays, countDaysBetween } from '../../../functions/domain/time/days.js';
 import { MINUTE_MS } from '../../../functions/domain/time/durations.js';
-import { checkOutVisit, sellOpeningCards } from '../sales.js';
+import { checkOutVisit } from '../sales.js';
 
 const PAST_VISITS_PER_DAY = 3;
 
@@ -66,7 +66,6 @@ async function runVisits(salon, day, visitPlans) {
 export async function setUp(salon) {
   const licence = { number: 'MD-20417', issuer: 'State Medical Board', expiresAt: addDays(salon.today, 48) };
   await salon.runCommand('savePractitionerProfile', { staffId: salon.staff.doctor.id, licence });
-  await sellOpeningCards(salon);
 }
 
 export async function runPastDay(salon, day) {
