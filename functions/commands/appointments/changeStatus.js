@@ -6,6 +6,19 @@ import { assertPerformerQualified } from './assertPerformerQualified.js';
 import { commitVisitPosting } from './commitVisitPosting.js';
 import { writeAppointment } from './writeAppointment.js';
 
+/**
+ * The records that a completion will probably need, so that their reads need not wait for the services. What is deducted
+ * still follows the current recipes.
+ */
+function listCompletionRecordIds({ consumables, recipeProductIds = [], isClinical, staffId }) {
+  const doctorIds = isClinical ? [staffId] : [];
+  return {
+    products: consumables?.map((consumable) => consumable.productId) ?? recipeProductIds,
+    staff: doctorIds,
+    practitionerProfiles: doctorIds,
+  };
+}
+
 /** Deducts the consumables and records the customer's visit. Resolves to the fields that an undo needs. */
 async function completeVisit(context, appointment) {
   const { store, today } = context;
@@ -15,6 +28,7 @@ async function completeVisit(context, appointment) {
     store.getMany('services', appointment.serviceIds),
     store.get('customers', appointment.customerId),
     assertPerformerQualified(store, { ...appointment, day: licenceDay }),
+    store.prefetch(listCompletionRecordIds(appointment)),
   ]);
 
   const consumables = getConsumables(appointment, servicesById);

@@ -64,6 +64,7 @@ export function planAppointment({ existing, fields, servicesById, timezone, now 
     ...getDayFields({ start, cleanupEnd }, timezone),
     items: services.map(({ id, name, price, durationMin }) => ({ serviceId: id, name, price, durationMin })),
     isClinical: services.some((service) => service.isClinical),
+    recipeProductIds: sumRecipes(services).map((consumable) => consumable.productId),
     consumables: consumables && sumConsumables([...consumables, ...sumRecipes(addedServices)]),
   };
 }

@@ -34,6 +34,18 @@ test('completion deducts the recipe with a consume move', async () => {
   ]);
 });
 
+test('completion deducts a recipe that was changed after booking', async () => {
+  const wax = await addProduct(salon, { name: 'Wax', kind: 'consumable', stock: 50 });
+  const consumables = [{ productId: wax.id, qtyPerSession: 5 }];
+  await addService(salon, { id: appointment.serviceIds[0], consumables });
+
+  await completeAppointment();
+
+  expect(await salon.listRecords('stockMoves', { where: [['reason', '==', 'consume']] })).toMatchObject([
+    { productId: wax.id, qty: -5 },
+  ]);
+});
+
 test('recorded consumables replace the recipe', async () => {
   await recordOil(15);
 
