@@ -4,6 +4,7 @@ import { idInputSchema } from '../../domain/fieldSchemas.js';
 export default {
   schema: idInputSchema,
   permission: 'manageCampaigns',
+  listPrefetchIds: ({ input }) => ({ campaigns: [input.id] }),
 
   async execute({ store, input }) {
     assertDraft(await store.getRequired('campaigns', input.id));

@@ -6,6 +6,11 @@ import { saveCampaignSchema } from '../../domain/campaigns/schemas.js';
 export default {
   schema: saveCampaignSchema,
   permission: 'manageCampaigns',
+  listPrefetchIds: ({ input }) => ({
+    campaigns: [input.id],
+    vouchers: [input.voucherId],
+    services: [input.filter.serviceId],
+  }),
 
   async execute({ store, business, input, now, dependencies }) {
     const { id: existingId, ...fields } = input;

@@ -57,6 +57,13 @@ describe('sending', () => {
     expectOneMessageEach(customers.slice(1));
   });
 
+  test('skips a customer whose own record has no consent, whatever their packed contact says', async () => {
+    await salon.ref.collection('customers').doc(customers[0].id).update({ marketingOptIn: false });
+
+    expect(await runCampaign(salon, campaignId)).toMatchObject({ skipped: 1 });
+    expectOneMessageEach(customers.slice(1));
+  });
+
   test('skips a customer who was deleted after the recipients were listed', async () => {
     await startAndListRecipients();
     await salon.runCommand('deleteCustomer', { id: customers[0].id });
