@@ -1,22 +1,24 @@
 import { writeContacts } from '../campaigns/contactStore.js';
 import { writeTimesheets } from '../commands/timekeeping/timesheetStore.js';
 import { DATA_FORMAT_VERSION } from '../domain/business/dataFormat.js';
-import { planAdjustmentCopy, planPayrollCopy, planShiftCopies } from '../domain/timekeeping/timesheets.js';
+import { PLAN_COPIES_BY_COLLECTION } from '../domain/timekeeping/timesheets.js';
 import { runBusinessTransaction } from '../pipeline/BusinessStore.js';
 
 export const MIGRATION_PAGE_SIZE = 500;
 const PROGRESS_ID = String(DATA_FORMAT_VERSION);
 
-function createTimesheetWriter(planCopies) {
-  return (store, records) => writeTimesheets(store, records.flatMap(planCopies));
+function createTimesheetStep(collection, orderField) {
+  const writeCopies = (store, records) =>
+    writeTimesheets(store, records.flatMap(PLAN_COPIES_BY_COLLECTION[collection]));
+  return { collection, orderField, writeCopies };
 }
 
 // Format 2 adds packed copies of these collections. Commands maintain the copies in either format, so the business
 // stays in use meanwhile. Ordering by `orderField` keeps the number of timesheets that a page writes small.
 const STEPS = [
-  { collection: 'timeEntries', orderField: 'clockIn', writeCopies: createTimesheetWriter(planShiftCopies) },
-  { collection: 'payAdjustments', orderField: 'month', writeCopies: createTimesheetWriter(planAdjustmentCopy) },
-  { collection: 'payrolls', orderField: 'month', writeCopies: createTimesheetWriter(planPayrollCopy) },
+  createTimesheetStep('timeEntries', 'clockIn'),
+  createTimesheetStep('payAdjustments', 'month'),
+  createTimesheetStep('payrolls', 'month'),
   { collection: 'customers', orderField: 'createdAt', writeCopies: writeContacts },
 ];
 

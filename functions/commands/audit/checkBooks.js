@@ -10,6 +10,7 @@ import {
 import { checkDays } from './dayChecks.js';
 import { checkCreditNoteNumbers, checkInvoiceNumbers, checkInvoices } from './invoiceChecks.js';
 import { checkEarnings, checkPayrolls } from './payChecks.js';
+import { checkTimesheets } from './timesheetChecks.js';
 
 /** Each function takes `(store, cursor)` and resolves to `{ page, findings }`, with a `page` from `loadPage`. */
 const CHECK_BY_NAME = {
@@ -23,6 +24,7 @@ const CHECK_BY_NAME = {
   stockMoves: checkStockMoves,
   accounts: checkAccounts,
   earnings: checkEarnings,
+  timesheets: checkTimesheets,
   payrolls: checkPayrolls,
   days: checkDays,
 };

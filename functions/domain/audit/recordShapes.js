@@ -74,7 +74,7 @@ const SCHEMA_BY_COLLECTION = {
     ...INVOICE_AMOUNTS,
     ...defineIntegers('tip', 'paid', 'debt', 'writtenOff', 'refunded'),
   }),
-  payAdjustments: z.object({ amount: integerSchema }),
+  payAdjustments: z.object({ month: monthSchema, amount: integerSchema }),
   payments: z.object({ day: daySchema, method: textSchema, purpose: textSchema, amount: integerSchema }),
   payrolls: z.object({
     staffId: idSchema,
@@ -92,6 +92,7 @@ const SCHEMA_BY_COLLECTION = {
     ...defineIntegers('invoiceCount', 'newCustomerCount', 'returningCustomerCount'),
   }),
   stockMoves: z.object({ productId: idSchema, qty: z.number(), value: integerSchema }),
+  timeEntries: z.object({ months: z.array(monthSchema), revisions: z.array(z.object({})) }),
   visitMoves: z.object({ day: daySchema, status: textSchema, count: integerSchema }),
   vouchers: z.object({ code: textSchema, used: integerSchema }),
 };

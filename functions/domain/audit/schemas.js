@@ -12,6 +12,7 @@ export const CHECK_NAMES = [
   'stockMoves',
   'accounts',
   'earnings',
+  'timesheets',
   'payrolls',
   'days',
 ];

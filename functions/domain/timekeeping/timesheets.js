@@ -52,6 +52,12 @@ export function planPayrollCopy(payroll) {
   return { staffId: payroll.staffId, month: payroll.month, fields: { payroll: pick(payroll, PAYROLL_FIELDS) } };
 }
 
+export const PLAN_COPIES_BY_COLLECTION = {
+  timeEntries: planShiftCopies,
+  payAdjustments: (adjustment) => [planAdjustmentCopy(adjustment)],
+  payrolls: (payroll) => [planPayrollCopy(payroll)],
+};
+
 /** Returns a member's part of a timesheet, which may be absent, as `{ shifts, payAdjustments, payroll }`. */
 export function unpackMemberMonth(staffId, { shifts = {}, payAdjustments = {}, payroll = null } = {}) {
   const toRecords = (fieldsById) => Object.entries(fieldsById).map(([id, fields]) => ({ ...fields, id, staffId }));

@@ -1,6 +1,7 @@
 import { times } from 'remeda';
 import { planCustomer } from '../../../functions/domain/customers/customerRecord.js';
 import { MIGRATION_PAGE_SIZE } from '../../../functions/migrations/migrateBusiness.js';
+import { listBookFindings } from '../../support/bookCheck.js';
 import { addDraft, addSubscriber, runCampaign } from '../../support/campaignBuilders.js';
 import { getPayslip, payPayroll, sellService } from '../../support/payrollBuilders.js';
 import { correctShift } from '../../support/timekeepingBuilders.js';
@@ -31,6 +32,12 @@ describe('a business in data format 1', () => {
     await salon.runCommand('migrateBusiness');
 
     expect(await salon.getBusiness()).toMatchObject({ dataFormatVersion: 2 });
+  });
+
+  test('passes the book check after the migration', async () => {
+    await salon.runCommand('migrateBusiness');
+
+    expect(await listBookFindings(salon)).toEqual([]);
   });
 
   test('previews its stored customers, without the deleted one', async () => {

@@ -9,6 +9,7 @@ export const CHECK_DISPLAY = {
   stockMoves: { icon: 'swap-vertical', title: 'Stock history', caption: 'Each move is complete and has its product' },
   accounts: { icon: 'book', title: 'Accounts', caption: 'Drawer, bank and card terminal' },
   earnings: { icon: 'trending-up', title: 'Commission and tips', caption: 'Each person’s months against their sales' },
+  timesheets: { icon: 'time', title: 'Timesheets', caption: 'Each person’s months against their shifts and pay' },
   payrolls: { icon: 'cash', title: 'Paid payslips', caption: 'Each against its lines and what was paid out' },
   days: { icon: 'bar-chart', title: 'Daily totals', caption: 'Report figures, and money received against revenue' },
 };

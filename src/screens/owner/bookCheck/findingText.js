@@ -43,6 +43,7 @@ const FIGURE_LABELS = {
   used: 'Times used',
   visits: 'Visits',
   writtenOff: 'Written off',
+  wrongEntries: 'Missing or wrong entries',
 };
 
 const PROBLEM_TEXTS = {
