@@ -1,18 +1,25 @@
-const clickButton = (name) => (page) => page.getByRole('button', { name }).click();
+import { chainSteps, clickButton, clickRadio, clickSwitch } from './steps.js';
 
 export default [
   {
     route: 'Settings',
     path: '/settings',
     readyText: 'Business profile',
-    states: { deleteAccount: clickButton('Delete my account'), deleteBusiness: clickButton('Delete this business') },
+    states: {
+      signOut: clickButton('Sign out'),
+      deleteAccount: clickButton('Delete my account'),
+      deleteBusiness: clickButton('Delete this business'),
+    },
   },
   { route: 'Settings', variant: 'practitioner', as: 'practitioner', path: '/settings', readyText: 'Switch business' },
   {
     route: 'BusinessProfile',
     path: '/settings/profile',
     readyText: 'Receipt footer',
-    states: { timezone: clickButton('Time zone') },
+    states: {
+      timezone: clickButton('Time zone'),
+      confirmRegion: chainSteps(clickButton('Time zone'), clickRadio('Accra'), clickButton('Save changes')),
+    },
   },
   {
     route: 'OpeningHours',
@@ -24,19 +31,19 @@ export default [
     route: 'TaxAndTips',
     path: '/settings/tax',
     readyText: 'Charge tax',
-    states: { taxOn: (page) => page.getByRole('switch', { name: 'Charge tax' }).check() },
+    states: { taxOn: clickSwitch('Charge tax') },
   },
   {
     route: 'Subscription',
     path: '/settings/subscription',
     readyText: 'Free trial started',
-    states: { withoutStore: (page) => page.getByRole('radio', { name: 'Is unavailable' }).click() },
+    states: { withoutStore: clickRadio('Is unavailable') },
   },
   {
     route: 'ActivityLog',
     path: '/settings/activity',
     readyText: 'Changed closed dates',
-    states: { kinds: clickButton('Kind of activity') },
+    states: { kinds: clickButton('Kind of activity'), staff: clickButton('Done by') },
   },
   {
     route: 'SwitchBusiness',

@@ -1,3 +1,5 @@
+import { chainSteps, clickButton, fillField } from './steps.js';
+
 async function findEntryPath(salon, category) {
   const [entry] = await salon.listRecords('cashEntries', { where: [['category', '==', category]], limit: 1 });
   return `/cash-book/entries/${entry.id}`;
@@ -7,8 +9,6 @@ async function findShortClosingPath(salon) {
   const [closing] = await salon.listRecords('dayClosings', { where: [['difference', '<', 0]], limit: 1 });
   return `/cash-book/closings/${closing.id}`;
 }
-
-const pressButton = (name) => (page) => page.getByRole('button', { name }).click();
 
 export default [
   {
@@ -21,16 +21,17 @@ export default [
         await page.getByRole('radio', { name: '7 days' }).click();
         await page.getByRole('img', { name: 'Chart of money in and out' }).waitFor();
       },
-      filter: pressButton('Filter'),
-      menu: pressButton('Cash book menu'),
-      export: pressButton('Export'),
+      filter: clickButton('Filter'),
+      menu: clickButton('Cash book menu'),
+      export: clickButton('Export'),
+      skip: clickButton('Skip Rent'),
     },
   },
   {
     route: 'CashEntryForm',
     path: '/cash-book/new',
     readyText: 'Last closed on',
-    states: { category: pressButton('Category') },
+    states: { category: clickButton('Category') },
   },
   { route: 'CashTransfer', path: '/cash-book/transfer', readyText: 'Last closed on' },
   { route: 'CashEntry', path: (salon) => findEntryPath(salon, 'Repairs'), readyText: 'Basin tap' },
@@ -49,7 +50,10 @@ export default [
     route: 'CloseDay',
     path: '/cash-book/close',
     readyText: 'Expected cash',
-    states: { counted: (page) => page.getByLabel('Counted cash').fill('300') },
+    states: {
+      counted: fillField('Counted cash', '300'),
+      confirm: chainSteps(fillField('Counted cash', '0.01'), clickButton('Close the day')),
+    },
   },
   { route: 'DayClosings', path: '/cash-book/closings', readyText: 'Rosa Marin' },
   { route: 'DayClosing', path: findShortClosingPath, readyText: 'Left in the drawer' },
@@ -57,13 +61,16 @@ export default [
     route: 'RecurringEntries',
     path: '/cash-book/monthly',
     readyText: 'Elm Street Estates',
-    states: { edit: pressButton('Elm Street Estates') },
+    states: {
+      edit: clickButton('Elm Street Estates'),
+      remove: chainSteps(clickButton('Elm Street Estates'), clickButton('Remove monthly entry')),
+    },
   },
   { route: 'OpeningBalances', path: '/cash-book/opening-balances', readyText: 'Last closed on' },
   {
     route: 'CashCategories',
     path: '/cash-book/categories',
     readyText: 'Laundry',
-    states: { edit: pressButton('Laundry') },
+    states: { edit: clickButton('Laundry') },
   },
 ];

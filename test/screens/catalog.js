@@ -1,3 +1,5 @@
+import { clickButton } from './steps.js';
+
 const createFormPath = (path, collection, condition) => async (salon) => {
   const [record] = await salon.listRecords(collection, { where: [condition], limit: 1 });
   return `${path}?id=${record.id}`;
@@ -11,12 +13,13 @@ export default [
     as: 'practitioner',
     path: '/services',
     readyText: 'services on offer',
-    states: { details: (page) => page.getByRole('button', { name: 'Chemical peel' }).click() },
+    states: { details: clickButton('Chemical peel') },
   },
   {
     route: 'ServiceForm',
     path: createFormPath('/services/edit', 'services', ['name', '==', 'Laser resurfacing']),
     readyText: 'Cooling gel',
+    states: { addProduct: clickButton('Add product'), rooms: clickButton('Room or machine') },
   },
   { route: 'Offers', path: '/offers', readyText: 'Course cards' },
   { route: 'Offers', variant: 'vouchers', path: '/offers?section=vouchers', readyText: 'WELCOME10' },
@@ -24,6 +27,7 @@ export default [
     route: 'CardTemplateForm',
     path: createFormPath('/offers/template', 'cardTemplates', ['kind', '==', 'course']),
     readyText: 'The customer saves',
+    states: { service: clickButton('Service:') },
   },
   {
     route: 'VoucherForm',

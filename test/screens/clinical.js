@@ -1,3 +1,5 @@
+import { clickButton } from './steps.js';
+
 async function findRecord(salon, collection, where) {
   const [record] = await salon.listRecords(collection, { where, limit: 1 });
   return record;
@@ -12,8 +14,6 @@ async function getConsentPath(salon) {
   return `/calendar/consent?appointmentId=${visit.id}&serviceId=${visit.serviceIds[0]}`;
 }
 
-const pressButton = (name) => (page) => page.getByRole('button', { name }).first().click();
-
 export default [
   { route: 'Practitioners', path: '/practitioners', readyText: 'Dermatologist' },
   { route: 'Practitioner', path: (salon) => `/practitioners/${salon.staff.doctor.id}`, readyText: 'Valid through' },
@@ -21,27 +21,28 @@ export default [
     route: 'PractitionerForm',
     path: (salon) => `/practitioners/${salon.staff.doctor.id}/edit`,
     readyText: 'Licence number',
-    states: { services: pressButton(/Services.*All services/) },
+    states: { services: clickButton(/Services.*All services/) },
   },
   {
     route: 'Chart',
     as: 'doctor',
     path: async (salon) => `${await getCustomerPath(salon)}/chart`,
     readyText: 'Medical history',
-    states: { edit: pressButton('Edit'), amend: pressButton('Add amendment') },
+    states: { edit: clickButton('Edit'), amend: clickButton('Add amendment') },
   },
   {
     route: 'Chart',
     variant: 'owner',
     path: async (salon) => `/customers/${(await findRecord(salon, 'consents', [])).customerId}/chart`,
     readyText: 'Medical history',
-    states: { consent: pressButton('Consent to') },
+    states: { consent: clickButton('Consent to') },
   },
   {
     route: 'VisitNote',
     as: 'doctor',
     path: async (salon) => `${await getCustomerPath(salon)}/note?id=unsaved-note`,
     readyText: 'Assessment',
+    states: { sign: clickButton('Sign note'), discard: clickButton('Discard draft') },
   },
   { route: 'Consent', as: 'manager', path: getConsentPath, readyText: 'Signed by' },
   { route: 'TreatmentRegister', as: 'doctor', path: '/practitioners/register', readyText: /\d treatment/ },

@@ -1,3 +1,5 @@
+import { chainSteps, clickButton } from './steps.js';
+
 /** `file` is a path, or `{ name, mimeType, buffer }`. */
 export async function uploadImportFile(page, file) {
   const chooserPromise = page.waitForEvent('filechooser');
@@ -11,6 +13,8 @@ export async function chooseImportFile(page, fileName) {
   await page.getByRole('heading', { name: 'Columns' }).waitFor({ timeout: 60_000 });
 }
 
+const openImportPreview = (page) => chooseImportFile(page, 'customers-split-names.csv');
+
 async function runBookCheck(page) {
   await page.getByRole('button', { name: 'Start the check' }).click();
   await page.getByRole('button', { name: 'Check again' }).waitFor({ timeout: 60_000 });
@@ -22,16 +26,23 @@ export default [
     path: '/settings/import',
     readyText: 'Past imports',
     states: {
-      preview: (page) => chooseImportFile(page, 'customers-split-names.csv'),
+      preview: openImportPreview,
+      column: chainSteps(openImportPreview, clickButton('Email Address')),
+      undo: clickButton('Undo'),
       question: (page) => chooseImportFile(page, 'customers-unclear-dates.csv'),
     },
   },
-  { route: 'Export', path: '/settings/export', readyText: 'The whole business' },
+  {
+    route: 'Export',
+    path: '/settings/export',
+    readyText: 'The whole business',
+    states: { customer: clickButton('Choose a customer') },
+  },
   {
     route: 'Duplicates',
     path: '/settings/duplicates',
     readyText: 'Same name and phone',
-    states: { merge: (page) => page.getByRole('button', { name: 'Same name and phone' }).first().click() },
+    states: { merge: clickButton('Same name and phone') },
   },
   { route: 'BookCheck', path: '/settings/book-check', readyText: 'What is checked', states: { done: runBookCheck } },
 ];

@@ -1,3 +1,5 @@
+import { chainSteps, clickButton, fillField } from './steps.js';
+
 async function findProductId(salon) {
   const [product] = await salon.listRecords('products', { where: [['sku', '==', '400101']], limit: 1 });
   return product.id;
@@ -8,7 +10,7 @@ async function findFirstId(salon, collection) {
   return record.id;
 }
 
-const pressButton = (name) => (page) => page.getByRole('button', { name }).click();
+const countClayMask = fillField('Counted Clay mask', '120');
 
 export default [
   { route: 'Inventory', path: '/inventory', readyText: 'Argan oil' },
@@ -17,30 +19,37 @@ export default [
     route: 'Product',
     path: async (salon) => `/inventory/products/${await findProductId(salon)}`,
     readyText: 'Stock moves',
-    states: { adjust: pressButton('Adjust stock') },
+    states: { adjust: clickButton('Adjust stock') },
   },
   {
     route: 'ProductForm',
     path: async (salon) => `/inventory/products/edit?id=${await findProductId(salon)}`,
     readyText: 'Remove product',
+    states: {
+      remove: clickButton('Remove product'),
+      sharedSku: chainSteps(fillField('SKU or barcode', '400102'), clickButton('Save product')),
+    },
   },
   {
     route: 'DeliveryForm',
     path: async (salon) => `/inventory/receive?productId=${await findProductId(salon)}`,
     readyText: 'Argan oil',
-    states: { addProduct: pressButton('Add product') },
+    states: {
+      addProduct: clickButton('Add product'),
+      newProduct: chainSteps(clickButton('Add product'), clickButton('New product')),
+    },
   },
   {
     route: 'Delivery',
     path: async (salon) => `/inventory/deliveries/${await findFirstId(salon, 'deliveries')}`,
     readyText: 'Received by',
-    states: { void: pressButton('Void delivery') },
+    states: { void: clickButton('Void delivery') },
   },
   {
     route: 'StockCountForm',
     path: '/inventory/count',
     readyText: 'Argan oil',
-    states: { counted: (page) => page.getByLabel('Counted Clay mask').fill('120') },
+    states: { counted: countClayMask, confirm: chainSteps(countClayMask, clickButton('Save count')) },
   },
   {
     route: 'StockCount',

@@ -10,12 +10,13 @@ import { DEFAULT_DAY_HOURS } from './WeekdayHoursField';
 // Older closed dates are dropped on save, so that the list does not grow for ever.
 const CLOSED_DAY_RETENTION_DAYS = 365;
 
-export default function OpeningHoursScreen() {
+/** With `intent` set to `setHours`, the weekly hours start switched on. */
+export default function OpeningHoursScreen({ intent }) {
   const { business, today } = useSalon();
   const oldestKeptDay = addDays(today, -CLOSED_DAY_RETENTION_DAYS);
   const form = useSettingsForm({
     initialValues: {
-      hasOpeningHours: business.openingHours !== null,
+      hasOpeningHours: business.openingHours !== null || intent === 'setHours',
       openingHours: business.openingHours ?? fromKeys(WEEKDAYS, () => DEFAULT_DAY_HOURS),
       closedDays: business.closedDays.filter((day) => day >= oldestKeptDay),
     },

@@ -27,9 +27,9 @@ export default function SetupChecklist() {
     onPress: () => saveBusiness.run({ isSetupHidden: true }),
   };
 
-  function renderStep({ route, icon, title, isDone }) {
+  function renderStep({ route, params, icon, title, isDone }) {
     if (isDone) return <ListRow key={route} title={title} {...DONE_ROW_PROPS} />;
-    return <ListRow key={route} title={title} icon={icon} isWrite onPress={() => openScreen(route)} />;
+    return <ListRow key={route} title={title} icon={icon} isWrite onPress={() => openScreen(route, params)} />;
   }
 
   return (

@@ -5,7 +5,7 @@ import useSalon from '../../../hooks/useSalon';
 import { ANY_APPOINTMENT_QUERY, ANY_INVOICE_QUERY } from '../../../services/queries/account';
 import { combineQueries } from '../../../utils/combineQueries';
 
-/** Returns `[{ route, icon, title, isDone }]`, or null while loading and once the owner has hidden the checklist. */
+/** Returns `[{ route, params, icon, title, isDone }]`, or null while loading and once the owner has hidden the checklist. */
 export default function useSetupSteps() {
   const { business } = useSalon();
   const isShown = !business.isSetupHidden;
@@ -20,7 +20,13 @@ export default function useSetupSteps() {
 
   return [
     { route: 'ServiceForm', icon: 'flower', title: 'Add a service', isDone: data.services.length > 0 },
-    { route: 'OpeningHours', icon: 'time', title: 'Set your opening hours', isDone: business.openingHours !== null },
+    {
+      route: 'OpeningHours',
+      params: { intent: 'setHours' },
+      icon: 'time',
+      title: 'Set your opening hours',
+      isDone: business.openingHours !== null,
+    },
     { route: 'BusinessProfile', icon: 'storefront', title: 'Add your address', isDone: business.address !== '' },
     { route: 'StaffForm', icon: 'id-card', title: 'Add a team member', isDone: data.staff.length > 1 },
     { route: 'CustomerForm', icon: 'people', title: 'Add a customer', isDone: data.customers.length > 0 },

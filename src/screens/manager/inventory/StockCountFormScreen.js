@@ -17,7 +17,7 @@ const NO_PRODUCTS_STATE = {
   icon: 'search',
   hue: 'grey',
   title: 'No product found',
-  message: 'Try part of the name or the SKU. New products are added in Inventory.',
+  message: 'Try part of the name or the SKU, or add it if it is new.',
 };
 
 function confirmCount({ lines }) {
@@ -30,7 +30,7 @@ function confirmCount({ lines }) {
 }
 
 export default function StockCountFormScreen() {
-  const { replaceScreen } = useAppNavigation();
+  const { openScreen, replaceScreen } = useAppNavigation();
   const products = useProducts();
   const [searchText, setSearchText] = useState('');
   const form = useCommandForm({
@@ -62,7 +62,10 @@ export default function StockCountFormScreen() {
           />
         }
         renderRow={(product) => <StockCountRow product={product} />}
-        empty={NO_PRODUCTS_STATE}
+        empty={{
+          ...NO_PRODUCTS_STATE,
+          action: { label: 'Add a product', isWrite: true, onPress: () => openScreen('ProductForm') },
+        }}
       />
     </FormScreen>
   );

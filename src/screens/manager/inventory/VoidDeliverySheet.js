@@ -16,7 +16,7 @@ export default function VoidDeliverySheet({ delivery, onClose }) {
       command="voidDelivery"
       schema={idWithReasonSchema}
       id={delivery.id}
-      placeholder="Entered twice, wrong quantity, sent back…"
+      placeholder="Entered twice, sent back…"
       submitLabel="Void delivery"
       successMessage="Delivery voided"
       onClose={onClose}

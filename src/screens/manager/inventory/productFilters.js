@@ -6,7 +6,7 @@ export const PRODUCT_FILTERS = [
     value: 'all',
     label: 'All',
     isIncluded: (product) => product.active,
-    empty: { title: 'No products yet', message: 'Add what you sell, and what your services use up.' },
+    empty: { title: 'No products yet', message: 'Goods for sale, and supplies that services use up, show here.' },
   },
   {
     value: 'low',

@@ -49,7 +49,7 @@ export default function OnlineBookingScreen() {
       {!business.openingHours && (
         <Notice
           message="Without opening hours, customers are offered every hour of the day and night."
-          action={{ label: 'Set hours', onPress: () => openScreen('OpeningHours') }}
+          action={{ label: 'Set hours', onPress: () => openScreen('OpeningHours', { intent: 'setHours' }) }}
         />
       )}
       {services.data && services.active.length === 0 ? (

@@ -11,12 +11,13 @@ export default function FigureLines({ lines, onOpen }) {
 
   function renderLine({ key, label, value, previousValue, percentChange, isCount, isDeducted, isTotal, route }) {
     const formatValue = isCount ? formatQuantity : formatMoney;
+    const previousText = formatValue(isDeducted ? negate(previousValue) : previousValue);
     return (
       <View key={key}>
         {isTotal && <Divider />}
         <ListRow
           title={label}
-          caption={describeChange(percentChange, formatValue(isDeducted ? negate(previousValue) : previousValue))}
+          caption={(value !== 0 || previousValue !== 0) && describeChange(percentChange, previousText)}
           value={formatValue(value)}
           valueColor={isTotal ? 'accent' : 'text'}
           onPress={route && (() => onOpen(route))}

@@ -41,6 +41,7 @@ export default function ServicesScreen() {
   const categoryServices = (services.data ?? []).filter((service) => !category || service.category === category);
   const matches = filterBySearchText(categoryServices, searchText, (service) => `${service.name} ${service.category}`);
 
+  const hasNoServices = services.data?.length === 0;
   const noServicesState = {
     icon: 'flower',
     title: 'No services yet',
@@ -69,7 +70,7 @@ export default function ServicesScreen() {
       isScrollable={false}
       addAction={canEdit && { label: 'New service', onPress: openForm }}
     >
-      <SearchInput label="Search services" value={searchText} onChange={setSearchText} />
+      {!hasNoServices && <SearchInput label="Search services" value={searchText} onChange={setSearchText} />}
       {(categoryOptions.length > 1 || category !== null) && (
         <ChipGroup
           label="Filter by category"
@@ -87,7 +88,7 @@ export default function ServicesScreen() {
           (service) => service.category,
         )}
         renderRow={renderService}
-        empty={services.data?.length > 0 ? NO_MATCH_STATE : noServicesState}
+        empty={hasNoServices ? noServicesState : NO_MATCH_STATE}
       />
       {viewedId ? <ServiceSheet service={services.byId[viewedId]} onClose={() => setViewedId(null)} /> : null}
     </Screen>

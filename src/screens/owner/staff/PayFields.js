@@ -40,7 +40,7 @@ export default function PayFields({ payBasis }) {
           <Field
             name="commissionRates.service"
             label="On services"
-            hint="Leave empty to use each service’s rule."
+            hint="Leave empty to use the rate set on each service."
             as={PercentInput}
           />
           <Field name="commissionRates.product" label="On products sold" placeholder="0" as={PercentInput} />
