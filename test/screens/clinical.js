@@ -45,6 +45,11 @@ export default [
     states: { sign: clickButton('Sign note'), discard: clickButton('Discard draft') },
   },
   { route: 'Consent', as: 'manager', path: getConsentPath, readyText: 'Signed by' },
-  { route: 'TreatmentRegister', as: 'doctor', path: '/practitioners/register', readyText: /\d treatment/ },
+  {
+    route: 'TreatmentRegister',
+    as: 'doctor',
+    path: '/practitioners/register',
+    readyText: /^(Signed|Not signed|No treatments)/,
+  },
   { route: 'ChartAccessLog', path: '/practitioners/chart-access', readyText: /Opened/ },
 ];

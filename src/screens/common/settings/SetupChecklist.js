@@ -9,16 +9,15 @@ import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCommand from '../../../hooks/useCommand';
 import useSetupSteps from './useSetupSteps';
 
-const DONE_ROW_PROPS = { icon: 'checkmark', hue: 'green', badge: { label: 'Done', hue: 'green' } };
-
 export default function SetupChecklist() {
   const { openScreen } = useAppNavigation();
   const saveBusiness = useCommand('saveBusiness');
   const steps = useSetupSteps();
   if (!steps) return null;
 
-  const doneCount = steps.filter((step) => step.isDone).length;
-  const isComplete = doneCount === steps.length;
+  const remainingSteps = steps.filter((step) => !step.isDone);
+  const doneCount = steps.length - remainingSteps.length;
+  const isComplete = remainingSteps.length === 0;
   const hideAction = {
     label: 'Hide',
     isWrite: true,
@@ -27,8 +26,7 @@ export default function SetupChecklist() {
     onPress: () => saveBusiness.run({ isSetupHidden: true }),
   };
 
-  function renderStep({ route, params, icon, title, isDone }) {
-    if (isDone) return <ListRow key={route} title={title} {...DONE_ROW_PROPS} />;
+  function renderStep({ route, params, icon, title }) {
     return <ListRow key={route} title={title} icon={icon} isWrite onPress={() => openScreen(route, params)} />;
   }
 
@@ -40,7 +38,7 @@ export default function SetupChecklist() {
       </AppText>
       {!isComplete && (
         <Stack gap={0}>
-          {steps.map(renderStep)}
+          {remainingSteps.map(renderStep)}
           <Button
             label="Import from another system"
             icon="cloud-upload"

@@ -45,8 +45,8 @@ export default function AccountStatement({ totals, account, range }) {
       <FigureRow
         figures={[
           { label: 'Opening', value: formatMoney(opening) },
-          { label: 'In', value: formatSignedMoney(moneyIn, business), color: 'success' },
-          { label: 'Out', value: formatMoney(negate(moneyOut)), color: 'danger' },
+          { label: 'In', value: formatSignedMoney(moneyIn, business), color: moneyIn > 0 ? 'success' : 'text' },
+          { label: 'Out', value: formatMoney(negate(moneyOut)), color: moneyOut > 0 ? 'danger' : 'text' },
         ]}
       />
     </>

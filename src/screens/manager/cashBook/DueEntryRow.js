@@ -1,8 +1,11 @@
 import { joinCaption } from '@bluebell/functions/domain/text';
 import { getMonth } from '@bluebell/functions/domain/time/days';
 import { formatMonth, formatRelativeDay } from '@bluebell/functions/domain/time/timeText';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import ListRow from '../../../components/ListRow';
+import Row from '../../../components/Row';
+import { SPACE } from '../../../constants/layout';
 import { ACCOUNT_LABELS } from '../../../constants/moneyLabels';
 import useCommand from '../../../hooks/useCommand';
 import useSalon from '../../../hooks/useSalon';
@@ -14,7 +17,6 @@ export default function DueEntryRow({ recurringEntry }) {
   const { id, dueDay, category, account } = recurringEntry;
   const postEntry = useCommand('postRecurringEntry', { successMessage: `${category} recorded` });
   const skipEntry = useCommand('skipRecurringEntry', { successMessage: `${category} skipped` });
-  const { icon, hue, value } = getEntryRowProps(recurringEntry, business);
 
   async function confirmSkip() {
     const isConfirmed = await askConfirmation({
@@ -26,32 +28,38 @@ export default function DueEntryRow({ recurringEntry }) {
   }
 
   return (
-    <ListRow
-      icon={icon}
-      hue={hue}
-      title={category}
-      caption={joinCaption(value, ACCOUNT_LABELS[account], formatRelativeDay(dueDay, today))}
-      trailing={
-        <>
-          <Button
-            label="Skip"
-            aria-label={`Skip ${category}`}
-            variant="link"
-            isWrite
-            isBusy={skipEntry.isBusy}
-            onPress={confirmSkip}
-          />
-          <Button
-            label="Record"
-            aria-label={`Record ${category}`}
-            variant="secondary"
-            isCompact
-            isWrite
-            isBusy={postEntry.isBusy}
-            onPress={() => postEntry.run({ id, dueDay })}
-          />
-        </>
-      }
-    />
+    <Row wrap gap={0} justify="flex-end">
+      <View style={styles.entry}>
+        <ListRow
+          {...getEntryRowProps(recurringEntry, business)}
+          caption={joinCaption(formatRelativeDay(dueDay, today), ACCOUNT_LABELS[account])}
+        />
+      </View>
+      <Row style={styles.actions}>
+        <Button
+          label="Skip"
+          aria-label={`Skip ${category}`}
+          variant="link"
+          isWrite
+          isBusy={skipEntry.isBusy}
+          onPress={confirmSkip}
+        />
+        <Button
+          label="Record"
+          aria-label={`Record ${category}`}
+          variant="secondary"
+          isCompact
+          isWrite
+          isBusy={postEntry.isBusy}
+          onPress={() => postEntry.run({ id, dueDay })}
+        />
+      </Row>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // On a phone the buttons wrap below the entry, so that they never squeeze its amount.
+  entry: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  actions: { paddingLeft: SPACE.md, paddingVertical: SPACE.sm },
+});

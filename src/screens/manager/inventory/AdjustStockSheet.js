@@ -35,7 +35,7 @@ export default function AdjustStockSheet({ product, onClose }) {
     >
       <Field name="sign" label="Change" as={ChipGroup} options={DIRECTION_OPTIONS} />
       <Field name="qty" label="Quantity" as={NumberInput} decimals={QUANTITY_DECIMALS} suffix={unit} />
-      <Field name="reason" label="Reason" placeholder="Broken, expired, used as a tester…" />
+      <Field name="reason" label="Reason" placeholder="Broken, expired, a tester…" />
       <AmountRow label="Stock afterwards" value={formatQuantity(stockAfter, unit)} isTotal />
     </FormSheet>
   );

@@ -1,13 +1,14 @@
 import { PRODUCT_DEFAULTS } from '@bluebell/functions/domain/inventory/productRecord';
 import { multiplyByQuantity, QUANTITY_DECIMALS } from '@bluebell/functions/domain/quantity';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import AmountInput from '../../../components/form/AmountInput';
 import Field from '../../../components/form/Field';
 import NumberInput from '../../../components/form/NumberInput';
-import Grid from '../../../components/Grid';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
+import { SPACE } from '../../../constants/layout';
 import useFormField from '../../../hooks/useFormField';
 
 // Shown while the catalog loads, or if the product is deleted while the form is open.
@@ -34,7 +35,7 @@ export default function DeliveryLineFields({ index, product = UNKNOWN_PRODUCT, o
         </Stack>
         <IconButton icon="close" label={`Remove ${product.name}`} variant="plain" onPress={onRemove} />
       </Row>
-      <Grid columns={2}>
+      <Row wrap gap={SPACE.md} align="flex-start">
         <Field
           name={`lines.${index}.qty`}
           label="Quantity"
@@ -42,9 +43,16 @@ export default function DeliveryLineFields({ index, product = UNKNOWN_PRODUCT, o
           decimals={QUANTITY_DECIMALS}
           suffix={product.unit}
           onChange={handleQuantityChange}
+          style={styles.quantity}
         />
-        <Field name={`lines.${index}.totalCost`} label="Total cost" as={AmountInput} />
-      </Grid>
+        <Field name={`lines.${index}.totalCost`} label="Total cost" as={AmountInput} style={styles.totalCost} />
+      </Row>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  quantity: { flexGrow: 1, flexBasis: 110 },
+  // Wide enough for a ten-digit amount.
+  totalCost: { flexGrow: 1, flexBasis: 170 },
+});

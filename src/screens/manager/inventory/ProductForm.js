@@ -13,7 +13,7 @@ import { useProducts } from '../../../hooks/useCatalog';
 import useCommandForm from '../../../hooks/useCommandForm';
 import { askConfirmation } from '../../../store/feedback';
 import ProductKindField from './ProductKindField';
-import ProductUnitField from './ProductUnitField';
+import ProductStockFields from './ProductStockFields';
 import RemoveProductButton from './RemoveProductButton';
 
 const NEW_PRODUCT = { ...PRODUCT_DEFAULTS, name: '', price: null, cost: null };
@@ -44,7 +44,6 @@ export default function ProductForm({ product = NEW_PRODUCT }) {
     onSaved: ({ id }) => (product.id ? goBack() : replaceScreen('Product', { id })),
   });
   const isRetail = form.values.kind === 'retail';
-  const quantityProps = { as: NumberInput, decimals: QUANTITY_DECIMALS, suffix: form.values.unit };
 
   return (
     <FormScreen
@@ -62,14 +61,16 @@ export default function ProductForm({ product = NEW_PRODUCT }) {
         </Grid>
       </Card>
       <Card title="Stock">
-        <Grid>
-          <ProductUnitField />
-          <Field name="cost" label="Cost per unit" hint="What you usually pay your supplier." as={AmountInput} />
-          {!product.id && (
-            <Field name="stock" label="Opening stock" hint="What is on the shelf now." {...quantityProps} />
-          )}
-          <Field name="lowStockAt" label="Low-stock level" hint="Home warns you at or below it." {...quantityProps} />
-        </Grid>
+        <ProductStockFields hasOpeningStock={!product.id}>
+          <Field
+            name="lowStockAt"
+            label="Low-stock level"
+            hint="Home warns you at or below it."
+            as={NumberInput}
+            decimals={QUANTITY_DECIMALS}
+            suffix={form.values.unit}
+          />
+        </ProductStockFields>
       </Card>
       {product.id && product.active ? <RemoveProductButton product={product} /> : null}
     </FormScreen>

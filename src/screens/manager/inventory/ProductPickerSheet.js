@@ -14,8 +14,17 @@ import { PRODUCT_KIND_DISPLAY } from './inventoryDisplay';
 import QuickAddProductSheet from './QuickAddProductSheet';
 import { searchProducts } from './searchProducts';
 
-/** Finds or quick-adds a product, then calls `onSelect(productId)` and closes. `preferredKind` is listed first. */
-export default function ProductPickerSheet({ excludedIds, preferredKind = 'retail', onSelect, onClose }) {
+/**
+ * Finds or quick-adds a product, then calls `onSelect(productId)` and closes. `preferredKind` is listed first.
+ * With `hasOpeningStock`, the form of a new product asks for its stock.
+ */
+export default function ProductPickerSheet({
+  excludedIds,
+  preferredKind = 'retail',
+  hasOpeningStock = false,
+  onSelect,
+  onClose,
+}) {
   const isWide = useIsWide();
   const quickAdd = useDisclosure();
   const [searchText, setSearchText] = useState('');
@@ -45,7 +54,13 @@ export default function ProductPickerSheet({ excludedIds, preferredKind = 'retai
       />
       <SheetList items={matches} renderRow={renderProduct} emptyMessage="Nothing found. Add it as a new product." />
       {quickAdd.isOpen && (
-        <QuickAddProductSheet name={searchText} kind={preferredKind} onAdded={selectProduct} onClose={quickAdd.close} />
+        <QuickAddProductSheet
+          name={searchText}
+          kind={preferredKind}
+          hasOpeningStock={hasOpeningStock}
+          onAdded={selectProduct}
+          onClose={quickAdd.close}
+        />
       )}
     </Sheet>
   );

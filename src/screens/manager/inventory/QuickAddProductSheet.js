@@ -4,14 +4,14 @@ import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import useCommandForm from '../../../hooks/useCommandForm';
 import ProductKindField from './ProductKindField';
-import ProductUnitField from './ProductUnitField';
+import ProductStockFields from './ProductStockFields';
 
 /** `name` and `kind` are the form's initial values. */
-export default function QuickAddProductSheet({ name, kind, onAdded, onClose }) {
+export default function QuickAddProductSheet({ name, kind, hasOpeningStock, onAdded, onClose }) {
   const form = useCommandForm({
     command: 'saveProduct',
     schema: saveProductSchema,
-    initialValues: { name, kind, unit: '', price: null },
+    initialValues: { name, kind, unit: '', price: null, cost: null, stock: null },
     successMessage: 'Product added to Inventory',
     onSaved: ({ id }) => onAdded(id),
   });
@@ -20,7 +20,7 @@ export default function QuickAddProductSheet({ name, kind, onAdded, onClose }) {
       <Field name="name" label="Name" autoFocus />
       <ProductKindField />
       {form.values.kind === 'retail' && <Field name="price" label="Price" as={AmountInput} />}
-      <ProductUnitField />
+      <ProductStockFields hasOpeningStock={hasOpeningStock} />
     </FormSheet>
   );
 }

@@ -36,7 +36,7 @@ export default function DuplicatesScreen() {
       <ListRow
         avatarName={pair.first.name}
         title={unique(entries.map((entry) => entry.name)).join(' / ')}
-        maxTitleLines={4}
+        maxTitleLines={6}
         caption={[describeMatch(pair), ...phones].filter(Boolean).join('\n')}
         isWrite
         onPress={() => setMergeValues({ keptId: pair.first.id, duplicateId: pair.second.id })}

@@ -42,6 +42,7 @@ export default function RecipeCard() {
         <ProductPickerSheet
           excludedIds={consumables.map(({ productId }) => productId)}
           preferredKind="consumable"
+          hasOpeningStock
           onSelect={(productId) => onChange([...consumables, { productId, qtyPerSession: null }])}
           onClose={picker.close}
         />

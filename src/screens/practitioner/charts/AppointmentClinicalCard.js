@@ -1,5 +1,6 @@
 import { acceptsConsent, hasConsent, requiresConsent } from '@bluebell/functions/domain/clinical/consent';
 import { ATTENDED_STATUSES } from '@bluebell/functions/domain/clinical/visitNote';
+import Icon from '../../../components/Icon';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import useAppNavigation from '../../../hooks/useAppNavigation';
@@ -23,6 +24,7 @@ export default function AppointmentClinicalCard({ appointment }) {
     (service) => serviceIds.includes(service.id) && (requiresConsent(service) || hasConsent(appointment, service.id)),
   );
   const attendedCaption = isOwnVisit && visitNoteStatus !== 'signed' ? 'Write and sign it' : 'Kept in the chart';
+  const canOpenNote = isOwnVisit && isAttended;
   const openNote = () => openScreen('VisitNote', { customerId, appointmentId });
   const chartAction = hasPermission('readCharts') && {
     label: 'Open chart',
@@ -40,7 +42,8 @@ export default function AppointmentClinicalCard({ appointment }) {
         title="Visit note"
         caption={isAttended ? attendedCaption : 'The doctor writes it after check-in'}
         badge={isAttended && NOTE_STATUS_BADGES[visitNoteStatus]}
-        onPress={isOwnVisit && isAttended ? openNote : undefined}
+        trailing={canOpenNote && <Icon name="chevron-forward" size={18} color="muted" />}
+        onPress={canOpenNote ? openNote : undefined}
       />
     </ListCard>
   );

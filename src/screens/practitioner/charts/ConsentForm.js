@@ -29,7 +29,7 @@ export default function ConsentForm({ appointment, service, customerName }) {
   return (
     <FormScreen
       title="Consent"
-      subtitle={joinCaption(customerName, formatDay(appointment.day))}
+      subtitle={joinCaption(customerName, formatDay(appointment.day, 'd MMM yyyy'))}
       form={form}
       submit={{ label: 'I agree' }}
     >

@@ -61,7 +61,7 @@ export default function VisitNoteEditor({ note, noteAddress, previousNote, chart
     <FormikProvider value={form}>
       <Screen
         title="Visit note"
-        subtitle={joinCaption(customerName, formatNoteTitle(note.services), formatDay(note.day))}
+        subtitle={joinCaption(customerName, formatDay(note.day, 'd MMM yyyy'), formatNoteTitle(note.services))}
         isNarrow
         footer={footer}
       >

@@ -1,13 +1,15 @@
+import { SYSTEM_CATEGORIES } from '@bluebell/functions/domain/cashBook/categories';
 import { formatMoney, formatSignedMoney } from '@bluebell/functions/domain/money/amountText';
 import { negate } from '@bluebell/functions/domain/money/arithmetic';
 import { MONEY_METHODS } from '@bluebell/functions/domain/posting/accounts';
 import { METHOD_LABELS } from '@bluebell/functions/domain/receipts/methodLabels';
-import { sum } from 'remeda';
+import { partition, sum, sumBy } from 'remeda';
 
 export function listExpectedLines({ opening, movements, expected }, business) {
+  const [openingMovements, otherMovements] = partition(movements, ({ label }) => label === SYSTEM_CATEGORIES.opening);
   return [
-    { label: 'Opening', value: formatMoney(opening, business) },
-    ...movements.map(({ label, amount }) => ({ label, value: formatSignedMoney(amount, business) })),
+    { label: 'Opening', value: formatMoney(opening + sumBy(openingMovements, ({ amount }) => amount), business) },
+    ...otherMovements.map(({ label, amount }) => ({ label, value: formatSignedMoney(amount, business) })),
     { label: 'Expected cash', value: formatMoney(expected, business), isTotal: true },
   ];
 }

@@ -58,7 +58,7 @@ export default function CashCorrectionForm({ entry }) {
   return (
     <FormScreen
       title="Correct entry"
-      subtitle={joinCaption(entry.category, formatMoney(original.amount), formatDay(entry.day))}
+      subtitle={joinCaption(formatMoney(original.amount), formatDay(entry.day), entry.category)}
       form={form}
       submit={{ label: 'Save correction' }}
     >

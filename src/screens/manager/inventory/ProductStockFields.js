@@ -1,0 +1,34 @@
+import { QUANTITY_DECIMALS } from '@bluebell/functions/domain/quantity';
+import AmountInput from '../../../components/form/AmountInput';
+import Field from '../../../components/form/Field';
+import NumberInput from '../../../components/form/NumberInput';
+import Grid from '../../../components/Grid';
+import useFormField from '../../../hooks/useFormField';
+
+/** A product's unit, cost and, with `hasOpeningStock`, its stock. `children` are rendered in the same grid. */
+export default function ProductStockFields({ hasOpeningStock, children }) {
+  const { value: unit } = useFormField('unit');
+  return (
+    <Grid>
+      <Field
+        name="unit"
+        label="Unit"
+        hint="Such as ml or g. Leave empty for pieces."
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <Field name="cost" label="Cost per unit" hint="What you usually pay your supplier." as={AmountInput} />
+      {hasOpeningStock && (
+        <Field
+          name="stock"
+          label="Opening stock"
+          hint="What is on the shelf now."
+          as={NumberInput}
+          decimals={QUANTITY_DECIMALS}
+          suffix={unit}
+        />
+      )}
+      {children}
+    </Grid>
+  );
+}
