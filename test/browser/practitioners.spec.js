@@ -42,6 +42,12 @@ test('a doctor’s staff record leads to their missing licence', async ({ page, 
   await expect(page.getByLabel('Licence number')).toBeInViewport();
 });
 
+test('a link to a colleague’s profile form shows the profile instead', async ({ page, openApp, salon }) => {
+  await openApp(`/practitioners/${salon.staff.doctor.id}/edit`, { as: 'practitioner' });
+
+  await expect(page.getByRole('heading', { name: 'Dana Diaz' })).toBeVisible();
+});
+
 test('a long treatment register loads a page at a time', async ({ page, openApp, salon }) => {
   const { id: customerId } = await salon.runCommand('saveCustomer', { name: 'Linh Tran' });
   await Promise.all(Array.from({ length: 26 }, () => addSignedNote(salon, { customerId })));

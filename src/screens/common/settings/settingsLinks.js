@@ -55,7 +55,7 @@ export function listBookingLinks(business) {
       title: 'Opening hours',
       caption: describeOpeningHours(business),
     },
-    { route: 'Rooms', icon: 'bed', hue: 'purple', title: 'Rooms', caption: 'Rooms and machines that services need' },
+    { route: 'Rooms', icon: 'bed', hue: 'purple', title: 'Rooms', caption: 'Treatment rooms and machines' },
     {
       route: 'OnlineBooking',
       icon: 'globe',

@@ -28,7 +28,7 @@ export default function DeliveryLineFields({ index, product = UNKNOWN_PRODUCT, o
   }
 
   return (
-    <Stack gap={0} role="group" aria-label={product.name}>
+    <Stack gap={SPACE.xs} role="group" aria-label={product.name}>
       <Row>
         <Stack fill>
           <AppText variant="rowTitle">{product.name}</AppText>

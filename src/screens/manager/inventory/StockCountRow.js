@@ -58,5 +58,5 @@ export default function StockCountRow({ product }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.sm },
-  input: { width: 116 },
+  input: { width: 128 },
 });

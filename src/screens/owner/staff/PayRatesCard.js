@@ -33,7 +33,7 @@ export default function PayRatesCard({ payRates }) {
         </Card>
       )}
       <Card title="Commission">
-        <AmountRow label="Services" value={service === null ? 'As set on each service' : `${service}%`} />
+        <AmountRow label="Services" value={service === null ? 'Set per service' : `${service}%`} />
         <AmountRow label="Products sold" value={`${product ?? 0}%`} />
         <AmountRow label="Cards sold" value={`${card ?? 0}%`} />
       </Card>

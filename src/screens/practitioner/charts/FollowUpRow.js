@@ -2,7 +2,6 @@ import { formatDay, formatTime } from '@bluebell/functions/domain/time/timeText'
 import { getInstant, getMinuteOfDay } from '@bluebell/functions/domain/time/zonedTime';
 import Button from '../../../components/Button';
 import Row from '../../../components/Row';
-import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCommand from '../../../hooks/useCommand';
 import useLiveQuery from '../../../hooks/useLiveQuery';
@@ -38,10 +37,8 @@ export default function FollowUpRow({ note }) {
   }
 
   return (
-    <Row>
-      <Stack fill>
-        <ClinicalField label="Follow-up" text={formatDay(day, 'EEE d MMMM yyyy')} />
-      </Stack>
+    <Row wrap justify="space-between">
+      <ClinicalField label="Follow-up" text={formatDay(day, 'EEE d MMMM yyyy')} />
       {bookedVisit ? (
         <Button
           label={`Booked ${formatTime(bookedVisit.start, business.timezone)}`}

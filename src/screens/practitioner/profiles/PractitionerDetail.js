@@ -27,6 +27,7 @@ export default function PractitionerDetail({ practitioner }) {
   const services = useServices();
 
   const isOwnProfile = practitioner.id === member.id;
+  const showsVisits = isOwnProfile || hasPermission('manageAllAppointments');
   const licenceNotice = practitioner.isDoctor && getLicenceNotice(practitioner, { viewerId: member.id, today });
   const openForm = () => openScreen('PractitionerForm', { staffId: practitioner.id });
 
@@ -34,6 +35,7 @@ export default function PractitionerDetail({ practitioner }) {
     <Screen
       title={practitioner.name}
       subtitle={practitioner.title}
+      isNarrow={!showsVisits}
       actions={
         (isOwnProfile || hasPermission('manageStaff')) && (
           <IconButton icon="create" label="Edit profile" isWrite onPress={openForm} />
@@ -41,7 +43,7 @@ export default function PractitionerDetail({ practitioner }) {
       }
     >
       {licenceNotice ? <Notice {...licenceNotice} /> : null}
-      <Grid>
+      <Grid wideColumns={showsVisits ? 2 : 1}>
         <Stack>
           <Card title="Profile">
             <Fact label="Specialties" value={practitioner.specialties} />
@@ -58,7 +60,7 @@ export default function PractitionerDetail({ practitioner }) {
             />
           )}
         </Stack>
-        {(isOwnProfile || hasPermission('manageAllAppointments')) && <PractitionerVisits staffId={practitioner.id} />}
+        {showsVisits && <PractitionerVisits staffId={practitioner.id} />}
       </Grid>
     </Screen>
   );
