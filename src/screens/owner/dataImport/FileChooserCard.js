@@ -6,6 +6,7 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import ChipGroup from '../../../components/ChipGroup';
 import ListRow from '../../../components/ListRow';
+import SectionTitle from '../../../components/SectionTitle';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import { shareCsv } from '../../../services/csvSharing';
 import { pickImportFile } from '../../../services/dataImport';
@@ -20,20 +21,24 @@ export default function FileChooserCard({ kind, onChangeKind, onPick }) {
   );
 
   return (
-    <Card title="What is in the file?">
+    <>
+      <SectionTitle title="What is in the file?" />
       <ChipGroup
         label="Kind of records"
         options={toOptions(IMPORT_KIND_DISPLAY)}
         value={kind}
         onChange={onChangeKind}
+        isScrollable
       />
-      <ListRow icon={icon} hue={hue} title={label} caption={hint} />
-      <Button label="Choose file" icon="document-attach" isWrite onPress={chooseFile.run} />
-      <AppText variant="caption" color="secondary" align="center">
-        CSV or XLSX, up to {formatCount(MAX_ROW_COUNT_BY_KIND[kind], 'row')} and {MAX_FILE_BYTES / MEGABYTE} MB. You
-        check a preview before anything is saved.
-      </AppText>
-      <Button label="Download a template" icon="download" variant="link" onPress={shareTemplate.run} />
-    </Card>
+      <Card>
+        <ListRow icon={icon} hue={hue} title={label} caption={hint} />
+        <Button label="Choose file" icon="document-attach" isWrite onPress={chooseFile.run} />
+        <AppText variant="caption" color="secondary" align="center">
+          CSV or XLSX, up to {formatCount(MAX_ROW_COUNT_BY_KIND[kind], 'row')} and {MAX_FILE_BYTES / MEGABYTE} MB. You
+          check a preview before anything is saved.
+        </AppText>
+        <Button label="Download a template" icon="download" variant="link" onPress={shareTemplate.run} />
+      </Card>
+    </>
   );
 }
