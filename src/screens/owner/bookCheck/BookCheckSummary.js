@@ -29,7 +29,7 @@ function getFinalSummary(results) {
     icon: 'alert-circle',
     hue: 'red',
     title: formatCount(findingCount, 'record disagrees', 'records disagree'),
-    message: 'Nothing was changed. Open a record to look at it, and show this list to Bluebell support.',
+    message: 'Nothing was changed. Show this list to Bluebell support.',
   };
 }
 
