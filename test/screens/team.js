@@ -26,7 +26,7 @@ export default [
     route: 'Timekeeping',
     path: '/timekeeping',
     readyText: 'Total hours',
-    states: { add: clickButton('Add shift'), person: clickButton('Whose shifts') },
+    states: { add: clickButton('Add shift'), person: clickButton('Whose shifts'), flagged: clickButton('Review') },
   },
   { route: 'Timekeeping', variant: 'own', as: 'practitioner', path: '/timekeeping', readyText: 'Total hours' },
   {
