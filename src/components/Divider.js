@@ -1,9 +1,12 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import palette from '../constants/palette';
 
-export default function Divider() {
+function Divider() {
   return <View style={styles.divider} />;
 }
+
+export default memo(Divider);
 
 const styles = StyleSheet.create({
   divider: { height: 1, backgroundColor: palette.divider },

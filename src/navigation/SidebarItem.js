@@ -11,7 +11,7 @@ import RequestCountBadge from './RequestCountBadge';
 // Fits an owner's whole menu in a window 800 high.
 const MOUSE_ITEM_HEIGHT = 33;
 
-export default memo(function SidebarItem({ name, title, icon, isActive, onOpen }) {
+function SidebarItem({ name, title, icon, isActive, onOpen }) {
   const color = isActive ? 'accent' : 'muted';
   return (
     <Touchable
@@ -26,7 +26,9 @@ export default memo(function SidebarItem({ name, title, icon, isActive, onOpen }
       {name === 'Calendar' && <RequestCountBadge />}
     </Touchable>
   );
-});
+}
+
+export default memo(SidebarItem);
 
 const styles = StyleSheet.create({
   item: {

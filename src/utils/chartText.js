@@ -1,5 +1,6 @@
 import { toMajorUnits } from '@bluebell/functions/domain/money/amountText';
 import { formatDay } from '@bluebell/functions/domain/time/timeText';
+import { round } from 'remeda';
 
 const MAGNITUDES = [
   { threshold: 1e9, divisor: 1e9, suffix: 'B' },
@@ -14,7 +15,7 @@ export function formatCompactAmount(amount, currency) {
   const { divisor = 1, suffix = '' } = MAGNITUDES.find(({ threshold }) => value >= threshold) ?? {};
   const scaledValue = value / divisor;
   const hasFraction = scaledValue < (suffix ? 100 : 10);
-  const text = scaledValue.toLocaleString('en', { maximumFractionDigits: hasFraction ? 1 : 0 });
+  const text = round(scaledValue, hasFraction ? 1 : 0).toLocaleString('en');
   return `${amount < 0 ? '−' : ''}${text}${suffix}`;
 }
 
