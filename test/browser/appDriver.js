@@ -12,7 +12,7 @@ export async function openSignedIn(page, salon, { path = '/', as = 'owner' } = {
 }
 
 /** Clears the storage as another tab would, which signs the app out and unmounts every screen. */
-async function resetApp(page) {
+export async function resetApp(page) {
   await page.evaluate(() => {
     localStorage.clear();
     dispatchEvent(new StorageEvent('storage'));

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { hasPermission } from '../../functions/domain/permissions.js';
-import { openSignedIn, waitForScreen } from '../browser/appDriver.js';
+import { reopenSignedIn, resetApp, waitForScreen } from '../browser/appDriver.js';
 import { OPEN_SIGN_IN_STEP_BY_NAME } from '../browser/signInSteps.js';
 import { getCasePath, SCREEN_CASES } from '../screens/index.js';
 
@@ -22,7 +22,7 @@ function canOpenCase(member, screenCase) {
 function listCaseCaptures({ salonName, salon, demoSalon, as }, screenCase) {
   const isWrittenForCase = salonName === 'demo' && as === screenCase.as;
   async function openScreen(page) {
-    await openSignedIn(page, salon, { path: await getCasePath(screenCase, demoSalon), as });
+    await reopenSignedIn(page, salon, { path: await getCasePath(screenCase, demoSalon), as });
     await waitForScreen(page, isWrittenForCase ? screenCase.readyText : /\w/);
   }
   const screenCapture = { directory: `${salonName}/${as}`, name: screenCase.name, openScreen };
@@ -48,9 +48,12 @@ export function listSalonCaptures({ salonName, salon, demoSalon, aliases }) {
 }
 
 export function listSignInCaptures() {
-  return Object.entries(OPEN_SIGN_IN_STEP_BY_NAME).map(([name, openScreen]) => ({
+  return Object.entries(OPEN_SIGN_IN_STEP_BY_NAME).map(([name, openStep]) => ({
     directory: 'sign-in',
     name,
-    openScreen,
+    async openScreen(page) {
+      await resetApp(page);
+      await openStep(page);
+    },
   }));
 }
