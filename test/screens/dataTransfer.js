@@ -42,7 +42,7 @@ export default [
     route: 'Duplicates',
     path: '/settings/duplicates',
     readyText: 'Same name and phone',
-    states: { merge: clickButton('Same name and phone') },
+    states: { merge: clickButton(/Same (name|phone)/) },
   },
   { route: 'BookCheck', path: '/settings/book-check', readyText: 'What is checked', states: { done: runBookCheck } },
 ];

@@ -17,7 +17,7 @@ const NO_PRODUCTS_STATE = {
   icon: 'search',
   hue: 'grey',
   title: 'No product found',
-  message: 'Try part of the name or the SKU, or add it if it is new.',
+  message: 'Try part of the name or the SKU, or add a new product.',
 };
 
 function confirmCount({ lines }) {

@@ -49,7 +49,7 @@ export default function DuplicatesScreen() {
       isNarrow
       isScrollable={false}
       title="Duplicate customers"
-      subtitle={pairs.length > 0 && `${formatCount(pairs.length, 'pair')} to look at`}
+      subtitle={pairs.length > 0 ? `${formatCount(pairs.length, 'pair')} to look at` : 'Find and merge them'}
       footer={
         <Button
           label="Merge any two"
