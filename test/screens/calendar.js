@@ -1,17 +1,11 @@
 import { DAY_MS } from '../../functions/domain/time/durations.js';
+import { findRecord } from './records.js';
 import { chainSteps, clickButton, clickRadio, clickSwitch, fillField } from './steps.js';
 
 const COUNT_TEXT = /\d+ appointments?/;
 
-async function findAppointment(salon, status) {
-  const [appointment] = await salon.listRecords('appointments', { where: [['status', '==', status]], limit: 1 });
-  return appointment;
-}
-
-async function findSeriesVisit(salon) {
-  const visits = await salon.listRecords('appointments', { where: [['seriesId', '!=', null]], limit: 4 });
-  return visits.sort((first, second) => first.start - second.start)[0];
-}
+const findAppointment = (salon, status) => findRecord(salon, 'appointments', ['status', '==', status]);
+const findSeriesVisit = (salon) => findRecord(salon, 'appointments', ['seriesId', '!=', null]);
 
 /** A form for the week before an existing series, so that repeating it clashes. */
 async function getPrefilledFormPath(salon) {

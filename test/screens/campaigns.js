@@ -1,9 +1,10 @@
+import { findRecord } from './records.js';
 import { chainSteps, clickButton, clickRadio } from './steps.js';
 
 const addCondition = (name) => (page) => page.getByRole('checkbox', { name }).click();
 
 async function findCampaignId(salon, name) {
-  const [campaign] = await salon.listRecords('campaigns', { where: [['name', '==', name]], limit: 1 });
+  const campaign = await findRecord(salon, 'campaigns', ['name', '==', name]);
   return campaign.id;
 }
 

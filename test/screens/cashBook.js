@@ -1,12 +1,13 @@
+import { findRecord } from './records.js';
 import { chainSteps, clickButton, fillField } from './steps.js';
 
 async function findEntryPath(salon, category) {
-  const [entry] = await salon.listRecords('cashEntries', { where: [['category', '==', category]], limit: 1 });
+  const entry = await findRecord(salon, 'cashEntries', ['category', '==', category]);
   return `/cash-book/entries/${entry.id}`;
 }
 
 async function findShortClosingPath(salon) {
-  const [closing] = await salon.listRecords('dayClosings', { where: [['difference', '<', 0]], limit: 1 });
+  const closing = await findRecord(salon, 'dayClosings', ['difference', '<', 0]);
   return `/cash-book/closings/${closing.id}`;
 }
 

@@ -1,7 +1,8 @@
+import { findRecord } from './records.js';
 import { clickButton } from './steps.js';
 
 const createFormPath = (path, collection, condition) => async (salon) => {
-  const [record] = await salon.listRecords(collection, { where: [condition], limit: 1 });
+  const record = await findRecord(salon, collection, condition);
   return `${path}?id=${record.id}`;
 };
 

@@ -1,15 +1,15 @@
+import { findRecord, findRegularCustomer } from './records.js';
 import { chainSteps, clickButton, clickRadio, fillField } from './steps.js';
 
 async function getUnbilledVisitPath(salon) {
-  const [customer] = await salon.listRecords('customers', { where: [['name', '==', 'Linh Tran']], limit: 1 });
-  const [appointment] = await salon.listRecords('appointments', {
-    where: [
-      ['customerId', '==', customer.id],
-      ['status', '==', 'completed'],
-      ['invoiceId', '==', null],
-    ],
-    limit: 1,
-  });
+  const customer = await findRegularCustomer(salon);
+  const appointment = await findRecord(
+    salon,
+    'appointments',
+    ['customerId', '==', customer.id],
+    ['status', '==', 'completed'],
+    ['invoiceId', '==', null],
+  );
   return `/checkout?appointmentId=${appointment.id}`;
 }
 

@@ -1,16 +1,12 @@
+import { findRecord, findRegularCustomer } from './records.js';
 import { clickButton } from './steps.js';
 
-async function findRecord(salon, collection, where) {
-  const [record] = await salon.listRecords(collection, { where, limit: 1 });
-  return record;
-}
-
 async function getCustomerPath(salon) {
-  return `/customers/${(await findRecord(salon, 'customers', [['name', '==', 'Linh Tran']])).id}`;
+  return `/customers/${(await findRegularCustomer(salon)).id}`;
 }
 
 async function getConsentPath(salon) {
-  const visit = await findRecord(salon, 'appointments', [['isClinical', '==', true]]);
+  const visit = await findRecord(salon, 'appointments', ['isClinical', '==', true]);
   return `/calendar/consent?appointmentId=${visit.id}&serviceId=${visit.serviceIds[0]}`;
 }
 
@@ -33,7 +29,7 @@ export default [
   {
     route: 'Chart',
     variant: 'owner',
-    path: async (salon) => `/customers/${(await findRecord(salon, 'consents', [])).customerId}/chart`,
+    path: async (salon) => `/customers/${(await findRecord(salon, 'consents')).customerId}/chart`,
     readyText: 'Medical history',
     states: { consent: clickButton('Consent to') },
   },

@@ -1,7 +1,8 @@
+import { findRegularCustomer } from './records.js';
 import { clickButton, clickRadio } from './steps.js';
 
 async function findRegularCustomerId(salon) {
-  const [customer] = await salon.listRecords('customers', { where: [['name', '==', 'Linh Tran']], limit: 1 });
+  const customer = await findRegularCustomer(salon);
   return customer.id;
 }
 

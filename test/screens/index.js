@@ -20,7 +20,8 @@ import team from './team.js';
  * - `as`, the member's alias (default `owner`)
  * - `path`, a string or `async (salon) => string`
  * - `readyText`, a substring or RegExp that shows only once the data has loaded, at every width
- * - `states`, optionally `{ name: (page) => … }`, each opening a sheet or section for a screenshot
+ * - `states`, optionally `{ name: (page) => … }`, each opening a sheet or section for a screenshot and an accessibility
+ *   audit, without saving anything
  */
 export const SCREEN_CASES = [
   account,

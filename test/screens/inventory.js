@@ -1,13 +1,9 @@
+import { findRecord } from './records.js';
 import { chainSteps, clickButton, fillField } from './steps.js';
 
 async function findProductId(salon) {
-  const [product] = await salon.listRecords('products', { where: [['sku', '==', '400101']], limit: 1 });
+  const product = await findRecord(salon, 'products', ['sku', '==', '400101']);
   return product.id;
-}
-
-async function findFirstId(salon, collection) {
-  const [record] = await salon.listRecords(collection, { orderBy: [['at', 'asc']], limit: 1 });
-  return record.id;
 }
 
 const countClayMask = fillField('Counted Clay mask', '120');
@@ -41,7 +37,7 @@ export default [
   },
   {
     route: 'Delivery',
-    path: async (salon) => `/inventory/deliveries/${await findFirstId(salon, 'deliveries')}`,
+    path: async (salon) => `/inventory/deliveries/${(await findRecord(salon, 'deliveries')).id}`,
     readyText: 'Received by',
     states: { void: clickButton('Void delivery') },
   },
@@ -53,7 +49,7 @@ export default [
   },
   {
     route: 'StockCount',
-    path: async (salon) => `/inventory/counts/${await findFirstId(salon, 'stockCounts')}`,
+    path: async (salon) => `/inventory/counts/${(await findRecord(salon, 'stockCounts')).id}`,
     readyText: 'Change in value',
   },
   { route: 'StockHistory', path: '/inventory/history', readyText: /\d product/ },

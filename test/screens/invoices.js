@@ -1,9 +1,5 @@
+import { findRecord } from './records.js';
 import { chainSteps, clickButton, clickRadio } from './steps.js';
-
-async function findRecord(salon, collection, ...where) {
-  const [record] = await salon.listRecords(collection, { where, limit: 1 });
-  return record;
-}
 
 const findCollection = (salon) => findRecord(salon, 'debtCollections');
 const findCardUse = (salon) => findRecord(salon, 'cardMoves', ['purpose', '==', 'use'], ['cardKind', '==', 'course']);
