@@ -4,7 +4,7 @@ import { APP_URL } from '../../dev/environment.js';
 /** Waits for the code field, then fills it with the newest code that the outbox received for `email`. */
 export async function fillEmailedCode(page, email) {
   const codeField = page.getByLabel('Six-digit code');
-  await codeField.waitFor({ timeout: 30_000 });
+  await codeField.waitFor();
   const [code] = /\b\d{6}\b/.exec((await listOutboxMessages(email)).at(-1).text);
   await codeField.fill(code);
 }
