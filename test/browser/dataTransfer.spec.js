@@ -1,17 +1,11 @@
 import { unzipSync } from 'fflate';
-import { readFile } from 'node:fs/promises';
 import { chooseImportFile, uploadImportFile } from '../screens/dataTransfer.js';
 import { importFile, US_BUSINESS } from '../support/importBuilders.js';
 import { getVisibleText } from './appDriver.js';
+import { downloadFile } from './exportDriver.js';
 import { expect, test } from './fixtures.js';
 
 test.use({ businessFields: US_BUSINESS });
-
-async function downloadFile(page, buttonName) {
-  const downloadPromise = page.waitForEvent('download', { timeout: 60_000 });
-  await page.getByRole('button', { name: buttonName }).click();
-  return readFile(await (await downloadPromise).path());
-}
 
 test('a file with unclear dates is imported once the question is answered', async ({ page, openApp, salon }) => {
   await openApp('/settings/import');

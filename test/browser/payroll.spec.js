@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { addMonths, getMonth } from '../../functions/domain/time/days.js';
 import { addPayAdjustment, payPayroll, sellService } from '../support/payrollBuilders.js';
 import { updateStaff } from '../support/staffBuilders.js';
 import { getPrintedPage, getVisibleText } from './appDriver.js';
+import { downloadFile } from './exportDriver.js';
 import { expect, test } from './fixtures.js';
 
 test.use({ businessFields: { acceptsTips: true } });
@@ -133,11 +133,9 @@ test('the month exports as CSV', async ({ page, openApp, salon }) => {
   await sellService(salon, { commission: 30_000, tip: 60_000 });
   await openApp('/payroll');
 
-  const downloadPromise = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export as CSV' }).click();
-  const download = await downloadPromise;
+  const content = await downloadFile(page, 'Export as CSV');
 
-  expect(await readFile(await download.path(), 'utf8')).toContain(
+  expect(String(content)).toContain(
     `Priya Patel,${getMonth(salon.today)},monthly,0.00,8000000,8000000,30000,8030000,60000,0,0,8090000,VND,`,
   );
 });

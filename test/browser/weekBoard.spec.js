@@ -1,6 +1,7 @@
-import { addAppointment } from '../support/appointmentBuilders.js';
-import { getInstant } from '../../functions/domain/time/zonedTime.js';
 import { addDays, getWeekRange } from '../../functions/domain/time/days.js';
+import { formatDay } from '../../functions/domain/time/timeText.js';
+import { getInstant } from '../../functions/domain/time/zonedTime.js';
+import { addAppointment } from '../support/appointmentBuilders.js';
 import { getVisibleText } from './appDriver.js';
 import { dragWithMouse, getAppointmentBlock, pickCustomerAndService } from './calendarDriver.js';
 import { expect, test } from './fixtures.js';
@@ -43,4 +44,11 @@ test('a day off shows with its reason', async ({ page, salon }) => {
   await salon.runCommand('saveTimeOff', timeOff);
 
   await expect(getCell(page, 'Dana Diaz', 'Monday')).toHaveText('Time off · Holiday');
+});
+
+test('a day opens from its header', async ({ page }) => {
+  await page.getByRole('button', { name: 'Show Saturday' }).click();
+
+  const dateText = formatDay(addDays(monday, 5), 'd MMM');
+  await expect(page.getByRole('heading', { name: new RegExp(`^Sat(urday)? ${dateText}`) })).toBeVisible();
 });
