@@ -1,7 +1,6 @@
-import { isUtf8 } from 'node:buffer';
-import { detect } from 'chardet';
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { firstBy } from 'remeda';
@@ -11,10 +10,19 @@ import { Refusal } from '../domain/refusal.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const UNSUPPORTED_EXTENSION = /\.(xls|ods|numbers|pdf|zip)$/i;
+const DETECTION_OPTIONS = {
+  // The only accented name may be in the last row.
+  maxBytes: MAX_FILE_BYTES,
+  // What spreadsheet programs save.
+  includeEncodings: [
+    ...['utf-8', 'utf-16-le', 'utf-16-be', 'utf-32'],
+    ...['cp1250', 'cp1251', 'cp1252', 'cp1253', 'cp1254', 'cp1255', 'cp1256', 'cp1258', 'koi8-r'],
+    ...['cp874', 'cp932', 'cp949', 'gb18030', 'big5hkscs'],
+  ],
+};
 
 function parseDelimitedText(bytes, kind) {
-  // `detect` takes 0.4 s per megabyte, and ranks Latin-1 above UTF-8 for English prose with few accents.
-  const text = iconv.decode(bytes, isUtf8(bytes) ? 'utf-8' : detect(bytes));
+  const text = iconv.decode(bytes, chardet.detect(bytes, DETECTION_OPTIONS).encoding);
   // Title rows mislead a guess from field counts, so the delimiter is the one that yields known headers.
   const scoreDelimiter = (delimiter) =>
     findHeader(kind, Papa.parse(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data).score;

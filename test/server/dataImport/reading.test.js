@@ -124,6 +124,25 @@ test('reads UTF-8 with a single accent among English notes', async () => {
   expect(fields[0].name).toBe('José Ruiz');
 });
 
+test('reads UTF-8 whose first accent is in the last of 10,000 rows', async () => {
+  const rows = Array.from({ length: 10_000 }, (_, index) => `Ann Stone,ann${index}@example.com`);
+
+  const { fields } = await readContent(['Name,Email', ...rows, 'Zoë Ruiz,zoe@example.com'].join('\n'));
+
+  expect(fields.at(-1).name).toBe('Zoë Ruiz');
+});
+
+test.each([
+  ['windows-1252', ['Renée Müller', 'João Conceição']],
+  ['windows-1251', ['Анна Иванова', 'Мария Петрова']],
+  ['windows-1254', ['Ayşe Yılmaz', 'Gülşen Doğan']],
+  ['windows-874', ['สมชาย ใจดี', 'มาลี รักไทย']],
+])('reads names saved as %s', async (encoding, names) => {
+  const { fields } = await readContent(iconv.encode(['Name', ...names].join('\r\n'), encoding));
+
+  expect(fields.map(({ name }) => name)).toEqual(names);
+});
+
 test.each([
   ['the last column', 'Debt,Name\n40.00,Mia Ortega\n40.00,Total'],
   ['the phone column', 'Phone,Name,Debt\n2025550141,Mia Ortega,40.00\nTotal,,40.00'],
