@@ -10,7 +10,7 @@ import CustomerRow from './CustomerRow';
 import QuickAddCustomerSheet from './QuickAddCustomerSheet';
 
 /** Finds or quick-adds a customer, then calls `onSelect(customerId)` and closes. */
-export default function CustomerPickerSheet({ title = 'Choose a customer', onSelect, onClose }) {
+export default function CustomerPickerSheet({ canAdd = true, onSelect, onClose }) {
   const quickAdd = useDisclosure();
   const [searchText, setSearchText] = useState('');
   const matchesQuery = useCustomerSearch(searchText);
@@ -21,9 +21,11 @@ export default function CustomerPickerSheet({ title = 'Choose a customer', onSel
     onSelect(customerId);
   }
 
-  const footer = <Button label="New customer" icon="person-add" variant="secondary" isWrite onPress={quickAdd.open} />;
+  const addButton = (
+    <Button label="New customer" icon="person-add" variant="secondary" isWrite onPress={quickAdd.open} />
+  );
   return (
-    <Sheet title={title} onClose={onClose} isScrollable={false} footer={footer}>
+    <Sheet title="Choose a customer" onClose={onClose} isScrollable={false} footer={canAdd && addButton}>
       <SearchInput
         label="Search by name or phone"
         value={searchText}
@@ -38,7 +40,7 @@ export default function CustomerPickerSheet({ title = 'Choose a customer', onSel
             getKey={(_customer, index) => index}
             onEndReached={() => matchesQuery.hasMore && matchesQuery.loadMore()}
             renderRow={(customer) => <CustomerRow customer={customer} onPress={() => selectCustomer(customer.id)} />}
-            emptyMessage="Nobody found. Add them as a new customer."
+            emptyMessage={canAdd ? 'Nobody found. Add them as a new customer.' : 'Nobody found.'}
           />
         )}
       </QueryView>

@@ -53,7 +53,9 @@ export default function InvoiceFilters({ filters, onChange }) {
       {openFilterName === 'fromDay' && (
         <DayRangeSheet range={{ fromDay: today, toDay: today }} onChange={onChange} onClose={closeSheet} />
       )}
-      {openFilterName === 'customerId' && <CustomerPickerSheet onSelect={applyExclusiveFilter} onClose={closeSheet} />}
+      {openFilterName === 'customerId' && (
+        <CustomerPickerSheet canAdd={false} onSelect={applyExclusiveFilter} onClose={closeSheet} />
+      )}
       {openOptionFilter && (
         <OptionSheet
           title={openOptionFilter.label}

@@ -72,7 +72,9 @@ export default function ExportScreen() {
         icon="shield-checkmark"
         message="An archive holds personal and clinical details. Keep it somewhere safe."
       />
-      {customerPicker.isOpen && <CustomerPickerSheet onSelect={exportArchive.run} onClose={customerPicker.close} />}
+      {customerPicker.isOpen && (
+        <CustomerPickerSheet canAdd={false} onSelect={exportArchive.run} onClose={customerPicker.close} />
+      )}
     </Screen>
   );
 }

@@ -24,5 +24,5 @@ export default function MergeCandidateField({ name, label }) {
       formatCount(customer.visitCount, 'visit'),
       account?.debt > 0 && `owes ${formatMoney(account.debt)}`,
     );
-  return <Field name={name} label={label} hint={hint} as={CustomerInput} />;
+  return <Field name={name} label={label} hint={hint} as={CustomerInput} canAdd={false} />;
 }
