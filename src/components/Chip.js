@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
-    borderColor: palette.skeleton,
+    borderColor: palette.chipEdge,
     backgroundColor: palette.card,
   },
   dimmed: { borderColor: palette.page, backgroundColor: palette.page },

@@ -38,7 +38,14 @@ export default function FigureRow({ figures }) {
 }
 
 const styles = StyleSheet.create({
-  card: { ...CARD_SURFACE, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm, paddingVertical: SPACE.md },
+  card: {
+    ...CARD_SURFACE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACE.sm,
+    paddingVertical: SPACE.md,
+    paddingHorizontal: SPACE.xs,
+  },
   cell: { flexGrow: 1, maxWidth: '100%', minHeight: 44, justifyContent: 'center', gap: 2, paddingHorizontal: 2 },
   dividedCell: { borderLeftWidth: 1, borderLeftColor: palette.divider },
 });

@@ -57,6 +57,16 @@ test('"First available" picks the earliest time of anyone who is free', async ({
   await expect(page.getByRole('radio', { name: '13:00' })).toBeChecked();
 });
 
+test('"Book again" reaches a day four weeks on with one tap', async ({ page, openApp, salon }) => {
+  const { id } = await addAppointment(salon, { start: getLocalInstant(salon, '10:00') });
+  await openApp(`/calendar/appointments/${id}`);
+
+  await page.getByRole('button', { name: 'Book again' }).click();
+  await page.getByRole('radio', { name: '4 weeks' }).click();
+
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue(addDays(salon.today, 28));
+});
+
 test('a walk-in is booked and checked in with one action', async ({ page, openApp }) => {
   await openApp('/calendar', { as: 'practitioner' });
 

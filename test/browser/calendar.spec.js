@@ -158,3 +158,11 @@ test.describe('with a finger', () => {
     await expect(getSlot(page, 'Priya Patel', '8:00')).not.toBeInViewport();
   });
 });
+
+test('an owner without services adds the first one from the booking form', async ({ page, openApp }) => {
+  await openApp('/calendar/book');
+
+  await page.getByRole('button', { name: 'Add your first service' }).click();
+
+  await expect(page).toHaveURL(/services\/edit/);
+});

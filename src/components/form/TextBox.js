@@ -1,5 +1,5 @@
 import { useContext, useEffect, useRef, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import palette from '../../constants/palette';
 import typography from '../../constants/typography';
 import AppText from '../AppText';
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, textAlignVertical: 'top', ...Platform.select({ web: { fieldSizing: 'content' } }) },
 });

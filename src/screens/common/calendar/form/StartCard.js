@@ -1,9 +1,13 @@
+import { addDays } from '@bluebell/functions/domain/time/days';
+import { DAYS_PER_WEEK } from '@bluebell/functions/domain/time/durations';
 import { getInstant, getMinuteOfDay } from '@bluebell/functions/domain/time/zonedTime';
 import { useFormikContext } from 'formik';
 import { StyleSheet } from 'react-native';
 import Card from '../../../../components/Card';
+import ChipGroup from '../../../../components/ChipGroup';
 import DateInput from '../../../../components/form/DateInput';
 import Field from '../../../../components/form/Field';
+import Labeled from '../../../../components/form/Labeled';
 import SwitchRow from '../../../../components/form/SwitchRow';
 import TimeInput from '../../../../components/form/TimeInput';
 import Row from '../../../../components/Row';
@@ -12,12 +16,20 @@ import FirstAvailableButton from './FirstAvailableButton';
 import FreeTimes from './FreeTimes';
 import { getCurrentMinuteStart } from './useAppointmentForm';
 
+const REBOOKING_WEEK_COUNTS = [2, 4, 6];
+
 export default function StartCard({ availability }) {
   const { business, today } = useSalon();
   const { timezone } = business;
-  const { values, setValues } = useFormikContext();
+  const { values, initialValues, setValues } = useFormikContext();
   const { id, day, start, staffId, isWalkIn } = values;
   const startMinute = start && getMinuteOfDay(start, timezone);
+  const isRebooking = initialValues.serviceIds.length > 0 && !initialValues.start;
+  const rebookingOptions = REBOOKING_WEEK_COUNTS.map((weekCount) => ({
+    value: addDays(today, weekCount * DAYS_PER_WEEK),
+    label: `${weekCount} weeks`,
+    style: styles.shortcut,
+  }));
 
   function selectDay(newDay) {
     setValues({ ...values, day: newDay, start: start && getInstant(newDay, startMinute, timezone) });
@@ -41,6 +53,11 @@ export default function StartCard({ availability }) {
     <Card>
       {!isWalkIn && (
         <>
+          {isRebooking && (
+            <Labeled label="Next visit in">
+              <ChipGroup label="Next visit in" options={rebookingOptions} value={day} onChange={selectDay} />
+            </Labeled>
+          )}
           <Row align="flex-start">
             <Field
               name="day"
@@ -76,6 +93,7 @@ export default function StartCard({ availability }) {
 }
 
 const styles = StyleSheet.create({
+  shortcut: { flexGrow: 1 },
   date: { flex: 9 },
   time: { flex: 8 },
 });
