@@ -1,6 +1,8 @@
 import { listPrepaidCards } from '@bluebell/functions/domain/till/tender';
+import { Fragment } from 'react';
 import { sumBy } from 'remeda';
 import Button from '../../../components/Button';
+import Divider from '../../../components/Divider';
 import Row from '../../../components/Row';
 import { MONEY_METHOD_OPTIONS } from '../../../constants/moneyLabels';
 import useSalon from '../../../hooks/useSalon';
@@ -30,14 +32,16 @@ export default function SplitPayment({ payment, onChange }) {
   return (
     <>
       {rows.map((row, index) => (
-        <SplitPaymentRow
-          key={index}
-          row={row}
-          number={index + 1}
-          sourceOptions={sourceOptions}
-          onChange={(changedRow) => setRows(rows.map((other) => (other === row ? changedRow : other)))}
-          onRemove={() => setRows(rows.filter((other) => other !== row))}
-        />
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          <SplitPaymentRow
+            row={row}
+            number={index + 1}
+            sourceOptions={sourceOptions}
+            onChange={(changedRow) => setRows(rows.map((other) => (other === row ? changedRow : other)))}
+            onRemove={() => setRows(rows.filter((other) => other !== row))}
+          />
+        </Fragment>
       ))}
       <Row justify="space-between" wrap>
         <Button label="Add a payment" icon="add-circle" variant="link" disabled={!unusedOption} onPress={addRow} />

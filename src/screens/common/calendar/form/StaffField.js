@@ -19,6 +19,12 @@ export default function StaffField({ staff, availability }) {
     return { value: id, label: name, ...marker };
   }
 
+  function getHint() {
+    if (staffId && !performerIds.includes(staffId)) return 'They are not listed for these services.';
+    const isNobodyFree = start && !staffId && availableIds.length === 0;
+    return isNobodyFree ? 'Nobody is free at this time. You can still choose someone.' : undefined;
+  }
+
   // With "Anyone", picking a time decides who it is.
   const selectStaff = (newStaffId) => setValues({ ...values, staffId: newStaffId, start: newStaffId && start });
 
@@ -27,7 +33,7 @@ export default function StaffField({ staff, availability }) {
     <Field
       name="staffId"
       label="Staff member"
-      hint={staffId && !performerIds.includes(staffId) ? 'They are not listed for these services.' : undefined}
+      hint={getHint()}
       as={hasChips ? ChipGroup : SelectInput}
       options={[...(hasAnyoneOption ? [ANYONE_OPTION] : []), ...staff.map(toOption)]}
       onChange={selectStaff}

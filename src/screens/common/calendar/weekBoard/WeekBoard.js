@@ -18,7 +18,7 @@ export default function WeekBoard({ columns, staff, focus, isLoaded, onDrop, onS
   const isWritable = useWriteBlockReason() === null;
   const viewport = useGridViewport();
   const columnWidth = getColumnWidth('board', staff.length, viewport.width);
-  const layout = createBoardLayout(columns, { staffCount: staff.length, columnWidth });
+  const layout = createBoardLayout(columns, { staffCount: staff.length, columnWidth, minHeight: viewport.height });
   const mountedIndexes = viewport.listMountedColumnIndexes(staff.length, columnWidth);
   const mountedRows = useMountedRows(layout.rows, viewport);
 

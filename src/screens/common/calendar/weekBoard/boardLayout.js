@@ -1,4 +1,4 @@
-import { chunk, clamp, sumBy } from 'remeda';
+import { chunk, clamp, sum, sumBy } from 'remeda';
 import { TOUCH_TARGET } from '../../../../constants/layout';
 import { isPointInFrame } from '../grid/geometry';
 
@@ -23,22 +23,28 @@ export function getTileFrame(tileIndex, columnWidth) {
   };
 }
 
-/** Lists `{ day, columns, top, height }`. A row fits its fullest cell, plus one free tile for booking. */
-function listRows(columnsByDay, columnWidth) {
-  const rows = [];
-  let top = 0;
-  for (const columns of columnsByDay) {
-    const freeTile = getTileFrame(Math.max(...columns.map(({ blocks }) => blocks.length)), columnWidth);
-    const height = Math.max(MIN_ROW_HEIGHT, freeTile.top + freeTile.height + TILE_GAP);
-    rows.push({ day: columns[0].day, columns, top, height });
-    top += height;
-  }
-  return rows;
+/** A row fits its fullest cell, plus one free tile for booking. */
+function getContentHeight(columns, columnWidth) {
+  const freeTile = getTileFrame(Math.max(...columns.map(({ blocks }) => blocks.length)), columnWidth);
+  return Math.max(MIN_ROW_HEIGHT, freeTile.top + freeTile.height + TILE_GAP);
+}
+
+/** Lists `{ day, columns, top, height }`. The rows share whatever their content leaves of `minHeight`. */
+function listRows(columnsByDay, { columnWidth, minHeight }) {
+  const contentHeights = columnsByDay.map((columns) => getContentHeight(columns, columnWidth));
+  const spareHeight = Math.max(0, minHeight - sum(contentHeights));
+  const heights = contentHeights.map((height) => height + spareHeight / contentHeights.length);
+  return columnsByDay.map((columns, index) => ({
+    day: columns[0].day,
+    columns,
+    top: sum(heights.slice(0, index)),
+    height: heights[index],
+  }));
 }
 
 /** The `layout` of a GridFrame, plus its `rows`: one for each day, with a cell for each of `staffCount` people. */
-export function createBoardLayout(columns, { staffCount, columnWidth }) {
-  const rows = listRows(chunk(columns, staffCount), columnWidth);
+export function createBoardLayout(columns, { staffCount, columnWidth, minHeight }) {
+  const rows = listRows(chunk(columns, staffCount), { columnWidth, minHeight });
 
   function findCell({ x, y }) {
     const row = rows.find(({ top, height }) => y < top + height) ?? rows.at(-1);
