@@ -135,7 +135,7 @@ test('reads UTF-8 whose first accent is in the last of 10,000 rows', async () =>
 test.each([
   ['windows-1252', ['Renée Müller', 'João Conceição']],
   ['windows-1251', ['Анна Иванова', 'Мария Петрова']],
-  ['windows-1254', ['Ayşe Yılmaz', 'Gülşen Doğan']],
+  ['windows-1254', ['Ayşe Yılmaz', 'Gülşen Doğan', 'Barış Çelik', 'Işıl Aydın', 'Çağla Yıldırım']],
   ['windows-874', ['สมชาย ใจดี', 'มาลี รักไทย']],
 ])('reads names saved as %s', async (encoding, names) => {
   const { fields } = await readContent(iconv.encode(['Name', ...names].join('\r\n'), encoding));
