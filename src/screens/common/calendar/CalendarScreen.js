@@ -61,7 +61,7 @@ export default function CalendarScreen({ day: dayParam, view: viewParam, start, 
       isTab
       isScrollable={false}
       title={formatCalendarTitle({ day, view, today, isWide })}
-      subtitle={appointmentsQuery.data ? formatAppointmentCounts(appointmentsQuery.data) : 'Loading…'}
+      subtitle={appointmentsQuery.data ? formatAppointmentCounts(staffFilter.visibleAppointments) : 'Loading…'}
       actions={
         <>
           {isWide && (

@@ -20,7 +20,10 @@ export default function useStaffFilter({ view, appointments }) {
 
     const selectedIds = selectedIdsByView[view] ?? [];
     const selectedStaff = allStaff.filter(({ id }) => selectedIds.includes(id));
-    return { allStaff, visibleStaff: selectedStaff.length > 0 ? selectedStaff : allStaff };
+    if (selectedStaff.length === 0) return { allStaff, visibleStaff: allStaff, visibleAppointments: appointments };
+
+    const visibleAppointments = appointments.filter(({ staffId }) => selectedIds.includes(staffId));
+    return { allStaff, visibleStaff: selectedStaff, visibleAppointments };
   }, [appointments, isFrontDesk, member, selectedIdsByView, staff, view]);
 
   return {
