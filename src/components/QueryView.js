@@ -4,7 +4,7 @@ import { getRefusalMessage } from '../utils/refusalMessage';
 import EmptyState from './EmptyState';
 import Skeleton from './Skeleton';
 
-/** Renders `children(data)` once `query` has data, and otherwise its loading, failed, offline or missing state. */
+/** Renders `children(data)` once `query` has data, and otherwise its loading, failed, denied, offline or missing state. */
 export default function QueryView({ query, skeleton = <Skeleton />, children }) {
   const isOffline = useIsOffline();
   const { business } = useSalon();
@@ -26,6 +26,16 @@ export default function QueryView({ query, skeleton = <Skeleton />, children }) 
     );
   }
   if (!query.error) return skeleton;
+  if (query.error.reason === 'permission_denied') {
+    return (
+      <EmptyState
+        icon="lock-closed"
+        hue="grey"
+        title="Not open to your role"
+        message="Ask the owner if you need this."
+      />
+    );
+  }
   return (
     <EmptyState
       icon="alert-circle"

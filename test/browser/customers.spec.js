@@ -69,6 +69,14 @@ test('a deleted customer leaves the list', async ({ page, openApp, salon }) => {
   await expect(getVisibleText(page, 'No customers yet')).toBeVisible();
 });
 
+test('a practitioner who opens the edit form’s URL is refused', async ({ page, openApp, salon }) => {
+  const { id } = await salon.runCommand('saveCustomer', { name: 'Ana Ruiz' });
+
+  await openApp(`/customers/edit?id=${id}`, { as: 'practitioner' });
+
+  await expect(getVisibleText(page, 'Not open to your role')).toBeVisible();
+});
+
 test('a customer’s URL survives a reload and the browser’s Back button', async ({ page, openApp, salon }) => {
   await salon.runCommand('saveCustomer', { name: 'Ana Ruiz' });
   await openApp('/customers');
