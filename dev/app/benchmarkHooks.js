@@ -40,6 +40,13 @@ export async function timeIdleQueries(_dispatch, getState, { idleQueryKeys }) {
   return { floorMs: performance.now() - startMs, readCount: countReads(results) };
 }
 
+/** Resolves to the duration of one document read, which queues behind the stream's unfinished work. */
+export async function timeProbeRead(_dispatch, getState) {
+  const startMs = performance.now();
+  await fetchQuery(selectUser(getState()), { collection: 'customers', id: 'probe' });
+  return performance.now() - startMs;
+}
+
 /** Resolves once the server has dropped every query, which a read on the same stream confirms. */
 export async function stopAllListeners(_dispatch, getState, { listeners }) {
   if (listeners.size === 0) return;
