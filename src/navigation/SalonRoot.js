@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import CenteredPage from '../components/frame/CenteredPage';
 import LaunchIndicator from '../components/frame/LaunchIndicator';
 import QueryView from '../components/QueryView';
 import useClockSync from '../hooks/useClockSync';
 import useMembership from '../hooks/useMembership';
+import { cancelPrompts } from '../store/feedback';
 import AppNavigator from './AppNavigator';
 import BackgroundTasks from './BackgroundTasks';
 import SalonProvider from './SalonProvider';
@@ -11,6 +13,7 @@ import SalonProvider from './SalonProvider';
 export default function SalonRoot() {
   const membership = useMembership();
   const isClockReady = useClockSync();
+  useEffect(() => cancelPrompts, []);
 
   if (!membership.data || !isClockReady) {
     return (

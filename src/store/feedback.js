@@ -51,6 +51,12 @@ export function askConfirmation({ title, message, confirmLabel, cancelLabel = 'C
   });
 }
 
+/** Declines the open dialog and withdraws a toast's action, for when the business that they refer to closes. */
+export function cancelPrompts() {
+  feedback.dialog?.onAnswer(false);
+  if (feedback.toast?.action) hideToast();
+}
+
 export function showAlert({ title, message }) {
   return askConfirmation({ title, message, confirmLabel: 'OK', cancelLabel: null });
 }

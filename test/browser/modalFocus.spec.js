@@ -71,3 +71,14 @@ test('a sheet opened from a sheet starts in its first field', async ({ page, ope
 
   await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toBeFocused();
 });
+
+test('an open dialog closes when its member loses access', async ({ page, openApp, salon }) => {
+  const { id } = await salon.runCommand('saveCustomer', { name: 'Ana Ruiz' });
+  await openApp(`/customers/edit?id=${id}`, { as: 'manager' });
+  await page.getByRole('button', { name: 'Delete customer' }).click();
+  await page.getByRole('dialog', { name: 'Delete Ana Ruiz?' }).waitFor();
+
+  await salon.ref.collection('staff').doc(salon.staff.manager.id).update({ active: false });
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
