@@ -23,11 +23,11 @@ await runScript(async (onExit) => {
 
   getChromiumOptions();
   await assertPortsFree(['app']);
-  await runPhase('Backend', () => startBackend({ onExit }));
+  await runPhase('Backend and web build', () => Promise.all([startBackend({ onExit }), buildWebApp()]));
   await runPhase('Domain and server tests', () => runProgram('jest', '--selectProjects', 'domain', 'server'));
   // The emulator scans a collection across all businesses, so the salons of finished tests slow every query.
   await clearEmulators();
-  await runPhase('Demo salon and web build', () => Promise.all([createDemoSalon(), buildWebApp()]));
+  await runPhase('Demo salon', createDemoSalon);
   // One worker for each platform: on an empty cache, a third would compile the same files again.
   await runPhase('Phone tests', () => runProgram('jest', '--maxWorkers=2', '--selectProjects', 'ios', 'android'));
   await runPhase('Browser tests', () => runProgram('playwright', 'test'));

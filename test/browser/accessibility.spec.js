@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 import { getCasePath, SCREEN_CASES } from '../screens/index.js';
 import { reopenSignedIn, waitForLoadingToEnd, waitForScreen } from './appDriver.js';
-import { expect, test } from './fixtures.js';
+import { expect, isolatedTest, test } from './fixtures.js';
 import { OPEN_SIGN_IN_STEP_BY_NAME } from './signInSteps.js';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
@@ -25,29 +25,26 @@ async function openCase(page, demoSalon, screenCase) {
 }
 
 for (const screenCase of SCREEN_CASES) {
-  test(`${screenCase.name} has no serious accessibility violation`, async ({ sharedPage, demoSalon }) => {
-    await openCase(sharedPage, demoSalon, screenCase);
+  test(`${screenCase.name} has no serious accessibility violation`, async ({ page, demoSalon }) => {
+    await openCase(page, demoSalon, screenCase);
 
-    expect(await listSeriousViolations(sharedPage)).toEqual([]);
+    expect(await listSeriousViolations(page)).toEqual([]);
   });
 
   for (const [stateName, enterState] of Object.entries(screenCase.states ?? {})) {
-    test(`${screenCase.name}-${stateName} has no serious accessibility violation`, async ({
-      sharedPage,
-      demoSalon,
-    }) => {
-      await openCase(sharedPage, demoSalon, screenCase);
+    test(`${screenCase.name}-${stateName} has no serious accessibility violation`, async ({ page, demoSalon }) => {
+      await openCase(page, demoSalon, screenCase);
 
-      await enterState(sharedPage);
-      await waitForLoadingToEnd(sharedPage);
+      await enterState(page);
+      await waitForLoadingToEnd(page);
 
-      expect(await listSeriousViolations(sharedPage)).toEqual([]);
+      expect(await listSeriousViolations(page)).toEqual([]);
     });
   }
 }
 
 for (const [name, openStep] of Object.entries(OPEN_SIGN_IN_STEP_BY_NAME)) {
-  test(`${name} has no serious accessibility violation`, async ({ page }) => {
+  isolatedTest(`${name} has no serious accessibility violation`, async ({ page }) => {
     await openStep(page);
 
     expect(await listSeriousViolations(page)).toEqual([]);

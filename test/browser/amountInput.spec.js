@@ -2,7 +2,7 @@ import { addService } from '../support/catalogBuilders.js';
 import { getVisibleText } from './appDriver.js';
 import { expect, test } from './fixtures.js';
 
-test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+test.beforeEach(({ page }) => page.context().grantPermissions(['clipboard-read', 'clipboard-write']));
 
 /** Opens the form of a new service that costs `price`, with the caret before the price's first digit. */
 async function openPriceField({ page, openApp, salon }, price) {

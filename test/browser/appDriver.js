@@ -18,8 +18,10 @@ export async function resetApp(page) {
     dispatchEvent(new StorageEvent('storage'));
   });
   await page.getByText('Sign in or sign up').waitFor();
-  // A confirmation dialog outlives the screen that opened it.
-  await page.keyboard.press('Escape');
+  await page.evaluate(() => {
+    globalThis.hideToast();
+    document.getElementById('print-frame')?.remove();
+  });
 }
 
 /** As `openSignedIn`, without the cost of a page load, for a `page` that has loaded the app. */

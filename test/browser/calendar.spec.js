@@ -12,7 +12,7 @@ import {
   getMorningPath,
   getSlot,
 } from './calendarDriver.js';
-import { expect, test } from './fixtures.js';
+import { expect, isolatedTest as test } from './fixtures.js';
 import { DESK_VIEWPORT } from './viewports.js';
 
 function addTenOClockVisit(salon, overrides) {

@@ -2,7 +2,7 @@ import { listOutboxMessages } from '../../dev/customerClient.js';
 import { addDraft, addSubscriber, addSubscribers, runCampaign, stubSendErrors } from '../support/campaignBuilders.js';
 import { addService, addVoucher } from '../support/catalogBuilders.js';
 import { getVisibleText } from './appDriver.js';
-import { expect, test } from './fixtures.js';
+import { expect, isolatedTest, test } from './fixtures.js';
 
 // The emulator starts a process for each task function on its first use.
 const TASK_TIMEOUT = { timeout: 60_000 };
@@ -188,7 +188,7 @@ test('the recipients can be narrowed to those who failed', async ({ page, openAp
   await expect(page.getByRole('button', { name: /^Customer \d/ })).toHaveText([/The provider refused it/]);
 });
 
-test('the button behind an unsubscribe link withdraws consent', async ({ page, salon }) => {
+isolatedTest('the button behind an unsubscribe link withdraws consent', async ({ page, salon }) => {
   const customer = await addSubscriber(salon);
   await runCampaign(salon, await addDraft(salon));
   await page.goto(salon.sentMessages[0].unsubscribeUrl);

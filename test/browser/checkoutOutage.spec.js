@@ -1,6 +1,6 @@
 import { addService } from '../support/catalogBuilders.js';
 import { getVisibleText } from './appDriver.js';
-import { expect, test } from './fixtures.js';
+import { expect, isolatedTest as test } from './fixtures.js';
 import { addToCart, chargeCart, getCart, getChargeButton, waitForReceipt } from './tillDriver.js';
 
 const COMMAND_URL = '**/runCommand';

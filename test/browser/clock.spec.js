@@ -1,7 +1,7 @@
 import { PORTS } from '../../dev/environment.js';
 import { HOUR_MS } from '../../functions/domain/time/durations.js';
 import { getVisibleText, signInAs } from './appDriver.js';
-import { expect, test } from './fixtures.js';
+import { expect, isolatedTest as test } from './fixtures.js';
 
 const BACKEND_URL = new RegExp(`:(${PORTS.firestore}|${PORTS.functions})/`);
 const FUNCTIONS_URL = new RegExp(`:${PORTS.functions}/`);

@@ -5,8 +5,7 @@ import { APP_URL } from '../../dev/environment.js';
 import { findMiddayTimezone } from '../../dev/middayTimezone.js';
 import { getDay } from '../../functions/domain/time/zonedTime.js';
 import { createAuthUsers, createTestSalon } from '../support/testSalon.js';
-import { openSignedIn } from './appDriver.js';
-import { PHONE_VIEWPORT } from './viewports.js';
+import { openSignedIn, reopenSignedIn } from './appDriver.js';
 
 const STOP_LISTENERS_TIMEOUT_MS = 1000;
 
@@ -28,7 +27,8 @@ async function stopListeners(page) {
   await Promise.race([stopPromise, setTimeout(STOP_LISTENERS_TIMEOUT_MS)]);
 }
 
-export const test = baseTest.extend({
+/** Gives each test a browser context of its own, for options such as `hasTouch`, a fake clock or a second page. */
+export const isolatedTest = baseTest.extend({
   /** Override with `test.use({ businessFields })`. */
   businessFields: [{}, { option: true }],
 
@@ -54,10 +54,16 @@ export const test = baseTest.extend({
     await expectNoUncaughtErrors(page, () => provide(page));
     await stopListeners(page);
   },
+});
 
+/**
+ * Gives a worker's tests one loaded app, which `openApp` resets. Loading the app costs more than most tests do. Of the
+ * context's options, only `viewport` applies.
+ */
+export const test = isolatedTest.extend({
   workerPage: [
     async ({ browser }, provide) => {
-      const page = await browser.newPage({ viewport: PHONE_VIEWPORT });
+      const page = await browser.newPage();
       await page.goto(APP_URL);
       await provide(page);
       await stopListeners(page);
@@ -66,9 +72,14 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
 
-  /** One loaded app for all of a worker's tests that only look at a screen. Open a path with `reopenSignedIn`. */
-  async sharedPage({ workerPage }, provide) {
+  async page({ workerPage, viewport }, provide) {
+    await workerPage.setViewportSize(viewport);
     await expectNoUncaughtErrors(workerPage, () => provide(workerPage));
+    await workerPage.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
+  async openApp({ page, salon }, provide) {
+    await provide((path, { as = 'owner' } = {}) => reopenSignedIn(page, salon, { path, as }));
   },
 });
 

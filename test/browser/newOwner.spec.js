@@ -3,7 +3,7 @@ import { createEmailAddress } from '../support/authClient.js';
 import { getPrintedPage } from './appDriver.js';
 import { signInByEmail } from './authDriver.js';
 import { getAppointmentBlock, getSlot, pickCustomerAndService } from './calendarDriver.js';
-import { expect, test } from './fixtures.js';
+import { expect, isolatedTest as test } from './fixtures.js';
 import { addCatalogItem, clickButton, openMenuItem, openTab } from './journeyDriver.js';
 import { choosePaymentMode, enterVoucherCode } from './tillDriver.js';
 import { DESK_VIEWPORT, PHONE_VIEWPORT } from './viewports.js';

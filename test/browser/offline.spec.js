@@ -1,6 +1,6 @@
 import { PORTS } from '../../dev/environment.js';
 import { getVisibleText } from './appDriver.js';
-import { expect, test } from './fixtures.js';
+import { expect, isolatedTest as test } from './fixtures.js';
 
 const BACKEND_URL = new RegExp(`:(${PORTS.auth}|${PORTS.firestore}|${PORTS.functions})/`);
 

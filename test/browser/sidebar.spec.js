@@ -1,4 +1,4 @@
-import { expect, test } from './fixtures.js';
+import { expect, isolatedTest as test } from './fixtures.js';
 import { DESK_VIEWPORT } from './viewports.js';
 
 test.use({ viewport: DESK_VIEWPORT });
@@ -20,5 +20,5 @@ for (const itemNames of [['Invoices'], ['Invoices', 'Debts']]) {
 test('an owner’s whole menu fits the desk’s window', async ({ page, openApp }) => {
   await openApp('/');
 
-  await expect(page.getByRole('navigation').getByRole('button', { name: 'earnings' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('navigation').getByRole('button', { name: 'My pay' })).toBeInViewport({ ratio: 1 });
 });

@@ -2,7 +2,7 @@ import { createEmailAddress } from '../support/authClient.js';
 import { addStaff } from '../support/staffBuilders.js';
 import { getVisibleText } from './appDriver.js';
 import { chooseOption, fillEmailedCode, signInByEmail, submitEmail } from './authDriver.js';
-import { expect, test } from './fixtures.js';
+import { expect, isolatedTest as test } from './fixtures.js';
 
 const EMPTY_TEXT_BY_PATH = {
   '/customers': 'No customers yet',

@@ -1,7 +1,7 @@
 import { movePeriodEnd } from '../../dev/movePeriodEnd.js';
 import { DAY_MS, SECOND_MS } from '../../functions/domain/time/durations.js';
 import { getVisibleText } from './appDriver.js';
-import { expect, test } from './fixtures.js';
+import { expect, isolatedTest, test } from './fixtures.js';
 
 const READ_ONLY_TEXT = 'Bluebell is read-only. Subscribe to make changes.';
 
@@ -16,7 +16,7 @@ test('after the trial, the till opens onto the read-only notice', async ({ page,
   await expect(page.getByRole('button', { name: 'Add item' })).toBeHidden();
 });
 
-test('a device clock past the end of the trial does not end it', async ({ page, openApp }) => {
+isolatedTest('a device clock past the end of the trial does not end it', async ({ page, openApp }) => {
   await page.clock.setSystemTime(Date.now() + 40 * DAY_MS);
 
   await openApp('/');

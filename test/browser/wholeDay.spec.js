@@ -11,7 +11,7 @@ import {
   getSlot,
   pickCustomerAndService,
 } from './calendarDriver.js';
-import { expect, test } from './fixtures.js';
+import { expect, isolatedTest as test } from './fixtures.js';
 import { addCatalogItem, clickButton, openMenuItem, openTab } from './journeyDriver.js';
 import { choosePaymentMode, getCart } from './tillDriver.js';
 import { DESK_VIEWPORT } from './viewports.js';
