@@ -1,12 +1,12 @@
 import { getVoucherStatus } from '@bluebell/functions/domain/sale/voucher';
 import { joinCaption } from '@bluebell/functions/domain/text';
-import { formatDay } from '@bluebell/functions/domain/time/timeText';
 import ListRow from '../../../components/ListRow';
 import RecordList from '../../../components/RecordList';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import useSalon from '../../../hooks/useSalon';
 import { VOUCHERS_QUERY } from '../../../services/queries/catalog';
+import { describeVoucherConditions, describeVoucherDiscount } from '../../../utils/voucherText';
 
 const STATUS_BADGES = {
   active: { label: 'Active', hue: 'green' },
@@ -16,18 +16,13 @@ const STATUS_BADGES = {
   inactive: { label: 'Switched off', hue: 'grey' },
 };
 
-function describeDates({ startsAt, endsAt }, today) {
-  if (startsAt > today) return `from ${formatDay(startsAt, 'd MMM yyyy')}`;
-  return endsAt && `until ${formatDay(endsAt, 'd MMM yyyy')}`;
-}
-
 export default function VoucherList() {
-  const { today, formatMoney } = useSalon();
+  const { business, today } = useSalon();
   const { openScreen } = useAppNavigation();
   const vouchersQuery = usePagedQuery(VOUCHERS_QUERY);
 
   function renderVoucher(voucher) {
-    const { id, code, type, value, used, maxUses, minSpend, isPromotion } = voucher;
+    const { id, code, used, maxUses, isPromotion } = voucher;
     return (
       <ListRow
         icon={isPromotion ? 'flash' : 'pricetag'}
@@ -36,10 +31,9 @@ export default function VoucherList() {
         caption={joinCaption(
           isPromotion && 'Promotion',
           maxUses ? `${used} of ${maxUses} used` : `${used} used`,
-          minSpend > 0 && `on ${formatMoney(minSpend)} or more`,
-          describeDates(voucher, today),
+          describeVoucherConditions(voucher, business, today),
         )}
-        value={`${type === 'percent' ? `${value}%` : formatMoney(value)} off`}
+        value={describeVoucherDiscount(voucher, business)}
         badge={STATUS_BADGES[getVoucherStatus(voucher, today)]}
         onPress={() => openScreen('VoucherForm', { id })}
       />

@@ -1,6 +1,5 @@
 import { canAnnounceVoucher } from '@bluebell/functions/domain/campaigns/campaignRecord';
 import { joinCaption } from '@bluebell/functions/domain/text';
-import { formatDay } from '@bluebell/functions/domain/time/timeText';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
@@ -11,10 +10,11 @@ import Stack from '../../../components/Stack';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import useSalon from '../../../hooks/useSalon';
 import { VOUCHERS_QUERY } from '../../../services/queries/catalog';
+import { describeVoucherConditions, describeVoucherDiscount } from '../../../utils/voucherText';
 
 /** Chooses among the vouchers that a campaign may announce, newest first. */
 export default function VoucherSheet({ selectedId, onSelect, onClose }) {
-  const { today, formatMoney } = useSalon();
+  const { business, today } = useSalon();
   const vouchersQuery = usePagedQuery(VOUCHERS_QUERY);
 
   function selectVoucher(id) {
@@ -22,8 +22,9 @@ export default function VoucherSheet({ selectedId, onSelect, onClose }) {
     onSelect(id);
   }
 
-  function renderVoucher({ id, code, type, value, endsAt }) {
-    const discountText = type === 'percent' ? `${value}% off` : `${formatMoney(value)} off`;
+  function renderVoucher(voucher) {
+    const { id, code } = voucher;
+    const discountText = describeVoucherDiscount(voucher, business);
     return (
       <ListRow
         key={id}
@@ -32,7 +33,7 @@ export default function VoucherSheet({ selectedId, onSelect, onClose }) {
         icon="pricetag"
         hue="pink"
         title={code}
-        caption={joinCaption(discountText, endsAt && `until ${formatDay(endsAt)}`)}
+        caption={joinCaption(discountText, describeVoucherConditions(voucher, business, today))}
         trailing={id === selectedId && <Icon name="checkmark-circle" size={24} color="accent" isFilled />}
         onPress={() => selectVoucher(id)}
       />
