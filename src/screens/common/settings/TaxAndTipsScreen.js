@@ -36,7 +36,7 @@ export default function TaxAndTipsScreen() {
         {form.values.hasTax && (
           <>
             <Grid columns={2}>
-              <Field name="tax.serviceRate" label="Rate on services" hint="Courses too." as={PercentInput} />
+              <Field name="tax.serviceRate" label="Rate on services" hint="Also for course cards." as={PercentInput} />
               <Field name="tax.productRate" label="Rate on products" as={PercentInput} />
             </Grid>
             <Field

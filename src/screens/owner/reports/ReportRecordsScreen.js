@@ -50,6 +50,8 @@ const SOURCE_BY_FIGURE = {
   },
 };
 
+const LABEL_BY_EVENT = { void: 'Void', correction: 'Correction' };
+
 const EMPTY_STATE = {
   icon: 'search',
   hue: 'grey',
@@ -74,7 +76,7 @@ export default function ReportRecordsScreen({ figure, fromDay, toDay }) {
       <ListRow
         avatarName={getName(record.customerId)}
         title={getName(record.customerId)}
-        caption={joinCaption(dayText, record.refLabel, METHOD_LABELS[record.method])}
+        caption={joinCaption(dayText, LABEL_BY_EVENT[record.event], record.refLabel, METHOD_LABELS[record.method])}
         value={source.getAmount && formatMoney(source.getAmount(record))}
         badge={record[source.countField] < 0 && { label: 'Taken back', hue: 'grey' }}
         onPress={route && (() => openScreen(route.name, route.params))}

@@ -15,10 +15,13 @@ import BreakdownSheet, { getFigureBreakdown, getLineBreakdown } from './Breakdow
 
 const ICON_BY_LINE_KIND = { bonus: 'star', deduction: 'remove-circle', advance: 'cash' };
 
+function describeUnpaidAmount(payable) {
+  if (payable < 0) return 'Below zero, so it will carry forward';
+  return payable === 0 ? 'Nothing to pay' : 'Not paid yet';
+}
+
 function getHeadline({ paidAt, payable, account }, timezone) {
-  if (!paidAt) {
-    return { label: 'Payable', caption: payable < 0 ? 'Below zero, so it will carry forward' : 'Not paid yet' };
-  }
+  if (!paidAt) return { label: 'Payable', caption: describeUnpaidAmount(payable) };
   const paidText = formatDateTime(paidAt, timezone);
   if (payable < 0) return { label: 'Carried forward', caption: paidText };
   return { label: 'Paid', caption: joinCaption(paidText, ACCOUNT_LABELS[account]) };

@@ -62,7 +62,7 @@ export default function PractitionerForm({ practitioner }) {
           </Grid>
         </Card>
       )}
-      <Card>
+      <Card title="Profile">
         <Grid>
           <Field name="title" label="Title" placeholder="Such as Senior therapist" />
           <Field name="specialties" label="Specialties" />
