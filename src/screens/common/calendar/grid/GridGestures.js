@@ -2,6 +2,8 @@ import { useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../../components/FloatingButton';
+import { SPACE } from '../../../../constants/layout';
+import useIsWide from '../../../../hooks/useIsWide';
 import { createHorizontalPan } from '../swipe';
 import DragPreview from './DragPreview';
 import useBrowserGestureGuard from './useBrowserGestureGuard';
@@ -28,13 +30,14 @@ function createGesture({ beginTouch, startDrag, startImmediatePan, updatePan, en
 /** The grid's canvas. It drags appointments and swipes between periods without rendering `children` again. */
 export default function GridGestures({ children, ...gestureOptions }) {
   const { width, height } = gestureOptions.layout;
+  const bottomPadding = useIsWide() ? SPACE.lg : FLOATING_BUTTON_CLEARANCE;
   const canvasRef = useRef(null);
   const { drag, isGestureActive, panHandlers } = useGridGestures(gestureOptions);
   useBrowserGestureGuard(canvasRef, isGestureActive);
 
   return (
     <GestureDetector gesture={createGesture(panHandlers, gestureOptions.viewport)} touchAction="manipulation">
-      <View ref={canvasRef} style={{ width, height: height + FLOATING_BUTTON_CLEARANCE }}>
+      <View ref={canvasRef} style={{ width, height: height + bottomPadding }}>
         {children}
         {drag && <DragPreview {...drag} />}
       </View>
