@@ -34,7 +34,9 @@ export default function OptionSheet({
   const isChoiceFirst = !isMultiple && options.length > MAX_UNSORTED_OPTION_COUNT;
   const orderedOptions = isChoiceFirst ? sortBy(options, ({ value }) => !selectedValues.includes(value)) : options;
   const matches = filterBySearchText(orderedOptions, searchText, (option) => `${option.label} ${option.caption ?? ''}`);
-  const unselectedIcon = isMultiple ? <Icon name="ellipse" size={24} color="muted" /> : null;
+  // An icon in every row keeps the selected option's `detail` aligned with the others.
+  const hasIconColumn = isMultiple || options.some(({ value, detail }) => detail && selectedValues.includes(value));
+  const unselectedIcon = hasIconColumn ? <Icon name="ellipse" size={24} color="muted" /> : null;
 
   function selectOption(value) {
     if (!isMultiple) onClose();
