@@ -1,6 +1,6 @@
 // `campaignContacts` packs what an audience needs of every customer into the same shards as the directory. It has no
 // field that a visit or a sale changes, so the till never writes to it.
-import { sortBy, times } from 'remeda';
+import { times } from 'remeda';
 import { writeShardEntries } from '../commands/customers/writeShardEntries.js';
 import { DIRECTORY_SHARD_COUNT } from '../domain/customers/directory.js';
 
@@ -23,5 +23,5 @@ export function writeContacts(store, customers) {
 export async function loadContacts(store) {
   const shards = await Promise.all(CONTACT_SHARD_IDS.map((shardId) => store.get('campaignContacts', shardId)));
   const contacts = shards.flatMap((shard) => Object.entries(shard?.entries ?? {}).map(unpackContact));
-  return sortBy(contacts, (contact) => contact.id);
+  return contacts.sort((first, second) => (first.id < second.id ? -1 : 1));
 }
