@@ -14,6 +14,13 @@ import { searchProducts } from './searchProducts';
 import StockCountRow from './StockCountRow';
 
 const NO_PRODUCTS_STATE = {
+  icon: 'cube',
+  hue: 'orange',
+  title: 'Nothing to count yet',
+  message: 'Add your products first, then count them here.',
+};
+
+const NO_MATCH_STATE = {
   icon: 'search',
   hue: 'grey',
   title: 'No product found',
@@ -63,7 +70,7 @@ export default function StockCountFormScreen() {
         }
         renderRow={(product) => <StockCountRow product={product} />}
         empty={{
-          ...NO_PRODUCTS_STATE,
+          ...(searchText ? NO_MATCH_STATE : NO_PRODUCTS_STATE),
           action: { label: 'Add a product', isWrite: true, onPress: () => openScreen('ProductForm') },
         }}
       />

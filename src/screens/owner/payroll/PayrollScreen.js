@@ -57,7 +57,7 @@ export default function PayrollScreen() {
       subtitle="Tap a figure for its details"
       actions={
         payslips.length > 0 && (
-          <IconButton icon="download" label="Export as CSV" isBusy={csvExport.isBusy} onPress={csvExport.run} />
+          <IconButton icon="share" label="Export as CSV" isBusy={csvExport.isBusy} onPress={csvExport.run} />
         )
       }
     >
