@@ -42,7 +42,7 @@ export default [
   {
     route: 'ActivityLog',
     path: '/settings/activity',
-    readyText: 'Changed closed dates',
+    readyText: /· Today \d/,
     states: { kinds: clickButton('Kind of activity'), staff: clickButton('Done by') },
   },
   {
