@@ -19,6 +19,11 @@ function canOpenCase(member, screenCase) {
   return hasPermission(member, ROUTES.find(({ name }) => name === screenCase.route).permission);
 }
 
+/** A variant that is named after its member has states that would change the salon if another member entered them. */
+function listCaseAliases({ as, variant }, aliases) {
+  return aliases && variant !== as ? aliases : [as];
+}
+
 function listCaseCaptures({ salonName, salon, demoSalon, as }, screenCase) {
   const isWrittenForCase = salonName === 'demo' && as === screenCase.as;
   async function openScreen(page) {
@@ -41,7 +46,7 @@ export function listSalonCaptures({ salonName, salon, demoSalon, aliases }) {
   // A computed path leads to a record, and the empty salon has none.
   const screenCases = SCREEN_CASES.filter(({ path }) => salonName !== 'empty' || typeof path === 'string');
   return screenCases.flatMap((screenCase) =>
-    (aliases ?? [screenCase.as])
+    listCaseAliases(screenCase, aliases)
       .filter((as) => canOpenCase(salon.staff[as], screenCase))
       .flatMap((as) => listCaseCaptures({ salonName, salon, demoSalon, as }, screenCase)),
   );

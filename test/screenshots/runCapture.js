@@ -19,6 +19,7 @@ function scaleText(scale) {
 
 async function openPage(browser, { isDark }) {
   const page = await browser.newPage({ colorScheme: isDark ? 'dark' : 'light' });
+  page.setDefaultTimeout(STEP_TIMEOUT_MS);
   page.on('console', (message) => message.type() === 'error' && console.error(`${page.url()}: ${message.text()}`));
   await page.goto(APP_URL);
   return page;
