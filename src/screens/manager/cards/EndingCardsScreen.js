@@ -35,7 +35,7 @@ export default function EndingCardsScreen({ status }) {
         title: 'No card ends soon',
         message: `A card shows here in its last ${ENDING_SOON_DAY_COUNT} days, in time to book it in.`,
       }
-    : { title: 'No such cards', message: 'Courses, prepaid cards and gift vouchers are sold at checkout.' };
+    : { title: 'No cards in this list', message: 'Courses, prepaid cards and gift vouchers are sold at checkout.' };
 
   return (
     <Screen

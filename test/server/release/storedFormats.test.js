@@ -1,4 +1,4 @@
-// The fixture is a business as release 1.0 stored it. Never edit it: later releases must read or migrate it as it is.
+// The fixtures are one business in each data format. Never edit them: later releases must read or migrate them as is.
 import { listBookFindings } from '../../support/bookCheck.js';
 import { refundInvoice, voidInvoice } from '../../support/invoiceBuilders.js';
 import { getPayslip } from '../../support/payrollBuilders.js';
@@ -7,16 +7,17 @@ import { checkOut, createProductLine, createServiceLine } from '../../support/sa
 import { loadSnapshot } from './loadSnapshot.js';
 
 let salon;
-beforeEach(async () => {
-  salon = await loadSnapshot('test/fixtures/business-1.0.json', { now: Date.parse('2027-04-05T10:00+07:00') });
-});
 
 async function findRecord(collection, fieldName, value) {
   const [record] = await salon.listRecords(collection, { where: [[fieldName, '==', value]] });
   return record;
 }
 
-describe('a business stored by release 1.0', () => {
+describe.each(['business-1.0.json', 'business-format-2.json'])('%s', (fileName) => {
+  beforeEach(async () => {
+    salon = await loadSnapshot(`test/fixtures/${fileName}`, { now: Date.parse('2027-04-05T10:00+07:00') });
+  });
+
   test('passes the book check', async () => {
     expect(await listBookFindings(salon)).toEqual([]);
   });
