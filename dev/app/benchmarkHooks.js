@@ -15,7 +15,8 @@ function countReads(results) {
 
 /** Only a result restored from the offline copy has `isPartial`. */
 export function hasPendingQueries(_dispatch, getState, { listeners }) {
-  return listActiveEntries(getState(), listeners).some((entry) => entry?.data === undefined || 'isPartial' in entry);
+  const isPending = (entry) => !entry?.error && (entry?.data === undefined || 'isPartial' in entry);
+  return listActiveEntries(getState(), listeners).some(isPending);
 }
 
 export function countActiveQueryReads(_dispatch, getState, { listeners }) {

@@ -40,6 +40,7 @@ async function tryEnterState(page, { enterState, isOptional }) {
 }
 
 async function saveScreenshots(page, filePrefix, { sizes, textScale }) {
+  await page.waitForFunction(() => !globalThis.hasPendingQueries());
   await waitForLoadingToEnd(page);
   await page.evaluate(scaleText, textScale);
   for (const size of sizes) {
