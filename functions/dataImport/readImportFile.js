@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { sortBy } from 'remeda';
 import { unpackShard } from '../domain/customers/directory.js';
 import { parseNoteCell } from '../domain/dataImport/cells/textCells.js';
@@ -31,8 +31,8 @@ function addFingerprints(kind, rows) {
   return rows.map(({ fields }) => {
     const identity = GET_IDENTITY_BY_KIND[kind](fields);
     occurrenceCounts.set(identity, (occurrenceCounts.get(identity) ?? 0) + 1);
-    const hash = createHash('sha256').update([kind, identity, occurrenceCounts.get(identity)].join('\n'));
-    return { fingerprint: hash.digest('hex').slice(0, 24), fields };
+    const digest = hash('sha256', [kind, identity, occurrenceCounts.get(identity)].join('\n'));
+    return { fingerprint: digest.slice(0, 24), fields };
   });
 }
 
