@@ -6,6 +6,7 @@ import EmptyState from './EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import LoadMoreButton from './LoadMoreButton';
 import QueryView from './QueryView';
+import { SCROLL_REGION_PROPS } from './scrollRegion';
 import Stack from './Stack';
 
 /**
@@ -31,12 +32,12 @@ export default function RecordList({
 
   return (
     <FlatList
+      {...SCROLL_REGION_PROPS}
       data={records}
       renderItem={renderItem}
       keyExtractor={getKey}
       initialNumToRender={14}
       windowSize={5}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       onEndReached={() => query.hasMore && records.length === query.data.length && query.loadMore()}
       onEndReachedThreshold={0.3}

@@ -9,6 +9,7 @@ import useIsWide from '../../hooks/useIsWide';
 import { focusScreen } from '../../services/keyboardFocus';
 import Button from '../Button';
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from '../FloatingButton';
+import { SCROLL_REGION_PROPS } from '../scrollRegion';
 import Stack from '../Stack';
 import BandHeader from './BandHeader';
 import StackHeader from './StackHeader';
@@ -70,7 +71,7 @@ export default function Screen({
       </View>
       <View style={styles.body}>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <ScrollView {...SCROLL_REGION_PROPS}>
             <Stack
               style={[columnStyle, styles.content, styles.scrolled, hasFloatingButton && styles.aboveFloatingButton]}
             >

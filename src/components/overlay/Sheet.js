@@ -10,6 +10,7 @@ import AppText from '../AppText';
 import GestureRoot from '../frame/GestureRoot';
 import IconButton from '../IconButton';
 import Row from '../Row';
+import { SCROLL_REGION_PROPS } from '../scrollRegion';
 import Stack from '../Stack';
 import FeedbackHost from './FeedbackHost';
 import SheetShownContext from './SheetShownContext';
@@ -63,7 +64,7 @@ export default function Sheet({ title, subtitle, onClose, footer, isScrollable =
             </Row>
             <SheetShownContext value={isShown}>
               {isScrollable ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                <ScrollView {...SCROLL_REGION_PROPS} contentContainerStyle={styles.body}>
                   {children}
                 </ScrollView>
               ) : (

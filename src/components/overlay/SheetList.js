@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import AppText from '../AppText';
 import Divider from '../Divider';
+import { SCROLL_REGION_PROPS } from '../scrollRegion';
 
 const ROWS_PER_STEP = 25;
 
@@ -21,7 +22,7 @@ export default function SheetList({ items, getKey = (item) => item.id, renderRow
   }
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" onScroll={handleScroll} scrollEventThrottle={100}>
+    <ScrollView {...SCROLL_REGION_PROPS} onScroll={handleScroll} scrollEventThrottle={100}>
       {items.slice(0, rowCount).map((item, index) => (
         <Fragment key={getKey(item, index)}>
           {index > 0 && <Divider />}
