@@ -30,7 +30,10 @@ export function prorateByQuantity(amount, partQuantity, wholeQuantity) {
   return prorateAmount(amount, toThousandths(partQuantity), toThousandths(wholeQuantity));
 }
 
+/** Groups thousands with a no-break space, because "1,250" would also read as a quantity with three decimals. */
 export function formatQuantity(quantity, unit) {
-  const text = String(quantity).replace('-', '−');
+  const text = String(quantity)
+    .replace('-', '−')
+    .replace(/\B(?=(\d{3})+\b)/g, '\u00a0');
   return unit ? `${text} ${unit}` : text;
 }

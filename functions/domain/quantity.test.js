@@ -1,4 +1,4 @@
-import { multiplyByQuantity, multiplyQuantities, sumQuantities } from './quantity.js';
+import { formatQuantity, multiplyByQuantity, multiplyQuantities, sumQuantities } from './quantity.js';
 
 test('sumQuantities takes 0.1 from 0.3 three times and leaves exactly 0', () => {
   expect(sumQuantities([0.3, -0.1, -0.1, -0.1])).toBe(0);
@@ -10,4 +10,13 @@ test('multiplyQuantities has no floating-point error', () => {
 
 test('multiplyByQuantity rounds half-up to minor units', () => {
   expect(multiplyByQuantity(999, 1.5)).toBe(1499);
+});
+
+test.each([
+  [999, '999 ml'],
+  [0.125, '0.125 ml'],
+  [1250, '1\u00a0250 ml'],
+  [-1_234_567.125, '−1\u00a0234\u00a0567.125 ml'],
+])('formatQuantity writes %p as %p', (quantity, expected) => {
+  expect(formatQuantity(quantity, 'ml')).toBe(expected);
 });
