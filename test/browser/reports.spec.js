@@ -43,9 +43,9 @@ test.describe('with two days of sales', () => {
   test('the report shows the figures of the range', async ({ page }) => {
     const expectedFigures = [
       '₫5,980,000 Profit',
-      'Tax Was ₫0 −₫430,000',
-      'Tips for the team Was ₫0 ₫50,000',
-      'Money received Was ₫0 ₫6,110,000',
+      'Tax −₫430,000',
+      'Tips for the team ₫50,000',
+      'Money received ₫6,110,000',
       'Hot stone massage ₫680,000 3 sold · Plus ₫940,000 from courses and prepaid',
       '0–30 days ₫200,000',
       'Stock value At average cost ₫900,000',
@@ -74,12 +74,12 @@ test.describe('with two days of sales', () => {
     const recordByFigure = {
       'Laundry ₫150,000': 'Laundry Today · Drawer −₫150,000',
       'Argan oil': 'Invoice 3',
-      'Other income Was': 'Room or chair hire Today · Drawer +₫300,000',
+      'Other income ₫': 'Room or chair hire Today · Drawer +₫300,000',
       'Debts written off': 'Invoice 3 ₫70,000',
       'Tips for the team': 'Invoice 3 · Cash ₫50,000',
       'Money received': 'Invoice 6 · Transfer ₫140,000',
-      'New Was': 'Linh Tran Yesterday · Invoice 1',
-      'Returning Was': 'Linh Tran Today · Invoice 5',
+      'New 1': 'Linh Tran Yesterday · Invoice 1',
+      'Returning 1': 'Linh Tran Today · Invoice 5',
       'Unused card value': /Linh Tran.* of \d+ left/,
     };
 

@@ -15,9 +15,10 @@ import { describeCardPaid, describeChange } from './reportText';
 export default function BreakdownRows({ rows, onOpen }) {
   const { business, formatMoney } = useSalon();
   const largestAmount = Math.max(1, ...rows.map((row) => row.amount));
+  const hasPreviousAmounts = rows.some((row) => row.previousAmount);
 
   function renderRow({ id, label, amount, qty, cardPaid, previousAmount, route }) {
-    const hasComparison = previousAmount !== undefined && (amount !== 0 || previousAmount !== 0);
+    const hasComparison = hasPreviousAmounts && (amount !== 0 || previousAmount !== 0);
     const caption = joinCaption(
       qty && `${formatQuantity(qty)} sold`,
       cardPaid && describeCardPaid({ amount, cardPaid }, business),
