@@ -3,14 +3,17 @@ import Screen from '../../../components/frame/Screen';
 import Grid from '../../../components/Grid';
 import QueryView from '../../../components/QueryView';
 import useAppNavigation from '../../../hooks/useAppNavigation';
+import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useOpenRequests from '../../../hooks/useOpenRequests';
 import useSalon from '../../../hooks/useSalon';
+import { combineQueries } from '../../../utils/combineQueries';
 import RequestCard from './RequestCard';
 
 export default function RequestsScreen() {
   const { business, hasPermission } = useSalon();
   const { openScreen } = useAppNavigation();
   const requestsQuery = useOpenRequests();
+  const directory = useCustomerDirectory();
   const requestCount = requestsQuery.data?.length;
 
   const emptyState = business.onlineBooking
@@ -24,7 +27,7 @@ export default function RequestsScreen() {
         },
       };
 
-  function renderRequests(requests) {
+  function renderRequests({ requests }) {
     if (requests.length === 0) return <EmptyState icon="time" hue="orange" {...emptyState} />;
     return (
       <Grid>
@@ -40,7 +43,7 @@ export default function RequestsScreen() {
       title="Requests"
       subtitle={requestCount ? `${requestCount} waiting for an answer` : 'From the customer app'}
     >
-      <QueryView query={requestsQuery}>{renderRequests}</QueryView>
+      <QueryView query={combineQueries({ requests: requestsQuery, directory })}>{renderRequests}</QueryView>
     </Screen>
   );
 }
