@@ -222,6 +222,17 @@ test.describe('at the desk', () => {
       { name: 'Argan oil', qty: 2 },
     ]);
   });
+
+  test('“Cash received” stays in view as the cart grows', async ({ page, openApp, salon }) => {
+    const productNames = ['Argan oil', 'Day cream', 'Shampoo', 'Serum', 'Candle'];
+    await Promise.all(productNames.map((name) => addProduct(salon, { name })));
+    await openApp('/checkout');
+    await page.getByRole('radio', { name: 'Products' }).click();
+
+    for (const name of productNames) await page.getByRole('button', { name }).click();
+
+    await expect(page.getByRole('textbox', { name: 'Cash received' })).toBeInViewport();
+  });
 });
 
 test('rotating a tablet keeps what was typed into an open sheet', async ({ page, openApp }) => {

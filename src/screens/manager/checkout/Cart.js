@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Button from '../../../components/Button';
@@ -16,6 +16,11 @@ import PaymentModes from './PaymentModes';
 import UnbilledVisits from './UnbilledVisits';
 import useTill from './useTill';
 
+/** Waits a frame, so that new content has been laid out. */
+function scrollToEnd(scrollViewRef) {
+  requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+}
+
 /**
  * The payment methods stay beside the main button, so that a long cart cannot hide which one is selected.
  * `onAddItem` opens the catalog where it is not already beside the cart.
@@ -24,13 +29,22 @@ export default function Cart({ onAddItem }) {
   const dispatch = useDispatch();
   const scrollViewRef = useRef(null);
   const { cart, preview, isCharging } = useTill();
-  const hasLines = preview.lines.length > 0;
+  const lineCount = preview.lines.length;
+  const hasLines = lineCount > 0;
   const needsPayment = preview.amountToPay > 0;
   const updatePayment = (changes) => dispatch(cartActions.updatePayment(changes));
 
+  // Beside the catalog, the cart is tall enough to show an added line together with the totals and the payment.
+  const isBesideCatalog = !onAddItem;
+  const previousLineCountRef = useRef(lineCount);
+  useEffect(() => {
+    if (isBesideCatalog && lineCount > previousLineCountRef.current) scrollToEnd(scrollViewRef);
+    previousLineCountRef.current = lineCount;
+  }, [isBesideCatalog, lineCount]);
+
   function chooseMode(mode) {
     updatePayment({ mode });
-    requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+    scrollToEnd(scrollViewRef);
   }
 
   return (
