@@ -7,11 +7,12 @@ import Row from './Row';
  * Chips that wrap. With `isScrollable` they scroll sideways on a phone instead, but never on the desk, where a mouse
  * could not reach them. `isFullBleed` lets them scroll through the page's gutters.
  */
-export default function ChipRow({ isScrollable = false, isFullBleed = false, ...rowProps }) {
+export default function ChipRow({ isScrollable = false, isFullBleed = false, scrollViewRef, ...rowProps }) {
   const isWide = useIsWide();
   if (isWide || !isScrollable) return <Row wrap {...rowProps} />;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

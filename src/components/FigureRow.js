@@ -9,6 +9,8 @@ import Touchable from './Touchable';
 // Three ten-digit amounts fit a phone only in the smaller type.
 const MAX_LARGE_VALUE_LENGTH = 10;
 
+const isLongValue = (value) => String(value).replaceAll(' ', '').length > MAX_LARGE_VALUE_LENGTH;
+
 /**
  * Two to four figures side by side: `[{ label, value, color, onPress }]`. Falsy entries are skipped.
  * A figure too wide for its share wraps the row, so that an amount never breaks between digits.
@@ -16,7 +18,7 @@ const MAX_LARGE_VALUE_LENGTH = 10;
 export default function FigureRow({ figures }) {
   const visibleFigures = figures.filter(Boolean);
   const isWide = useIsWide();
-  const hasLongValue = !isWide && visibleFigures.some(({ value }) => String(value).length > MAX_LARGE_VALUE_LENGTH);
+  const hasLongValue = !isWide && visibleFigures.some(({ value }) => isLongValue(value));
   const minWidth = `${Math.floor(99 / visibleFigures.length)}%`;
   return (
     <View style={styles.card}>

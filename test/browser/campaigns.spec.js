@@ -26,6 +26,12 @@ test('a campaign to three customers, one opted out, previews a count of two', as
   await expect(page.getByRole('dialog')).toContainText('Kit Lane');
 });
 
+test('the preview of an offer asks for its voucher', async ({ page, openApp }) => {
+  await openApp('/campaigns/edit?template=offer');
+
+  await expect(getVisibleText(page, 'show the code [choose a voucher]')).toBeVisible();
+});
+
 test('a campaign reaches each recipient once through the task queue', async ({ page, openApp, salon }) => {
   test.slow();
   const customers = await addSubscribers(salon, 2);

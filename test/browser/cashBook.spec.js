@@ -121,7 +121,7 @@ test('closing the day prints a summary with the shortage and the deposit', async
   await page.getByLabel('Counted cash').fill('970000');
   await page.getByLabel('Goes to the bank').fill('700000');
   await page.getByRole('button', { name: 'Close the day' }).click();
-  await page.getByRole('button', { name: 'Record and close' }).click();
+  await page.getByRole('button', { name: 'Close anyway' }).click();
   await page.getByRole('button', { name: 'Print summary' }).click();
 
   await expect(getPrintedPage(page)).toContainText(

@@ -96,3 +96,11 @@ test('a column that was scrolled out of view returns once the window fits them a
 
   await expect(getSlot(page, 'Dana Diaz', '15:00')).toBeAttached();
 });
+
+test('Working hours scrolls to the chip of the member that it opens on', async ({ page, openApp, salon }) => {
+  await page.setViewportSize({ width: 280, height: 740 });
+
+  await openApp(`/calendar/hours?staffId=${salon.staff.practitioner.id}`);
+
+  await expect(page.getByRole('radio', { name: 'Priya Patel' })).toBeInViewport({ ratio: 0.99 });
+});

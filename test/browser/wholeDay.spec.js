@@ -155,7 +155,7 @@ async function closeDrawer(page) {
   await page.getByLabel('Counted cash').fill('1750000');
   await page.getByLabel('Goes to the bank').fill('1000000');
   await clickButton(page, 'Close the day');
-  await clickButton(page, 'Record and close');
+  await clickButton(page, 'Close anyway');
 
   await clickButton(page, 'Print summary');
   await expectPrintedRows(page, ['₫30,000 short', 'Left in the drawer ₫750,000']);
@@ -172,13 +172,13 @@ async function expectReportFigures(page) {
   await openMenuItem(page, 'Reports');
 
   const figures = [
-    'Revenue Was ₫0 ₫2,704,000', // 2,160,000 + 764,000 − 220,000
-    'Tax Was ₫0 −₫204,000', // 160,000 + 24,000 + 40,000 − 20,000
-    'Expenses Was ₫0 −₫30,000', // The drawer's shortage
+    'Revenue ₫2,704,000', // 2,160,000 + 764,000 − 220,000
+    'Tax −₫204,000', // 160,000 + 24,000 + 40,000 − 20,000
+    'Expenses −₫30,000', // The drawer's shortage
     '₫2,470,000 Profit',
-    'Tips for the team Was ₫0 ₫50,000',
-    'Money received Was ₫0 ₫2,094,000', // 2,704,000 + 50,000 − 660,000
-    'Paid by course and prepaid cards Was ₫0 ₫540,000',
+    'Tips for the team ₫50,000',
+    'Money received ₫2,094,000', // 2,704,000 + 50,000 − 660,000
+    'Paid by course and prepaid cards ₫540,000',
   ];
   for (const name of figures) await expect(page.getByRole('button', { name }).first()).toBeVisible();
 }

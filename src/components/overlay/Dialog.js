@@ -1,12 +1,20 @@
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import palette from '../../constants/palette';
+import useIsWide from '../../hooks/useIsWide';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
+import Stack from '../Stack';
+
+// On a phone, a longer label would wrap in half of the dialog's width.
+const MAX_SHORT_LABEL_LENGTH = 13;
 
 export default function Dialog({ title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }) {
+  const isWide = useIsWide();
+  const hasLongLabel = [confirmLabel, cancelLabel].some((label) => label?.length > MAX_SHORT_LABEL_LENGTH);
+  const ButtonLayout = hasLongLabel && !isWide ? Stack : ButtonRow;
   return (
     <Modal
       transparent
@@ -23,14 +31,14 @@ export default function Dialog({ title, message, confirmLabel, cancelLabel, isDe
           <ScrollView>
             <AppText color="secondary">{message}</AppText>
           </ScrollView>
-          <ButtonRow>
+          <ButtonLayout>
             {cancelLabel ? <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} /> : null}
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
               onPress={() => onAnswer(true)}
             />
-          </ButtonRow>
+          </ButtonLayout>
         </Card>
       </View>
     </Modal>

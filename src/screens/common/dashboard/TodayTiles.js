@@ -14,16 +14,23 @@ export default function TodayTiles({ appointments, extraTile }) {
 
   const canManageStock = hasPermission('manageStock');
   const countAppointments = (isCounted) => appointments?.filter(isCounted).length;
+  const appointmentCount = countAppointments(({ status }) => status !== 'cancelled');
 
   return (
     <Grid columns={2} wideColumns={canManageStock ? 4 : 2}>
       <StatTile
         icon="calendar"
-        label="Appointments"
-        value={countAppointments(({ status }) => status !== 'cancelled')}
+        label={appointmentCount === 1 ? 'Appointment' : 'Appointments'}
+        value={appointmentCount}
         onPress={() => openScreen('Calendar')}
       />
-      <StatTile icon="time" hue="orange" label="Requests" value={requestCount} onPress={() => openScreen('Requests')} />
+      <StatTile
+        icon="time"
+        hue="orange"
+        label={requestCount === 1 ? 'Request' : 'Requests'}
+        value={requestCount}
+        onPress={() => openScreen('Requests')}
+      />
       {canManageStock && (
         <StatTile
           icon="cube"

@@ -28,7 +28,7 @@ export default function BreakdownSheet({ breakdown: { kind, ...filter }, onClose
       {kind === 'shifts' ? (
         <MonthShifts staffId={filter.staffId} month={filter.month} />
       ) : (
-        <CommissionLines filter={{ ...filter, purpose: kind }} />
+        <CommissionLines filter={{ ...filter, purpose: kind }} isInSheet />
       )}
     </Sheet>
   );

@@ -14,7 +14,7 @@ const EMPTY_STATE_BY_PURPOSE = {
 };
 
 /** The invoice lines behind a commission or tips figure. `filter` holds the options of `buildCommissionsQuery`. */
-export default function CommissionLines({ filter, pageSize }) {
+export default function CommissionLines({ filter, pageSize, isInSheet }) {
   const { business, today, formatMoney, hasPermission } = useSalon();
   const { openScreen } = useAppNavigation();
   const query = usePagedQuery(buildCommissionsQuery({ ...filter, timezone: business.timezone }), pageSize);
@@ -34,5 +34,5 @@ export default function CommissionLines({ filter, pageSize }) {
     );
   }
 
-  return <PagedListCard query={query} renderRow={renderLine} empty={emptyState} />;
+  return <PagedListCard query={query} renderRow={renderLine} empty={emptyState} isInSheet={isInSheet} />;
 }

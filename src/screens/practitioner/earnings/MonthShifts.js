@@ -19,6 +19,7 @@ export default function MonthShifts({ staffId, month }) {
       query={{ ...query, data: query.data && sortBy(query.data, [(shift) => shift.clockIn, 'desc']) }}
       renderRow={(shift) => <ShiftRow shift={shift} now={now} />}
       empty={NO_SHIFTS_STATE}
+      isInSheet
     />
   );
 }

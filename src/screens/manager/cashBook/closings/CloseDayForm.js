@@ -34,7 +34,7 @@ export default function CloseDayForm({ drawer, lastClosing }) {
     return askConfirmation({
       title: `The drawer is ${describeDifference(difference, business).label}`,
       message: `The difference will be recorded as ${difference < 0 ? 'an expense' : 'other income'}.`,
-      confirmLabel: 'Record and close',
+      confirmLabel: 'Close anyway',
       cancelLabel: 'Count again',
     });
   }
