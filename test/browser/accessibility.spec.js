@@ -1,8 +1,8 @@
 import axe from 'axe-core';
+import { SCENARIOS } from '../scenarios/index.js';
 import { getCasePath, SCREEN_CASES } from '../screens/index.js';
 import { reopenSignedIn, waitForLoadingToEnd, waitForScreen } from './appDriver.js';
 import { expect, isolatedTest, test } from './fixtures.js';
-import { OPEN_SIGN_IN_STEP_BY_NAME } from './signInSteps.js';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
@@ -43,10 +43,28 @@ for (const screenCase of SCREEN_CASES) {
   }
 }
 
-for (const [name, openStep] of Object.entries(OPEN_SIGN_IN_STEP_BY_NAME)) {
-  isolatedTest(`${name} has no serious accessibility violation`, async ({ page }) => {
-    await openStep(page);
+for (const { name, open, needsOwnPage } of SCENARIOS) {
+  const scenarioTest = needsOwnPage ? isolatedTest : test;
+  scenarioTest(`${name} has no serious accessibility violation`, async ({ page, salon }) => {
+    if (needsOwnPage) await page.goto('/');
+
+    await open(page, salon);
 
     expect(await listSeriousViolations(page)).toEqual([]);
   });
 }
+
+test('a list that overflows and holds no control has no serious accessibility violation', async ({
+  page,
+  demoSalon,
+}) => {
+  await page.setViewportSize({ width: 390, height: 120 });
+
+  await openCase(
+    page,
+    demoSalon,
+    SCREEN_CASES.find(({ name }) => name === 'ChartAccessLog'),
+  );
+
+  expect(await listSeriousViolations(page)).toEqual([]);
+});

@@ -2,10 +2,8 @@ import { expect, test as baseTest } from '@playwright/test';
 import { setTimeout } from 'node:timers/promises';
 import { findDemoSalon } from '../../dev/demo/demoSalon.js';
 import { APP_URL } from '../../dev/environment.js';
-import { findMiddayTimezone } from '../../dev/middayTimezone.js';
-import { getDay } from '../../functions/domain/time/zonedTime.js';
-import { createAuthUsers, createTestSalon } from '../support/testSalon.js';
 import { openSignedIn, reopenSignedIn } from './appDriver.js';
+import { createBrowserSalon } from './browserSalon.js';
 
 const STOP_LISTENERS_TIMEOUT_MS = 1000;
 
@@ -32,13 +30,8 @@ export const isolatedTest = baseTest.extend({
   /** Override with `test.use({ businessFields })`. */
   businessFields: [{}, { option: true }],
 
-  /** A new test salon, with its `today` and `timezone`. It is midday there, so no test runs across midnight. */
   async salon({ businessFields }, provide) {
-    const now = Date.now();
-    const { timezone = findMiddayTimezone(now) } = businessFields;
-    const salon = await createTestSalon({ now, ...businessFields, timezone });
-    await createAuthUsers(salon);
-    await provide({ ...salon, timezone, today: getDay(now, timezone) });
+    await provide(await createBrowserSalon(businessFields));
   },
 
   async openApp({ page, salon }, provide) {

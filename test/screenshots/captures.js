@@ -1,7 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import { hasPermission } from '../../functions/domain/permissions.js';
-import { reopenSignedIn, resetApp, waitForScreen } from '../browser/appDriver.js';
-import { OPEN_SIGN_IN_STEP_BY_NAME } from '../browser/signInSteps.js';
+import { reopenSignedIn, waitForScreen } from '../browser/appDriver.js';
+import { createBrowserSalon } from '../browser/browserSalon.js';
+import { SCENARIOS } from '../scenarios/index.js';
 import { getCasePath, SCREEN_CASES } from '../screens/index.js';
 
 const ROUTES_DIRECTORY = new URL('../../src/navigation/routes/', import.meta.url);
@@ -41,7 +42,7 @@ function listCaseCaptures({ salonName, salon, demoSalon, as }, screenCase) {
   return [screenCapture, ...stateCaptures];
 }
 
-/** A capture is `{ directory, name, openScreen(page), enterState(page), isOptional }`. */
+/** A capture is `{ directory, name, openScreen(page), enterState(page), isOptional, needsOwnPage }`. */
 export function listSalonCaptures({ salonName, salon, demoSalon, aliases }) {
   // A computed path leads to a record, and the empty salon has none.
   const screenCases = SCREEN_CASES.filter(({ path }) => salonName !== 'empty' || typeof path === 'string');
@@ -52,13 +53,11 @@ export function listSalonCaptures({ salonName, salon, demoSalon, aliases }) {
   );
 }
 
-export function listSignInCaptures() {
-  return Object.entries(OPEN_SIGN_IN_STEP_BY_NAME).map(([name, openStep]) => ({
-    directory: 'sign-in',
+export function listScenarioCaptures() {
+  return SCENARIOS.map(({ name, open, needsOwnPage }) => ({
+    directory: 'scenarios',
     name,
-    async openScreen(page) {
-      await resetApp(page);
-      await openStep(page);
-    },
+    openScreen: async (page) => open(page, await createBrowserSalon()),
+    needsOwnPage,
   }));
 }

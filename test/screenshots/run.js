@@ -9,7 +9,7 @@ import { startBackend } from '../../dev/stack/backend.js';
 import { getChromiumOptions } from '../../dev/stack/chromium.js';
 import { runScript } from '../../dev/stack/runScript.js';
 import { buildWebApp, serveWebApp } from '../../dev/stack/webBuild.js';
-import { listSalonCaptures, listSignInCaptures } from './captures.js';
+import { listSalonCaptures, listScenarioCaptures } from './captures.js';
 import { runCapture } from './runCapture.js';
 import { CREATE_SALON_BY_NAME } from './salons.js';
 
@@ -42,7 +42,7 @@ await runScript(async (onExit) => {
   const browser = await chromium.launch(getChromiumOptions());
   onExit(() => browser.close());
 
-  const captures = listSignInCaptures();
+  const captures = listScenarioCaptures();
   const aliases = options['one-role'] ? null : options.as.split(',');
   for (const salonName of options.salons.split(',')) {
     const salon = await CREATE_SALON_BY_NAME[salonName](demoSalon);

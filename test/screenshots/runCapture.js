@@ -54,13 +54,15 @@ async function saveScreenshots(page, filePrefix, { sizes, textScale }) {
 /** Resolves to `captured`, `absent` or `failed`. Reuses one of `idlePages`, because a page load costs the most. */
 export async function runCapture({ browser, idlePages, settings }, capture) {
   const filePrefix = `${settings.outputDirectory}/${capture.directory}/${capture.name}`;
-  const page = idlePages.pop() ?? (await openPage(browser, settings));
+  const idlePage = capture.needsOwnPage ? undefined : idlePages.pop();
+  const page = idlePage ?? (await openPage(browser, settings));
   try {
     await page.setViewportSize(PHONE_VIEWPORT);
     await capture.openScreen(page);
     const isPresent = await tryEnterState(page, capture);
     if (isPresent) await saveScreenshots(page, filePrefix, settings);
-    idlePages.push(page);
+    if (capture.needsOwnPage) await page.close();
+    else idlePages.push(page);
     return isPresent ? 'captured' : 'absent';
   } catch (error) {
     console.error(`${filePrefix}: ${error.message.split('\n')[0]}`);

@@ -1,0 +1,54 @@
+import { reopenSignedIn, waitForScreen } from '../browser/appDriver.js';
+import { addToCart, getChargeButton } from '../browser/tillDriver.js';
+import { addProduct } from '../support/inventoryBuilders.js';
+import { blockCommand, LONG_NAME, TEN_DIGIT_AMOUNT, waitForDialog } from './setup.js';
+
+async function chargeOutOfStockProduct(page, salon) {
+  await addProduct(salon, { name: LONG_NAME, price: TEN_DIGIT_AMOUNT, stock: 0 });
+  await reopenSignedIn(page, salon, { path: '/checkout', as: 'manager' });
+  await addToCart(page, LONG_NAME);
+  await Promise.all([page.waitForRequest('**/runCommand'), getChargeButton(page).click()]);
+}
+
+/** Restarts the app at `path` while a checkout is on its way to the server. */
+async function interruptCheckout(page, salon, path) {
+  await blockCommand(page, 'checkout');
+  await chargeOutOfStockProduct(page, salon);
+  await page.goto(new URL(path, page.url()).href);
+}
+
+export default [
+  {
+    name: 'Checkout-sellAnyway',
+    async open(page, salon) {
+      await chargeOutOfStockProduct(page, salon);
+      await waitForDialog(page, 'Check before you go on');
+    },
+  },
+  {
+    name: 'Checkout-pending',
+    needsOwnPage: true,
+    async open(page, salon) {
+      await blockCommand(page, 'resolveCheckout');
+      await interruptCheckout(page, salon, '/checkout');
+      await waitForScreen(page, 'Checking your last sale');
+    },
+  },
+  {
+    name: 'Checkout-notCharged',
+    needsOwnPage: true,
+    async open(page, salon) {
+      await interruptCheckout(page, salon, '/checkout');
+      await waitForDialog(page, 'Nothing was charged');
+    },
+  },
+  {
+    name: 'Settings-unconfirmedSale',
+    needsOwnPage: true,
+    async open(page, salon) {
+      await interruptCheckout(page, salon, '/settings');
+      await page.getByRole('button', { name: 'Sign out' }).click();
+      await waitForDialog(page, 'Your last sale is not confirmed');
+    },
+  },
+];
