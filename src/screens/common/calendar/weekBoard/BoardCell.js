@@ -1,5 +1,4 @@
 import { joinCaption } from '@bluebell/functions/domain/text';
-import { MINUTES_PER_DAY } from '@bluebell/functions/domain/time/durations';
 import { formatDay } from '@bluebell/functions/domain/time/timeText';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -10,9 +9,8 @@ import palette from '../../../../constants/palette';
 import useCustomerDirectory from '../../../../hooks/useCustomerDirectory';
 import { formatPeriod, formatUnavailablePeriod } from '../../../manager/schedules/scheduleText';
 import AppointmentButton from '../grid/AppointmentButton';
-import { getTileFrame } from './boardLayout';
-
-const isWholeDay = ({ startMinute, endMinute }) => endMinute - startMinute === MINUTES_PER_DAY;
+import { getFreeTileFrame, getTileFrame } from './boardLayout';
+import { isWholeDay } from './freeTimeText';
 
 function formatAbsence(periods) {
   const wholeDayPeriod = periods.find(isWholeDay);
@@ -24,14 +22,14 @@ function formatAbsence(periods) {
 /** One person's day on the week board. A tap beside its appointments books that person on that day. */
 function BoardCell({ column, isWritable, onFreePress, onAppointmentPress, ...frame }) {
   const { getName } = useCustomerDirectory();
-  const { day, member, blocks, unavailablePeriods } = column;
-  const absenceText = formatAbsence(unavailablePeriods);
+  const { day, member, blocks, unavailablePeriods, freeTimeText } = column;
+  const availabilityText = freeTimeText ?? formatAbsence(unavailablePeriods);
 
   return (
     <View style={[styles.cell, frame]}>
       <Pressable
         role="button"
-        aria-label={joinCaption(`Book ${member.name} on ${formatDay(day, 'EEEE')}`, absenceText)}
+        aria-label={joinCaption(`Book ${member.name} on ${formatDay(day, 'EEEE')}`, availabilityText)}
         tabIndex={-1}
         disabled={!isWritable}
         onPress={() => onFreePress(column)}
@@ -41,10 +39,10 @@ function BoardCell({ column, isWritable, onFreePress, onAppointmentPress, ...fra
           (pressed || hovered) && styles.highlighted,
         ]}
       >
-        <View style={[styles.freeTile, getTileFrame(blocks.length, frame.width)]}>
-          {absenceText ? (
+        <View style={[styles.freeTile, getFreeTileFrame(column, frame.width)]}>
+          {availabilityText ? (
             <AppText variant="caption" color="secondary" numberOfLines={2} allowFontScaling={false}>
-              {absenceText}
+              {availabilityText}
             </AppText>
           ) : (
             <Icon name="add" size={16} color="muted" />

@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { clamp } from 'remeda';
 import palette from '../../../../constants/palette';
+import useNow from '../../../../hooks/useNow';
+import useSalon from '../../../../hooks/useSalon';
 import useWriteBlockReason from '../../../../hooks/useWriteBlockReason';
 import { findColumnIndex } from '../grid/columns';
 import DayHeader from '../grid/DayHeader';
@@ -11,14 +13,23 @@ import useGridViewport from '../grid/useGridViewport';
 import useScrollTarget from '../grid/useScrollTarget';
 import BoardCell from './BoardCell';
 import { createBoardLayout } from './boardLayout';
+import { formatFreeTime } from './freeTimeText';
 import useMountedRows from './useMountedRows';
 
-/** A week with a column per person and a row per day. Each cell lists its appointments in order of time. */
+/**
+ * A week with a column per person and a row per day. Each cell lists its appointments in order of time.
+ * One person's cells are wide enough to list their free time too.
+ */
 export default function WeekBoard({ columns, staff, focus, isLoaded, onDrop, onSwipe, ...pressHandlers }) {
   const isWritable = useWriteBlockReason() === null;
+  const { timezone } = useSalon().business;
+  const now = useNow();
+  const addFreeTimeText = (column) => ({ ...column, freeTimeText: formatFreeTime(column, { now, timezone }) });
+  const boardColumns = isLoaded && staff.length === 1 ? columns.map(addFreeTimeText) : columns;
+
   const viewport = useGridViewport();
   const columnWidth = getColumnWidth('board', staff.length, viewport.width);
-  const layout = createBoardLayout(columns, { staffCount: staff.length, columnWidth, minHeight: viewport.height });
+  const layout = createBoardLayout(boardColumns, { staffCount: staff.length, columnWidth, minHeight: viewport.height });
   const mountedIndexes = viewport.listMountedColumnIndexes(staff.length, columnWidth);
   const mountedRows = useMountedRows(layout.rows, viewport);
 

@@ -23,10 +23,18 @@ export function getTileFrame(tileIndex, columnWidth) {
   };
 }
 
+/** The tile after a cell's appointments. With a `freeTimeText` it takes a whole line. */
+export function getFreeTileFrame({ blocks, freeTimeText }, columnWidth) {
+  if (!freeTimeText) return getTileFrame(blocks.length, columnWidth);
+  const laneCount = countLanes(columnWidth);
+  const nextLineIndex = Math.ceil(blocks.length / laneCount) * laneCount;
+  return { ...getTileFrame(nextLineIndex, columnWidth), width: columnWidth - 2 * TILE_GAP };
+}
+
 /** A row fits its fullest cell, plus one free tile for booking. */
 function getContentHeight(columns, columnWidth) {
-  const freeTile = getTileFrame(Math.max(...columns.map(({ blocks }) => blocks.length)), columnWidth);
-  return Math.max(MIN_ROW_HEIGHT, freeTile.top + freeTile.height + TILE_GAP);
+  const freeTileTop = Math.max(...columns.map((column) => getFreeTileFrame(column, columnWidth).top));
+  return Math.max(MIN_ROW_HEIGHT, freeTileTop + TILE_HEIGHT + TILE_GAP);
 }
 
 /** Lists `{ day, columns, top, height }`. The rows share whatever their content leaves of `minHeight`. */
