@@ -25,8 +25,8 @@ async function queueClockIn(page) {
   await expect(getVisibleText(page, 'Saved on this device')).toBeVisible();
 }
 
-function clockInOnAnotherDevice(salon) {
-  const input = { staffId: salon.staff.practitioner.id, direction: 'in', at: salon.clock.now - HOUR_MS };
+function clockInOnAnotherDevice(salon, hoursAgo = 1) {
+  const input = { staffId: salon.staff.practitioner.id, direction: 'in', at: salon.clock.now - hoursAgo * HOUR_MS };
   return salon.runCommand('recordClockEvent', input, { as: 'practitioner' });
 }
 
@@ -96,4 +96,10 @@ test('after expiry an open shift can be closed, but no new one opened', async ({
 
   await expect.poll(() => salon.listRecords('timeEntries')).toMatchObject([{ clockOut: expect.any(Number) }]);
   await expect(getVisibleText(page, 'Paused while Bluebell is read-only')).toBeVisible();
+});
+
+test('a shift left open overnight says what to do', async ({ page, salon }) => {
+  await clockInOnAnotherDevice(salon, 17);
+
+  await expect(getVisibleText(page, 'Forgot to clock out?')).toBeVisible();
 });

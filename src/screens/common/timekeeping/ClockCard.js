@@ -1,11 +1,14 @@
+import { isLongShift } from '@bluebell/functions/domain/timekeeping/shifts';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import IconBadge from '../../../components/IconBadge';
+import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import { SPACE } from '../../../constants/layout';
+import useNow from '../../../hooks/useNow';
 import useSalon from '../../../hooks/useSalon';
 import ClockQueueNotices from './ClockQueueNotices';
 import RunningTime from './RunningTime';
@@ -15,7 +18,9 @@ import useClock from './useClock';
 export default function ClockCard() {
   const { business, today, isReadOnly } = useSalon();
   const { clockedInAt, isLoading, isBusy, toggleClock } = useClock();
+  const now = useNow();
   const isClockedIn = clockedInAt !== null;
+  const isOverdue = isClockedIn && isLongShift({ clockIn: clockedInAt, clockOut: now });
   const idleTitle = isLoading ? 'Your shift' : 'Not clocked in';
   const idleCaption = isReadOnly ? 'Paused while Bluebell is read-only' : 'Works offline too';
 
@@ -40,6 +45,7 @@ export default function ClockCard() {
           onPress={toggleClock}
         />
       </Row>
+      {isOverdue && <Notice icon="flag" message="Forgot to clock out? Do it now, and tell the owner when you left." />}
       <ClockQueueNotices hasJustClocked={isBusy} />
     </Card>
   );
