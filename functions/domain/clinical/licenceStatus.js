@@ -14,9 +14,10 @@ export function getLicenceStatus(licence, today) {
   return daysLeft <= FIRST_WARNING_DAYS ? 'first_warning' : 'valid';
 }
 
-/** "ends in 14 days", "ends today" or "ended on 3 March 2027". */
+/** "ends in 14 days", "ends tomorrow", "ends today" or "ended on 3 March 2027". */
 export function formatLicenceExpiry(licence, today) {
   const daysLeft = countDaysBetween(today, licence.expiresAt);
   if (daysLeft < 0) return `ended on ${formatDay(licence.expiresAt)}`;
-  return daysLeft === 0 ? 'ends today' : `ends in ${formatCount(daysLeft, 'day')}`;
+  if (daysLeft === 0) return 'ends today';
+  return daysLeft === 1 ? 'ends tomorrow' : `ends in ${formatCount(daysLeft, 'day')}`;
 }

@@ -17,7 +17,7 @@ test.each([
 
 test.each([
   [14, 'ends in 14 days'],
-  [1, 'ends in 1 day'],
+  [1, 'ends tomorrow'],
   [0, 'ends today'],
   [-1, 'ended on 28 February 2027'],
 ])('a licence with %i days left is formatted as "%s"', (daysLeft, expectedText) => {

@@ -28,7 +28,7 @@ export default function LicenceWarnings({ staffId }) {
   }
 
   return doctors.map((doctor) => {
-    const notice = getLicenceNotice(doctor, { viewerId: member.id, today });
+    const notice = getLicenceNotice(doctor, { viewerId: member.id, canManage, today });
     return notice && <Notice key={doctor.id} {...notice} action={getAction(doctor)} />;
   });
 }

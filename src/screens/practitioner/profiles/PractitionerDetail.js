@@ -28,7 +28,9 @@ export default function PractitionerDetail({ practitioner }) {
 
   const isOwnProfile = practitioner.id === member.id;
   const showsVisits = isOwnProfile || hasPermission('manageAllAppointments');
-  const licenceNotice = practitioner.isDoctor && getLicenceNotice(practitioner, { viewerId: member.id, today });
+  const canManage = hasPermission('manageStaff');
+  const licenceNotice =
+    practitioner.isDoctor && getLicenceNotice(practitioner, { viewerId: member.id, canManage, today });
   const openForm = () => openScreen('PractitionerForm', { staffId: practitioner.id });
 
   return (
@@ -37,9 +39,7 @@ export default function PractitionerDetail({ practitioner }) {
       subtitle={practitioner.title}
       isNarrow={!showsVisits}
       actions={
-        (isOwnProfile || hasPermission('manageStaff')) && (
-          <IconButton icon="create" label="Edit profile" isWrite onPress={openForm} />
-        )
+        (isOwnProfile || canManage) && <IconButton icon="create" label="Edit profile" isWrite onPress={openForm} />
       }
     >
       {licenceNotice ? <Notice {...licenceNotice} /> : null}

@@ -64,7 +64,11 @@ export default function PractitionerForm({ practitioner }) {
       )}
       <Card title="Profile">
         <Grid>
-          <Field name="title" label="Title" placeholder="Such as Senior therapist" />
+          <Field
+            name="title"
+            label="Title"
+            placeholder={practitioner.isDoctor ? 'Such as Dermatologist' : 'Such as Senior therapist'}
+          />
           <Field name="specialties" label="Specialties" />
         </Grid>
         <Field

@@ -13,13 +13,18 @@ export function getLicenceBadge(licence, today) {
 }
 
 /** Returns the props of a Notice about `doctor`'s licence, or null when it needs no attention. */
-export function getLicenceNotice({ id, name, licence }, { viewerId, today }) {
+export function getLicenceNotice({ id, name, licence }, { viewerId, canManage, today }) {
   const status = getLicenceStatus(licence, today);
   if (status === 'valid') return null;
 
-  const subject = id === viewerId ? 'Your licence' : `The licence of ${name}`;
+  const isOwnLicence = id === viewerId;
+  const subject = isOwnLicence ? 'Your licence' : `The licence of ${name}`;
   const problem = `${subject} ${licence ? formatLicenceExpiry(licence, today) : 'is not on file'}.`;
   const isBlocking = status === 'missing' || status === 'expired';
-  const message = isBlocking ? `${problem} Clinical services need a valid one.` : problem;
-  return { message, hue: BADGE_BY_STATUS[status].hue, icon: 'ribbon' };
+  const sentences = [
+    problem,
+    isBlocking && 'Clinical services need a valid one.',
+    isOwnLicence && !canManage && `Ask the owner to record ${licence ? 'its renewal' : 'it'}.`,
+  ];
+  return { message: sentences.filter(Boolean).join(' '), hue: BADGE_BY_STATUS[status].hue, icon: 'ribbon' };
 }
