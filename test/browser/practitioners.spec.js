@@ -74,9 +74,11 @@ test('a row of the treatment register opens its signed note', async ({ page, ope
 test('a doctor prints their treatment register', async ({ page, openApp, salon }) => {
   const { id: appointmentId, customerId } = await addClinicalVisit(salon, { start: salon.clock.now });
   await addSignedNote(salon, { customerId, appointmentId, content: { procedure: 'One pass', lot: 'LOT-17' } });
+  await addSignedNote(salon, { customerId, content: { findings: 'Rosacea' } });
   await openApp('/practitioners/register', { as: 'doctor' });
 
   await page.getByRole('button', { name: 'Print register' }).click();
 
   await expect(getPrintedPage(page)).toContainText(/MD-20417.*Linh Tran.*One pass.*LOT-17/s);
+  await expect(getPrintedPage(page)).toContainText('Rosacea');
 });

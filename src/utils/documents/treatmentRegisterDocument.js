@@ -20,6 +20,7 @@ function renderLines(lines) {
 function listTreatmentLines({ content, amendments }) {
   if (!content) return ['No signed note'];
   return [
+    !content.diagnosis && !content.procedure && content.findings,
     content.diagnosis,
     content.procedure,
     joinCaption(content.site, content.dose),
