@@ -53,9 +53,11 @@ export function attachToVisit(draft, appointment) {
   };
 }
 
-/** Returns the fields of `previousContent` that can start a new note and that are still blank in `content`. */
-export function getReusableContent(previousContent, content) {
-  return pickBy(pick(previousContent, REUSABLE_FIELDS), (text, field) => text !== '' && !content[field]);
+/** Returns the fields of `previousNote` that can start a new note and that are still blank in `content`. */
+export function getReusableContent(previousNote, content) {
+  // An amendment is free text that may correct any field, such as the dose.
+  if (previousNote.amendments.length > 0) return {};
+  return pickBy(pick(previousNote.content, REUSABLE_FIELDS), (text, field) => text !== '' && !content[field]);
 }
 
 function assertAuthor(note, member) {

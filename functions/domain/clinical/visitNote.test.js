@@ -2,14 +2,24 @@ import { catchRefusal } from '../refusal.js';
 import { getReusableContent, MAX_AMENDMENTS, planAmendment } from './visitNote.js';
 
 describe('getReusableContent', () => {
+  const createNote = (content, amendments = []) => ({ content, amendments });
+
   test('omits the fields that describe one visit only', () => {
     const previousContent = { procedure: 'Laser', findings: 'Redness', lot: 'A1', adverseEvents: 'Swelling' };
 
-    expect(getReusableContent(previousContent, {})).toEqual({ procedure: 'Laser' });
+    expect(getReusableContent(createNote(previousContent), {})).toEqual({ procedure: 'Laser' });
   });
 
   test('omits the fields that the doctor has already typed', () => {
-    expect(getReusableContent({ procedure: 'Laser', dose: '12 J' }, { dose: '14 J' })).toEqual({ procedure: 'Laser' });
+    const previousNote = createNote({ procedure: 'Laser', dose: '12 J' });
+
+    expect(getReusableContent(previousNote, { dose: '14 J' })).toEqual({ procedure: 'Laser' });
+  });
+
+  test('copies nothing from an amended note', () => {
+    const previousNote = createNote({ dose: '44 units' }, [{ text: 'The dose was 46 units' }]);
+
+    expect(getReusableContent(previousNote, {})).toEqual({});
   });
 });
 

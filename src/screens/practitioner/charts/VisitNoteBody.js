@@ -14,13 +14,13 @@ import AmendNoteSheet from './AmendNoteSheet';
 import ClinicalField from './ClinicalField';
 import FollowUpRow from './FollowUpRow';
 
-export default function VisitNoteBody({ note, onChanged }) {
+export default function VisitNoteBody({ note, isReadOnly, onChanged }) {
   const { business, member } = useSalon();
   const { openScreen } = useAppNavigation();
   const amendSheet = useDisclosure();
 
   const { id, customerId, content, signature } = note;
-  const isAuthor = note.authorStaffId === member.id;
+  const canChange = !isReadOnly && note.authorStaffId === member.id;
   const isSigned = note.status === 'signed';
 
   return (
@@ -30,7 +30,7 @@ export default function VisitNoteBody({ note, onChanged }) {
           <ClinicalField key={name} label={label} text={text} />
         ))}
       </Grid>
-      {isSigned && content.followUpDay ? <FollowUpRow note={note} /> : null}
+      {!isReadOnly && isSigned && content.followUpDay ? <FollowUpRow note={note} /> : null}
       {isSigned && (
         <AppText variant="caption" color="secondary">
           {formatNoteSignature(signature, business.timezone)}
@@ -44,10 +44,10 @@ export default function VisitNoteBody({ note, onChanged }) {
           <AppText selectable>{amendment.text}</AppText>
         </Stack>
       ))}
-      {isAuthor && isSigned && (
+      {canChange && isSigned && (
         <Button label="Add amendment" icon="add" variant="link" isWrite onPress={amendSheet.open} />
       )}
-      {isAuthor && !isSigned && (
+      {canChange && !isSigned && (
         <Button
           label="Continue draft"
           variant="secondary"

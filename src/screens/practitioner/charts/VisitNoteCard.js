@@ -10,23 +10,25 @@ import { formatNoteTitle } from '../../../utils/clinicalText';
 import { NOTE_STATUS_BADGES } from './noteStatusBadges';
 import VisitNoteBody from './VisitNoteBody';
 
-export default function VisitNoteCard({ note, isInitiallyExpanded = true, onChanged }) {
+const AMENDED_BADGE = { label: 'Amended', hue: 'purple' };
+
+export default function VisitNoteCard({ title, note, isInitiallyExpanded = true, isReadOnly, onChanged }) {
   const staff = useStaff();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
 
   return (
-    <ListCard>
+    <ListCard title={title}>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
         <ListRow
           icon="document-text"
           hue="purple"
           title={formatNoteTitle(note.services)}
           caption={joinCaption(formatDay(note.day, 'd MMM yyyy'), staff.byId[note.authorStaffId]?.name)}
-          badge={NOTE_STATUS_BADGES[note.status]}
+          badge={note.amendments.length > 0 ? AMENDED_BADGE : NOTE_STATUS_BADGES[note.status]}
           trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />}
         />
       </Touchable>
-      {isExpanded && <VisitNoteBody note={note} onChanged={onChanged} />}
+      {isExpanded && <VisitNoteBody note={note} isReadOnly={isReadOnly} onChanged={onChanged} />}
     </ListCard>
   );
 }

@@ -12,7 +12,7 @@ import { askConfirmation } from '../../../store/feedback';
 import { formatNoteTitle } from '../../../utils/clinicalText';
 import AutosaveStatus from './AutosaveStatus';
 import MedicalHistoryCard from './MedicalHistoryCard';
-import PreviousNoteButton from './PreviousNoteButton';
+import PreviousNote from './PreviousNote';
 import useDraftAutosave from './useDraftAutosave';
 import VisitNoteFields from './VisitNoteFields';
 
@@ -66,7 +66,7 @@ export default function VisitNoteEditor({ note, noteAddress, previousNote, chart
         footer={footer}
       >
         <MedicalHistoryCard customerId={note.customerId} chart={chart} isEditable onChanged={onChanged} />
-        {previousNote ? <PreviousNoteButton previousNote={previousNote} /> : null}
+        {previousNote ? <PreviousNote note={previousNote} /> : null}
         <VisitNoteFields visitDay={note.day} />
         <Button
           label="Discard draft"
