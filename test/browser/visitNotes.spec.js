@@ -1,4 +1,6 @@
 import { addDays } from '../../functions/domain/time/days.js';
+import { DAY_MS } from '../../functions/domain/time/durations.js';
+import { addAppointment, addCompletedAppointment, advanceAppointment } from '../support/appointmentBuilders.js';
 import { addClinicalService, addClinicalVisit, addSignedNote } from '../support/clinicalBuilders.js';
 import { checkOut, createServiceLine } from '../support/saleBuilders.js';
 import { getVisibleText } from './appDriver.js';
@@ -39,6 +41,34 @@ test('a clinical service sold without an appointment waits on the doctor’s Das
   await page.getByRole('button', { name: /Linh Tran.*Peel.*Draft/ }).click();
 
   await expect(getVisibleText(page, /Linh Tran · .+ · Peel/)).toBeVisible();
+});
+
+test('a draft on a visit for no clinical service waits on the doctor’s Dashboard', async ({ page, openApp, salon }) => {
+  const { customerId } = noteAddress;
+  const visitFields = { customerId, staffId: salon.staff.doctor.id, start: salon.clock.now };
+  const { id: appointmentId } = await addCompletedAppointment(salon, visitFields);
+  const content = { findings: 'Healing well' };
+  await salon.runCommand('saveVisitNote', { customerId, appointmentId, content }, { as: 'doctor' });
+
+  await openApp('/', { as: 'doctor' });
+
+  await expect(page.getByRole('button', { name: /Hot stone massage.*Draft/ })).toBeVisible();
+});
+
+test('a visit left checked in yesterday is completed from its signed note', async ({ page, openApp, salon }) => {
+  const { customerId } = noteAddress;
+  const visitFields = { customerId, staffId: salon.staff.doctor.id, start: salon.clock.now - DAY_MS };
+  const { id: appointmentId } = await addAppointment(salon, visitFields);
+  await advanceAppointment(salon, appointmentId, ['checked_in']);
+  await addSignedNote(salon, { customerId, appointmentId });
+  await openApp('/', { as: 'doctor' });
+
+  await page.getByRole('button', { name: /Yesterday.*Checked in/ }).click();
+  await page.getByRole('button', { name: 'Visit note' }).click();
+  await page.getByRole('button', { name: 'Complete visit' }).click();
+
+  await expect(getVisibleText(page, 'Marked as completed')).toBeVisible();
+  expect(await salon.getRecord('appointments', appointmentId)).toMatchObject({ status: 'completed' });
 });
 
 test('an alert recorded while writing a note shows above it, and the note keeps its text', async ({
@@ -100,12 +130,14 @@ test('a discarded draft is deleted', async ({ page, openApp, salon }) => {
 });
 
 test('a note starts from the previous one', async ({ page, openApp, salon }) => {
-  await addSignedNote(salon, { ...noteAddress, content: { procedure: 'Two passes' } });
+  await addSignedNote(salon, { ...noteAddress, content: { findings: 'Shallow scars', procedure: 'Two passes' } });
   await openApp(`/customers/${noteAddress.customerId}/chart`, { as: 'doctor' });
 
   await page.getByRole('button', { name: 'New note' }).click();
   await page.getByRole('button', { name: 'Start from the note of' }).click();
+  await page.getByRole('button', { name: /Laser.*Signed/ }).click();
 
+  await expect(getVisibleText(page, 'Shallow scars')).toBeVisible();
   await expect(page.getByLabel('Procedure')).toHaveValue('Two passes');
 });
 

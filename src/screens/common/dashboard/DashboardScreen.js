@@ -16,6 +16,7 @@ import FlaggedShiftsNotice from '../timekeeping/FlaggedShiftsNotice';
 import ModuleTiles from './ModuleTiles';
 import RevenueToday from './RevenueToday';
 import TodayTiles from './TodayTiles';
+import UncompletedVisitsCard from './UncompletedVisitsCard';
 import UpNext from './UpNext';
 
 export default function DashboardScreen() {
@@ -23,6 +24,12 @@ export default function DashboardScreen() {
   const isPractitioner = member.role === 'practitioner';
   const staffId = hasPermission('manageAllAppointments') ? null : member.id;
   const appointmentsQuery = useLiveQuery(buildCalendarAppointmentsQuery({ days: [today], staffId }));
+  const reminders = (
+    <>
+      <ClinicalReminders />
+      {isPractitioner && <UncompletedVisitsCard />}
+    </>
+  );
 
   return (
     <Screen isTab title={business.name} subtitle={formatDay(today, 'EEEE d MMMM')} actions={<TrialPill />}>
@@ -37,8 +44,7 @@ export default function DashboardScreen() {
         <Stack>
           {hasPermission('manageBusiness') && <SetupChecklist />}
           {isPractitioner && <ClockCard />}
-          <UpNext query={appointmentsQuery} />
-          <ClinicalReminders />
+          <UpNext query={appointmentsQuery} reminders={reminders} />
         </Stack>
         <Stack>
           {isPractitioner ? <OwnMonthCard /> : <ClockCard />}

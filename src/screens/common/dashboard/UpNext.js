@@ -19,8 +19,11 @@ function isUpcoming({ status, end }, now) {
   return status === 'checked_in' || (['confirmed', 'requested'].includes(status) && end > now);
 }
 
-/** The front desk sees the next few visits; a practitioner sees their next customer and their whole day. */
-export default function UpNext({ query }) {
+/**
+ * The front desk sees the next few visits; a practitioner sees their next customer and their whole day.
+ * `reminders` precede the whole day, which can fill several screens.
+ */
+export default function UpNext({ query, reminders }) {
   const { business, hasPermission } = useSalon();
   const { openScreen } = useAppNavigation();
   const { getName } = useCustomerDirectory();
@@ -47,32 +50,36 @@ export default function UpNext({ query }) {
     );
   }
 
-  function renderLists(unsortedAppointments) {
-    const appointments = sortBy(unsortedAppointments, (appointment) => appointment.start);
+  const appointments = sortBy(query.data ?? [], (appointment) => appointment.start);
+
+  function renderUpcoming() {
     const upcoming = appointments.filter((appointment) => isUpcoming(appointment, now));
     return (
-      <>
-        <ListCard
-          title={isFrontDesk ? 'Up next' : 'Your next customer'}
-          action={{ label: 'Calendar', onPress: () => openScreen('Calendar') }}
-        >
-          {upcoming.slice(0, isFrontDesk ? frontDeskRowCount : 1).map(renderRow)}
-          {upcoming.length === 0 && (
-            <ListRow
-              icon="calendar"
-              title={appointments.length > 0 ? 'No more visits today' : 'No visits today'}
-              caption="Book an appointment"
-              isWrite
-              onPress={() => openScreen('AppointmentForm')}
-            />
-          )}
-        </ListCard>
-        {!isFrontDesk && appointments.length > 0 && (
-          <ListCard title="Today’s visits">{appointments.map(renderRow)}</ListCard>
+      <ListCard
+        title={isFrontDesk ? 'Up next' : 'Your next customer'}
+        action={{ label: 'Calendar', onPress: () => openScreen('Calendar') }}
+      >
+        {upcoming.slice(0, isFrontDesk ? frontDeskRowCount : 1).map(renderRow)}
+        {upcoming.length === 0 && (
+          <ListRow
+            icon="calendar"
+            title={appointments.length > 0 ? 'No more visits today' : 'No visits today'}
+            caption="Book an appointment"
+            isWrite
+            onPress={() => openScreen('AppointmentForm')}
+          />
         )}
-      </>
+      </ListCard>
     );
   }
 
-  return <QueryView query={query}>{renderLists}</QueryView>;
+  return (
+    <>
+      <QueryView query={query}>{renderUpcoming}</QueryView>
+      {reminders}
+      {!isFrontDesk && appointments.length > 0 && (
+        <ListCard title="Today’s visits">{appointments.map(renderRow)}</ListCard>
+      )}
+    </>
+  );
 }

@@ -24,6 +24,7 @@ export default function AppointmentClinicalCard({ appointment }) {
     (service) => serviceIds.includes(service.id) && (requiresConsent(service) || hasConsent(appointment, service.id)),
   );
   const attendedCaption = isOwnVisit && visitNoteStatus !== 'signed' ? 'Write and sign it' : 'Kept in the chart';
+  const upcomingCaption = isOwnVisit ? 'Write it after check-in' : 'The doctor writes it after check-in';
   const canOpenNote = isOwnVisit && isAttended;
   const openNote = () => openScreen('VisitNote', { customerId, appointmentId });
   const chartAction = hasPermission('readCharts') && {
@@ -40,7 +41,7 @@ export default function AppointmentClinicalCard({ appointment }) {
         icon="document-text"
         hue="purple"
         title="Visit note"
-        caption={isAttended ? attendedCaption : 'The doctor writes it after check-in'}
+        caption={isAttended ? attendedCaption : upcomingCaption}
         badge={isAttended && NOTE_STATUS_BADGES[visitNoteStatus]}
         trailing={canOpenNote && <Icon name="chevron-forward" size={18} color="muted" />}
         onPress={canOpenNote ? openNote : undefined}

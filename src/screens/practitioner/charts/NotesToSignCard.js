@@ -2,9 +2,10 @@ import { sortBy } from 'remeda';
 import PagedListCard from '../../../components/PagedListCard';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCommandQuery from '../../../hooks/useCommandQuery';
+import useLiveQuery from '../../../hooks/useLiveQuery';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import useSalon from '../../../hooks/useSalon';
-import { buildUnsignedVisitsQuery } from '../../../services/queries/clinical';
+import { buildNonClinicalDraftVisitsQuery, buildUnsignedVisitsQuery } from '../../../services/queries/clinical';
 import VisitRow from '../profiles/VisitRow';
 import { NOTE_STATUS_BADGES } from './noteStatusBadges';
 
@@ -18,16 +19,20 @@ function toDraftEntry({ id, customerId, at, services }) {
   return { id, at, services, status: 'draft', noteAddress: { customerId, id } };
 }
 
-/** The member's clinical visits without a signed note, and their drafts that have no appointment. */
+/** The member's clinical visits without a signed note, and all their other drafts. */
 export default function NotesToSignCard() {
   const { member } = useSalon();
   const { openScreen } = useAppNavigation();
   const visitsQuery = usePagedQuery(buildUnsignedVisitsQuery(member.id), PAGE_SIZE);
+  const draftVisits = useLiveQuery(buildNonClinicalDraftVisitsQuery(member.id)).data ?? [];
   const drafts = useCommandQuery('listDraftNotes', {}).data?.drafts ?? [];
 
   const entries =
     visitsQuery.data &&
-    sortBy([...visitsQuery.data.map(toVisitEntry), ...drafts.map(toDraftEntry)], [(entry) => entry.at, 'desc']);
+    sortBy(
+      [...visitsQuery.data.map(toVisitEntry), ...draftVisits.map(toVisitEntry), ...drafts.map(toDraftEntry)],
+      [(entry) => entry.at, 'desc'],
+    );
 
   function renderEntry({ at, services, status, noteAddress }) {
     return (

@@ -1,18 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import Button from '../../../components/Button';
 import QueryScreen from '../../../components/frame/QueryScreen';
-import Screen from '../../../components/frame/Screen';
 import Skeleton from '../../../components/Skeleton';
 import useCommandQuery from '../../../hooks/useCommandQuery';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useSalon from '../../../hooks/useSalon';
-import VisitNoteCard from './VisitNoteCard';
 import VisitNoteEditor from './VisitNoteEditor';
+import VisitNoteViewer from './VisitNoteViewer';
 
 /** Takes either `appointmentId`, for the member's note on that visit, or the note's `id`. */
 export default function VisitNoteScreen({ customerId, appointmentId, id }) {
   const { member } = useSalon();
-  const navigation = useNavigation();
   const customerName = useCustomerDirectory().getName(customerId);
   const noteAddress = { customerId, appointmentId, id };
   const noteQuery = useCommandQuery('getVisitNote', noteAddress);
@@ -30,17 +26,7 @@ export default function VisitNoteScreen({ customerId, appointmentId, id }) {
         />
       );
     }
-    return (
-      <Screen title="Visit note" subtitle={customerName} isNarrow>
-        <VisitNoteCard note={note} onChanged={noteQuery.retry} />
-        <Button
-          label="Open chart"
-          icon="medkit"
-          variant="secondary"
-          onPress={() => navigation.popTo('Chart', { customerId })}
-        />
-      </Screen>
-    );
+    return <VisitNoteViewer note={note} customerName={customerName} onChanged={noteQuery.retry} />;
   }
 
   return (

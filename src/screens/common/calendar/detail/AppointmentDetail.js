@@ -5,6 +5,7 @@ import Grid from '../../../../components/Grid';
 import IconButton from '../../../../components/IconButton';
 import Stack from '../../../../components/Stack';
 import useAppNavigation from '../../../../hooks/useAppNavigation';
+import useSalon from '../../../../hooks/useSalon';
 import AppointmentClinicalCard from '../../../practitioner/charts/AppointmentClinicalCard';
 import CustomerNotices from '../CustomerNotices';
 import AppointmentSummary from './AppointmentSummary';
@@ -21,6 +22,9 @@ export default function AppointmentDetail({ storedAppointment }) {
   const statusActions = useStatusActions(storedAppointment);
   const { appointment } = statusActions;
   const openForm = () => openScreen('AppointmentForm', { id: appointment.id });
+  // Consent and the note are a doctor's main actions, so for them the card precedes the booking's.
+  const isDoctor = useSalon().hasPermission('writeCharts');
+  const clinicalCard = <AppointmentClinicalCard appointment={storedAppointment} />;
 
   return (
     <Screen
@@ -37,11 +41,12 @@ export default function AppointmentDetail({ storedAppointment }) {
         <Stack>
           <AppointmentSummary appointment={appointment} />
           <BookedServices items={appointment.items} />
+          {isDoctor && clinicalCard}
           {storedAppointment.status === 'cancelled' && <FreedSlotMatches appointment={storedAppointment} />}
           <SecondaryActions {...statusActions} onReschedule={openForm} />
         </Stack>
         <Stack>
-          <AppointmentClinicalCard appointment={storedAppointment} />
+          {!isDoctor && clinicalCard}
           {canRecordConsumables(appointment) && <ConsumablesCard appointment={storedAppointment} />}
           <StatusHistory
             appointment={storedAppointment}
