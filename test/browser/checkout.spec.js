@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../functions/domain/time/durations.js';
 import { addAppointment, addCompletedAppointment } from '../support/appointmentBuilders.js';
 import { addCourseTemplate, addPrepaidTemplate, addService, addVoucher } from '../support/catalogBuilders.js';
 import { addProduct } from '../support/inventoryBuilders.js';
@@ -35,6 +36,23 @@ test('a completed appointment reaches its receipt in three taps', async ({ page,
   const invoice = await chargeCart(page, salon);
 
   expect(invoice).toMatchObject({ appointmentIds: [visit.id], payments: [{ method: 'card', amount: 500_000 }] });
+});
+
+test('Home leads to the visits of earlier days that were never charged', async ({ page, openApp, salon }) => {
+  salon.clock.now -= DAY_MS;
+  const completedVisit = await addVisit(salon);
+  const { id: otherCustomerId } = await salon.runCommand('saveCustomer', { name: 'Dev Patel' });
+  await addAppointment(salon, { customerId: otherCustomerId, start: salon.clock.now, isWalkIn: true, override: true });
+  salon.clock.now += DAY_MS;
+  await addVisit(salon, { customerId: otherCustomerId });
+  await openApp('/', { as: 'manager' });
+  await expect(getVisibleText(page, '2 visits have not been checked out')).toBeVisible();
+
+  await page.getByRole('button', { name: 'See visits' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Linh Tran' }).click();
+  await page.getByRole('button', { name: /^Check ?out$/ }).click();
+
+  expect(await chargeCart(page, salon)).toMatchObject({ appointmentIds: [completedVisit.id] });
 });
 
 test('a checked-in visit is completed and checked out, and the till is then empty', async ({

@@ -12,6 +12,7 @@ import { getServiceSymbol } from '../../../utils/catalogDisplay';
 import { formatServiceNames } from '../calendar/appointmentText';
 
 const PAGE_SIZE = 15;
+const UNBILLED_BADGE = { label: 'To check out', hue: 'orange' };
 
 export default function CustomerVisits({ customerId }) {
   const { business, member, today, hasPermission } = useSalon();
@@ -23,12 +24,13 @@ export default function CustomerVisits({ customerId }) {
 
   function renderVisit(appointment) {
     const startText = formatRelativeDateTime(appointment.start, business.timezone, today);
+    const isBillable = hasPermission('manageSales') && appointment.status === 'completed' && !appointment.invoiceId;
     return (
       <ListRow
         {...getServiceSymbol(services.byId[appointment.serviceIds[0]])}
         title={formatServiceNames(appointment.items)}
         caption={joinCaption(startText, staff.byId[appointment.staffId]?.name)}
-        badge={APPOINTMENT_STATUS_DISPLAY[appointment.status]}
+        badge={isBillable ? UNBILLED_BADGE : APPOINTMENT_STATUS_DISPLAY[appointment.status]}
         onPress={() => openScreen('Appointment', { id: appointment.id })}
       />
     );

@@ -1,3 +1,4 @@
+import { addDays } from '@bluebell/functions/domain/time/days';
 import { formatDay } from '@bluebell/functions/domain/time/timeText';
 import Screen from '../../../components/frame/Screen';
 import Grid from '../../../components/Grid';
@@ -9,6 +10,7 @@ import TrialBanner from '../../owner/subscription/TrialBanner';
 import TrialPill from '../../owner/subscription/TrialPill';
 import ClinicalReminders from '../../practitioner/charts/ClinicalReminders';
 import OwnMonthCard from '../../practitioner/earnings/OwnMonthCard';
+import UnbilledVisitsNotice from '../calendar/UnbilledVisitsNotice';
 import SetupChecklist from '../settings/SetupChecklist';
 import ClockCard from '../timekeeping/ClockCard';
 import ClockedInTile from '../timekeeping/ClockedInTile';
@@ -35,6 +37,7 @@ export default function DashboardScreen() {
     <Screen isTab title={business.name} subtitle={formatDay(today, 'EEEE d MMMM')} actions={<TrialPill />}>
       <TrialBanner />
       {hasPermission('manageShifts') && <FlaggedShiftsNotice />}
+      {hasPermission('manageSales') && <UnbilledVisitsNotice toDay={addDays(today, -1)} />}
       {hasPermission('viewReports') && <RevenueToday />}
       <TodayTiles
         appointments={appointmentsQuery.data}

@@ -12,6 +12,7 @@ import useAppNavigation from '../../../../hooks/useAppNavigation';
 import useCommandForm from '../../../../hooks/useCommandForm';
 import useSalon from '../../../../hooks/useSalon';
 import { askConfirmation } from '../../../../store/feedback';
+import UnbilledVisitsNotice from '../../../common/calendar/UnbilledVisitsNotice';
 import OpeningBalancesNotice from '../OpeningBalancesNotice';
 import AmountLinesCard from './AmountLinesCard';
 import { describeDifference, listCountLines, listExpectedLines } from './closingLines';
@@ -63,6 +64,7 @@ export default function CloseDayForm({ drawer, lastClosing }) {
           message={`Already counted today at ${formatTime(lastClosing.at, business.timezone)}. This count starts from there.`}
         />
       )}
+      <UnbilledVisitsNotice toDay={today} />
       <OpeningBalancesNotice />
       <Grid>
         <AmountLinesCard title="In the drawer" lines={listExpectedLines(drawer, business)} />
