@@ -1,4 +1,4 @@
-import { addMonths, getMonth } from '../../functions/domain/time/days.js';
+import { addMonths, getMonth, getMonthRange, listDays } from '../../functions/domain/time/days.js';
 import { addPayAdjustment, payPayroll, sellService } from '../support/payrollBuilders.js';
 import { updateStaff } from '../support/staffBuilders.js';
 import { getPrintedPage, getVisibleText } from './appDriver.js';
@@ -85,6 +85,21 @@ test('a negative month is pointed out before paying, and carries forward', async
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await expect(page.getByRole('button', { name: 'Pay ₫7,800,000' })).toBeVisible();
+});
+
+test('Payroll leads to last month’s unpaid part month, which is prorated', async ({ page, openApp, salon }) => {
+  const month = addMonths(getMonth(salon.today), -1);
+  const days = listDays(getMonthRange(month));
+  const pay = { payBasis: 'monthly', baseRate: days.length * 100_000, rateFrom: month };
+  await updateStaff(salon, 'practitioner', { ...pay, startDay: days.at(-4) });
+  await openApp('/payroll');
+
+  await page.getByRole('status').filter({ hasText: 'still has 1 person to pay' }).getByRole('button').click();
+  await page.getByRole('button', { name: 'Mark paid' }).click();
+  await page.getByRole('button', { name: 'Deduct' }).click();
+  await page.getByRole('button', { name: 'Save deduction' }).click();
+
+  await expect(page.getByRole('button', { name: 'Pay ₫400,000' })).toBeVisible();
 });
 
 test('a payslip steps to the previous month', async ({ page, openApp, salon }) => {

@@ -1,6 +1,6 @@
 import { getPayrollSchema } from '../../domain/payroll/schemas.js';
 import { assertPermission } from '../../domain/permissions.js';
-import { listPayslipRecordIds, loadPayslip, loadTeamPayslips } from './loadPayslips.js';
+import { listPayslipRecordIds, loadPayslip, loadTeamPayroll } from './loadPayslips.js';
 
 export default {
   schema: getPayrollSchema,
@@ -12,7 +12,7 @@ export default {
     const { store, caller, input } = context;
     const { month, staffId } = input;
     if (staffId !== caller.id) assertPermission(caller, 'managePayroll');
-    if (!staffId) return { payslips: await loadTeamPayslips(context, month) };
+    if (!staffId) return loadTeamPayroll(context, month);
 
     const member = await store.getRequired('staff', staffId);
     return { payslips: [await loadPayslip(context, { member, month })] };

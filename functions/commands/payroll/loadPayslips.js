@@ -77,13 +77,36 @@ async function filterIdsWithCommissions(store, staffIds, month) {
   return commissions.flat().map((commission) => commission.staffId);
 }
 
-/** Resolves to the payslip of everyone who is employed in `month` or has anything on its payslip. */
-export async function loadTeamPayslips(context, month) {
+/** Omits the month before the previous one, whose late earnings would take further reads. */
+function toPreviousTimesheets({ month, previousMembers }) {
+  return { month: addMonths(month, -1), members: previousMembers, previousMembers: {} };
+}
+
+async function countUnpaidMembers(context, staff, timesheets) {
+  const { month, members } = timesheets;
+  const unpaidStaff = staff
+    .filter((member) => isEmployedInMonth(member, month) || members[member.id])
+    .filter((member) => !members[member.id]?.payroll);
+  const payslips = await Promise.all(unpaidStaff.map((member) => loadMemberPayslip(context, member, timesheets)));
+  return payslips.filter(({ payable, flaggedShiftCount }) => payable > 0 || flaggedShiftCount > 0).length;
+}
+
+/**
+ * Resolves to the `payslips` of everyone who is employed in `month` or has anything on its payslip, and
+ * `previousUnpaidCount`, the number of members who are still owed pay for the month before.
+ */
+export async function loadTeamPayroll(context, month) {
   const { store, caller } = context;
   const timesheets = await loadTimesheets(context, { month });
   const knownIds = unique([caller.id, ...Object.keys({ ...timesheets.members, ...timesheets.previousMembers })]);
+  const previousTimesheets = toPreviousTimesheets(timesheets);
+  const previousUnpaidIds = knownIds.filter((id) => !previousTimesheets.members[id]?.payroll);
   // The store caches these facts, so usually nothing remains to be read after the staff query.
-  const [staff] = await Promise.all([listStaff(store), ...knownIds.map((id) => loadPayFacts(store, id, timesheets))]);
+  const [staff] = await Promise.all([
+    listStaff(store),
+    ...knownIds.map((id) => loadPayFacts(store, id, timesheets)),
+    ...previousUnpaidIds.map((id) => loadPayFacts(store, id, previousTimesheets)),
+  ]);
 
   // Former members are checked together, so that their number does not multiply the reads.
   const isListed = (member) => isEmployedInMonth(member, month) || knownIds.includes(member.id);
@@ -91,6 +114,12 @@ export async function loadTeamPayslips(context, month) {
   const earnerIds = await filterIdsWithCommissions(store, otherIds, month);
   const members = staff.filter((member) => isListed(member) || earnerIds.includes(member.id));
 
-  const payslips = await Promise.all(members.map((member) => loadMemberPayslip(context, member, timesheets)));
-  return payslips.filter((payslip, index) => isEmployedInMonth(members[index], month) || !isEmptyPayslip(payslip));
+  const [previousUnpaidCount, ...payslips] = await Promise.all([
+    countUnpaidMembers(context, staff, previousTimesheets),
+    ...members.map((member) => loadMemberPayslip(context, member, timesheets)),
+  ]);
+  return {
+    payslips: payslips.filter((payslip, index) => isEmployedInMonth(members[index], month) || !isEmptyPayslip(payslip)),
+    previousUnpaidCount,
+  };
 }

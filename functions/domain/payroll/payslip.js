@@ -61,6 +61,11 @@ export function computePayslip(facts) {
   };
 }
 
+/** True for a line that the owner added, and that no other of `lines` reverses. */
+export function isReversibleLine(line, lines) {
+  return !line.sourceMonth && !line.reversesId && !lines.some((other) => other.reversesId === line.id);
+}
+
 export function isEmptyPayslip({ workedMs, total, tips, lines, flaggedShiftCount, paidAt }) {
   return workedMs === 0 && total === 0 && tips === 0 && lines.length === 0 && flaggedShiftCount === 0 && !paidAt;
 }

@@ -9,6 +9,13 @@ export function planInactivePeriods({ wasActive, member, lastDay, today }) {
   return [...member.inactivePeriods, { lastDay: lastDay ?? today, returnDay: null }];
 }
 
+export function isEmployedOnDay(member, day) {
+  if (member.startDay && day < member.startDay) return false;
+  return !member.inactivePeriods.some(
+    ({ lastDay, returnDay }) => lastDay < day && (returnDay === null || day < returnDay),
+  );
+}
+
 /** True when at least one day of `month` lies between the member's start and end. */
 export function isEmployedInMonth(member, month) {
   if (member.startDay && month < getMonth(member.startDay)) return false;

@@ -75,6 +75,33 @@ describe('the team’s payroll', () => {
   });
 });
 
+describe('previousUnpaidCount', () => {
+  async function countUnpaidInMarch() {
+    salon.clock.now = Date.parse('2027-04-02T10:00+07:00');
+    const { previousUnpaidCount } = await salon.runCommand('getPayroll', { month: '2027-04' });
+    return previousUnpaidCount;
+  }
+
+  test('includes a member who earned only commission', async () => {
+    await sellService(salon, { commission: 30_000 });
+
+    expect(await countUnpaidInMarch()).toBe(1);
+  });
+
+  test('includes a member who left during that month', async () => {
+    await updateStaff(salon, 'practitioner', { payBasis: 'monthly', baseRate: 8_000_000, active: false });
+
+    expect(await countUnpaidInMarch()).toBe(1);
+  });
+
+  test('excludes a member who was paid', async () => {
+    await sellService(salon, { commission: 30_000 });
+    await payPayroll(salon, '2027-03');
+
+    expect(await countUnpaidInMarch()).toBe(0);
+  });
+});
+
 test('one member’s payslip takes one round trip', async () => {
   const input = { month: '2027-03', staffId: salon.staff.practitioner.id };
 

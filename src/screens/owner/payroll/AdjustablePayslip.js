@@ -1,14 +1,12 @@
+import { isReversibleLine } from '@bluebell/functions/domain/payroll/payslip';
 import { useState } from 'react';
 import Button from '../../../components/Button';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useWriteBlockReason from '../../../hooks/useWriteBlockReason';
 import PayslipView from '../../practitioner/earnings/PayslipView';
 import AdjustmentSheet from './AdjustmentSheet';
+import PartMonthNotice from './PartMonthNotice';
 import ReverseAdjustmentSheet from './ReverseAdjustmentSheet';
-
-function isReversible(line, lines) {
-  return !line.sourceMonth && !line.reversesId && !lines.some((other) => other.reversesId === line.id);
-}
 
 export default function AdjustablePayslip({ payslip, onChanged }) {
   const isWriteBlocked = useWriteBlockReason() !== null;
@@ -23,12 +21,13 @@ export default function AdjustablePayslip({ payslip, onChanged }) {
   }
 
   function getLineAction(line) {
-    if (!isUnpaid || isWriteBlocked || !isReversible(line, payslip.lines)) return null;
+    if (!isUnpaid || isWriteBlocked || !isReversibleLine(line, payslip.lines)) return null;
     return { label: 'Tap to take back', onPress: () => setLineToReverse(line) };
   }
 
   return (
     <>
+      <PartMonthNotice payslip={payslip} onChanged={onChanged} />
       <PayslipView payslip={payslip} getLineAction={getLineAction} />
       {isUnpaid && (
         <Button

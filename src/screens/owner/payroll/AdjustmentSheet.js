@@ -11,11 +11,11 @@ import { PAYOUT_ACCOUNT_OPTIONS } from './payoutAccounts';
 
 const KIND_OPTIONS = toOptions(PAY_LINE_LABELS, ['bonus', 'deduction', 'advance']);
 
-export default function AdjustmentSheet({ payslip: { staffId, month }, onSaved, onClose }) {
+export default function AdjustmentSheet({ payslip: { staffId, month }, presetValues, onSaved, onClose }) {
   const form = useCommandForm({
     command: 'addPayAdjustment',
     schema: addPayAdjustmentSchema,
-    initialValues: { staffId, month, kind: 'bonus', amount: null, reason: '', account: 'drawer' },
+    initialValues: { staffId, month, kind: 'bonus', amount: null, reason: '', account: 'drawer', ...presetValues },
     successMessage: 'Added to the payslip',
     onSaved,
   });

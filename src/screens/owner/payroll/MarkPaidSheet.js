@@ -8,6 +8,7 @@ import Sheet from '../../../components/overlay/Sheet';
 import { useStaff } from '../../../hooks/useCatalog';
 import useCommand from '../../../hooks/useCommand';
 import useSalon from '../../../hooks/useSalon';
+import PartMonthNotice from './PartMonthNotice';
 import { PAYOUT_ACCOUNT_OPTIONS } from './payoutAccounts';
 import PreviousMonthNotice from './PreviousMonthNotice';
 
@@ -34,6 +35,7 @@ export default function MarkPaidSheet({ payslip, onChanged, onClose }) {
       footer={<Button label={confirmLabel} isWrite isBusy={payPayroll.isBusy} onPress={confirmPayment} />}
     >
       <PreviousMonthNotice payslip={payslip} />
+      <PartMonthNotice payslip={payslip} onChanged={onChanged} />
       {!isCarriedForward && (
         <Labeled label="Pay from" hint="The cash book shows the entry without the name.">
           <ChipGroup label="Pay from" options={PAYOUT_ACCOUNT_OPTIONS} value={account} onChange={setAccount} />

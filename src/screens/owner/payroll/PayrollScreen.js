@@ -1,10 +1,13 @@
 import { isEmptyPayslip } from '@bluebell/functions/domain/payroll/payslip';
+import { formatCount } from '@bluebell/functions/domain/text';
+import { addMonths, getMonth } from '@bluebell/functions/domain/time/days';
 import { formatMonth } from '@bluebell/functions/domain/time/timeText';
 import { indexBy, sortBy } from 'remeda';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/frame/Screen';
 import Grid from '../../../components/Grid';
 import IconButton from '../../../components/IconButton';
+import Notice from '../../../components/Notice';
 import QueryView from '../../../components/QueryView';
 import Skeleton from '../../../components/Skeleton';
 import useAsyncAction from '../../../hooks/useAsyncAction';
@@ -26,11 +29,13 @@ function joinStaffNames(payslips, staff) {
 }
 
 export default function PayrollScreen() {
-  const { business } = useSalon();
+  const { business, today } = useSalon();
   const staff = useStaff();
   const [month, setMonth] = useMonthParam();
   const payrollQuery = useCachedCommandQuery('getPayroll', { month });
   const payslips = joinStaffNames(payrollQuery.data?.payslips ?? [], staff.data);
+  const previousMonth = addMonths(month, -1);
+  const previousUnpaidCount = payrollQuery.data?.previousUnpaidCount ?? 0;
   const csvExport = useAsyncAction(() =>
     shareCsv({ title: `Payroll ${formatMonth(month)}`, rows: buildPayrollRows(payslips, business) }),
   );
@@ -62,6 +67,12 @@ export default function PayrollScreen() {
       }
     >
       <MonthStepper month={month} onChange={setMonth} />
+      {previousUnpaidCount > 0 && previousMonth < getMonth(today) && (
+        <Notice
+          message={`${formatMonth(previousMonth)} still has ${formatCount(previousUnpaidCount, 'person', 'people')} to pay.`}
+          action={{ label: 'Show', onPress: () => setMonth(previousMonth) }}
+        />
+      )}
       <QueryView query={payrollQuery} skeleton={<Skeleton blockHeights={[112]} />}>
         {renderPayroll}
       </QueryView>
