@@ -44,7 +44,8 @@ export function sumWorkedMs(shifts, { fromDay, toDay }, timezone) {
 }
 
 export function formatWorkedTime(workedMs) {
-  return workedMs === 0 ? '0 h' : formatDuration(Math.floor(workedMs / MINUTE_MS));
+  const minutes = Math.round(workedMs / MINUTE_MS);
+  return minutes === 0 ? '0 h' : formatDuration(minutes);
 }
 
 /** The months that a shift touches, stored so that payroll finds a shift that began in an earlier month. */

@@ -1,15 +1,17 @@
 // In the form, `clockIn` and `clockOut` are minutes of `day`. An end before the start falls on the next day.
 import { addDays } from '@bluebell/functions/domain/time/days';
 import { getDay, getInstant, getMinuteOfDay } from '@bluebell/functions/domain/time/zonedTime';
+import { isOpenShift } from '@bluebell/functions/domain/timekeeping/shifts';
 
 export function getInitialShiftValues({ shift, staffId, today, timezone }) {
+  const day = shift ? getDay(shift.clockIn, timezone) : today;
   return {
     staffId: shift?.staffId ?? staffId,
-    day: shift ? getDay(shift.clockIn, timezone) : today,
+    day,
     clockIn: shift ? getMinuteOfDay(shift.clockIn, timezone) : null,
     clockOut: shift?.clockOut ? getMinuteOfDay(shift.clockOut, timezone) : null,
     isStillOpen: false,
-    reason: '',
+    reason: shift && isOpenShift(shift) && day < today ? 'Missed clock-out' : '',
   };
 }
 

@@ -1,0 +1,10 @@
+import { HOUR_MS } from '../time/durations.js';
+import { formatWorkedTime } from './shifts.js';
+
+test.each([
+  [8 * HOUR_MS - 1000, '8 h'],
+  [8 * HOUR_MS - 31_000, '7 h 59 min'],
+  [20_000, '0 h'],
+])('formats %i ms to the nearest minute, as %s', (workedMs, expected) => {
+  expect(formatWorkedTime(workedMs)).toBe(expected);
+});
