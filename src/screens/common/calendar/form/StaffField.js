@@ -2,12 +2,14 @@ import { useFormikContext } from 'formik';
 import ChipGroup from '../../../../components/ChipGroup';
 import Field from '../../../../components/form/Field';
 import SelectInput from '../../../../components/form/SelectInput';
+import { useStaff } from '../../../../hooks/useCatalog';
 
 const MAX_CHIP_COUNT = 8;
 const ANYONE_OPTION = { value: null, label: 'Anyone' };
 
 export default function StaffField({ staff, availability }) {
   const { values, setValues } = useFormikContext();
+  const { byId: staffById } = useStaff();
   const { staffId, start, isWalkIn } = values;
   const { performerIds, listFreeStaffIds } = availability;
   const availableIds = start ? listFreeStaffIds(start) : performerIds;
@@ -20,6 +22,8 @@ export default function StaffField({ staff, availability }) {
   }
 
   function getHint() {
+    const member = staffById[staffId];
+    if (member && !member.active) return `${member.name} has left the team. Choose someone else.`;
     if (staffId && !performerIds.includes(staffId)) return 'They are not listed for these services.';
     const isNobodyFree = start && !staffId && availableIds.length === 0;
     return isNobodyFree ? 'Nobody is free at this time. You can still choose someone.' : undefined;

@@ -1,6 +1,7 @@
 // The grid's content, in minutes of the day. A column is one staff member's day; a block is an appointment in it.
 import { assignLanes } from '@bluebell/functions/domain/appointments/lanes';
 import { listUnavailablePeriods } from '@bluebell/functions/domain/availability/unavailablePeriods';
+import { isEmployedOnDay } from '@bluebell/functions/domain/staff/employment';
 import { countDaysBetween } from '@bluebell/functions/domain/time/days';
 import { MINUTE_MS, MINUTES_PER_DAY } from '@bluebell/functions/domain/time/durations';
 import { getMinuteOfDay } from '@bluebell/functions/domain/time/zonedTime';
@@ -9,6 +10,7 @@ import { sortBy } from 'remeda';
 export const GRID_SLOT_MINUTES = 30;
 const MIN_BLOCK_MINUTES = 15;
 const DEFAULT_HOURS = { startMinute: 7 * 60, endMinute: 21 * 60 };
+const OFF_DUTY_DAY = { kind: 'off_duty', startMinute: 0, endMinute: MINUTES_PER_DAY };
 
 /** The minutes of a visit that runs past midnight lie outside the day. */
 function toSpan(appointment, day, timezone) {
@@ -29,6 +31,12 @@ function narrowIfCancelled(block) {
   return { ...block, laneCount: Math.max(2, block.laneCount), cleanupEndMinute: block.startMinute };
 }
 
+/** A former member keeps a column only for the visits that are still in it. */
+function listShadedPeriods(calendar, member, day) {
+  const hasLeft = !member.active && !isEmployedOnDay(member, day);
+  return hasLeft ? [OFF_DUTY_DAY] : listUnavailablePeriods(calendar, member.id, day);
+}
+
 export function buildColumns(calendar, { days, staff }) {
   return days.flatMap((day, dayIndex) =>
     staff.map((member) => {
@@ -41,7 +49,7 @@ export function buildColumns(calendar, { days, staff }) {
         day,
         member,
         blocks: sortBy(assignLanes(spans).map(narrowIfCancelled), (block) => block.startMinute),
-        unavailablePeriods: listUnavailablePeriods(calendar, member.id, day),
+        unavailablePeriods: listShadedPeriods(calendar, member, day),
       };
     }),
   );
