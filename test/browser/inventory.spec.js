@@ -34,19 +34,30 @@ test('the low-stock tile lists only the products at or below their level', async
   await expect(page.getByRole('button', { name: 'Shampoo' })).toBeHidden();
 });
 
+test('a delivery offers the products that are low first', async ({ page, openApp, salon }) => {
+  await addProduct(salon, { name: 'Day cream', stock: 5, lowStockAt: 4 });
+  await addProduct(salon, { name: 'Shampoo', stock: 4, lowStockAt: 4 });
+  await openApp('/inventory/receive');
+
+  await page.getByRole('button', { name: 'Add product' }).click();
+
+  await expect(page.getByRole('dialog')).toContainText(/Shampoo.*Day cream/);
+});
+
 test('a product is created without leaving the delivery', async ({ page, openApp, salon }) => {
   await openApp('/inventory/receive', { as: 'manager' });
 
   await page.getByRole('button', { name: 'Add product' }).click();
   await page.getByRole('dialog').getByLabel('Search by name or SKU').fill('Night cream');
   await page.getByRole('button', { name: 'New product' }).click();
+  await page.getByLabel('Low-stock level').fill('2');
   await page.getByRole('button', { name: 'Save product' }).click();
   await page.getByRole('group', { name: 'Night cream' }).getByLabel('Quantity').fill('3');
   await page.getByLabel('Total cost').fill('90000');
   await page.getByRole('button', { name: 'Save delivery' }).click();
 
   await expect(getVisibleText(page, '3 received')).toBeVisible();
-  expect(await salon.listRecords('products')).toMatchObject([{ name: 'Night cream', stock: 3 }]);
+  expect(await salon.listRecords('products')).toMatchObject([{ name: 'Night cream', stock: 3, lowStockAt: 2 }]);
 });
 
 test('a delivery of two products posts one expense', async ({ page, openApp, salon }) => {

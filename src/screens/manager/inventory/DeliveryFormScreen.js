@@ -75,6 +75,7 @@ export default function DeliveryFormScreen({ productId }) {
       {productSheet.isOpen && (
         <ProductPickerSheet
           excludedIds={lines.map((line) => line.productId)}
+          isLowStockFirst
           onSelect={(id) => setLines([...lines, createLine(id)])}
           onClose={productSheet.close}
         />

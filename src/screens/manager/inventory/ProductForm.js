@@ -1,12 +1,10 @@
 import { PRODUCT_DEFAULTS } from '@bluebell/functions/domain/inventory/productRecord';
 import { saveProductSchema } from '@bluebell/functions/domain/inventory/schemas';
-import { QUANTITY_DECIMALS } from '@bluebell/functions/domain/quantity';
 import { pick } from 'remeda';
 import Card from '../../../components/Card';
 import AmountInput from '../../../components/form/AmountInput';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
-import NumberInput from '../../../components/form/NumberInput';
 import Grid from '../../../components/Grid';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useProducts } from '../../../hooks/useCatalog';
@@ -61,16 +59,7 @@ export default function ProductForm({ product = NEW_PRODUCT }) {
         </Grid>
       </Card>
       <Card title="Stock">
-        <ProductStockFields hasOpeningStock={!product.id}>
-          <Field
-            name="lowStockAt"
-            label="Low-stock level"
-            hint="Home warns you at or below it."
-            as={NumberInput}
-            decimals={QUANTITY_DECIMALS}
-            suffix={form.values.unit}
-          />
-        </ProductStockFields>
+        <ProductStockFields hasOpeningStock={!product.id} />
       </Card>
       {product.id && product.active ? <RemoveProductButton product={product} /> : null}
     </FormScreen>

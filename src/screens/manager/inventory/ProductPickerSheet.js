@@ -1,3 +1,4 @@
+import { isLowStock } from '@bluebell/functions/domain/inventory/stockLevel';
 import { formatQuantity } from '@bluebell/functions/domain/quantity';
 import { joinCaption } from '@bluebell/functions/domain/text';
 import { useState } from 'react';
@@ -15,12 +16,13 @@ import QuickAddProductSheet from './QuickAddProductSheet';
 import { searchProducts } from './searchProducts';
 
 /**
- * Finds or quick-adds a product, then calls `onSelect(productId)` and closes. `preferredKind` is listed first.
- * With `hasOpeningStock`, the form of a new product asks for its stock.
+ * Finds or quick-adds a product, then calls `onSelect(productId)` and closes. `preferredKind` is listed first,
+ * after low stock if `isLowStockFirst`. With `hasOpeningStock`, the form of a new product asks for its stock.
  */
 export default function ProductPickerSheet({
   excludedIds,
   preferredKind = 'retail',
+  isLowStockFirst = false,
   hasOpeningStock = false,
   onSelect,
   onClose,
@@ -29,7 +31,11 @@ export default function ProductPickerSheet({
   const quickAdd = useDisclosure();
   const [searchText, setSearchText] = useState('');
   const products = useProducts().active.filter(({ id }) => !excludedIds.includes(id));
-  const matches = sortBy(searchProducts(products, searchText), ({ kind }) => kind !== preferredKind);
+  const matches = sortBy(
+    searchProducts(products, searchText),
+    [(product) => isLowStockFirst && isLowStock(product), 'desc'],
+    ({ kind }) => kind !== preferredKind,
+  );
 
   function selectProduct(productId) {
     onClose();

@@ -5,8 +5,8 @@ import NumberInput from '../../../components/form/NumberInput';
 import Grid from '../../../components/Grid';
 import useFormField from '../../../hooks/useFormField';
 
-/** A product's unit, cost and, with `hasOpeningStock`, its stock. `children` are rendered in the same grid. */
-export default function ProductStockFields({ hasOpeningStock, children }) {
+/** A product's unit, cost, low-stock level and, with `hasOpeningStock`, its stock. */
+export default function ProductStockFields({ hasOpeningStock }) {
   const { value: unit } = useFormField('unit');
   return (
     <Grid>
@@ -28,7 +28,14 @@ export default function ProductStockFields({ hasOpeningStock, children }) {
           suffix={unit}
         />
       )}
-      {children}
+      <Field
+        name="lowStockAt"
+        label="Low-stock level"
+        hint="Home warns you at or below it."
+        as={NumberInput}
+        decimals={QUANTITY_DECIMALS}
+        suffix={unit}
+      />
     </Grid>
   );
 }

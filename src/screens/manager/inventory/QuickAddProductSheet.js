@@ -11,7 +11,7 @@ export default function QuickAddProductSheet({ name, kind, hasOpeningStock, onAd
   const form = useCommandForm({
     command: 'saveProduct',
     schema: saveProductSchema,
-    initialValues: { name, kind, unit: '', price: null, cost: null, stock: null },
+    initialValues: { name, kind, unit: '', price: null, cost: null, stock: null, lowStockAt: null },
     successMessage: 'Product added to Inventory',
     onSaved: ({ id }) => onAdded(id),
   });
