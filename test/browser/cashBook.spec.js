@@ -96,11 +96,12 @@ test('a wrong entry is reversed and replaced in one step', async ({ page, openAp
 });
 
 test('a monthly entry that is due posts in one tap', async ({ page, openApp, salon }) => {
-  await addRecurringEntry(salon, { amount: 900_000, account: 'drawer', dueDay: salon.today });
+  await addRecurringEntry(salon, { amount: 900_000, account: 'drawer', dueDay: addDays(salon.today, -2) });
   await openApp('/cash-book', { as: 'manager' });
 
   await page.getByRole('button', { name: 'Record Rent' }).click();
 
+  await expect(getVisibleText(page, 'Rent recorded with today’s date')).toBeVisible();
   await expect(page.getByRole('button', { name: '−₫900,000 ₫100,000' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Record Rent' })).toBeHidden();
 });

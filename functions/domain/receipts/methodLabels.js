@@ -4,5 +4,5 @@ export const METHOD_LABELS = {
   transfer: 'Transfer',
   prepaid: 'Prepaid balance',
   course: 'Course session',
-  account: 'On account',
+  account: 'Left as debt',
 };

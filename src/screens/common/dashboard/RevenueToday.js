@@ -13,14 +13,15 @@ export default function RevenueToday() {
 
   const formatFigure = (amount = 0) => (totals === undefined ? '–' : formatMoney(amount));
   const received = sum(Object.values(totals?.received ?? {}));
+  const paymentsCaption = joinCaption(
+    `${formatFigure(received)} received`,
+    `${formatFigure(totals?.byMethod?.account)} left as debt`,
+  );
   return (
     <MoneyCard
       label="Revenue today"
       value={formatFigure(totals?.revenue)}
-      caption={joinCaption(
-        `${formatFigure(received)} received`,
-        `${formatFigure(totals?.byMethod?.account)} on account`,
-      )}
+      caption={totals?.revenue < 0 ? 'Earlier sales were voided or refunded today' : paymentsCaption}
       onPress={() => openScreen('Invoices', { fromDay: today, toDay: today })}
     />
   );

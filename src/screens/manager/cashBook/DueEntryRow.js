@@ -15,7 +15,9 @@ import { getEntryRowProps } from './entryDisplay';
 export default function DueEntryRow({ recurringEntry }) {
   const { business, today } = useSalon();
   const { id, dueDay, category, account } = recurringEntry;
-  const postEntry = useCommand('postRecurringEntry', { successMessage: `${category} recorded` });
+  const postEntry = useCommand('postRecurringEntry', {
+    successMessage: dueDay < today ? `${category} recorded with today’s date` : `${category} recorded`,
+  });
   const skipEntry = useCommand('skipRecurringEntry', { successMessage: `${category} skipped` });
 
   async function confirmSkip() {

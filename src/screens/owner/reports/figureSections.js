@@ -30,7 +30,7 @@ const FIGURE_SECTIONS = {
       { key: 'revenue', label: 'Revenue', route: INVOICES_ROUTE },
       {
         key: 'soldOnAccount',
-        label: 'Sold on account',
+        label: 'Sales left as debt',
         isDeducted: true,
         route: { name: 'Invoices', params: { method: 'account' } },
       },
