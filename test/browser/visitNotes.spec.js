@@ -1,7 +1,7 @@
 import { addDays } from '../../functions/domain/time/days.js';
 import { DAY_MS } from '../../functions/domain/time/durations.js';
 import { addAppointment, addCompletedAppointment, advanceAppointment } from '../support/appointmentBuilders.js';
-import { addClinicalService, addClinicalVisit, addSignedNote } from '../support/clinicalBuilders.js';
+import { addClinicalService, addClinicalVisit, addLicence, addSignedNote } from '../support/clinicalBuilders.js';
 import { checkOut, createServiceLine } from '../support/saleBuilders.js';
 import { getVisibleText } from './appDriver.js';
 import { expect, test } from './fixtures.js';
@@ -160,4 +160,38 @@ test('a follow-up books in one tap', async ({ page, openApp, salon }) => {
   await page.getByRole('button', { name: 'Book follow-up' }).click();
 
   await expect(page.getByRole('button', { name: /Booked \d/ })).toBeVisible();
+});
+
+test('an empty note is refused before the question whether to sign it', async ({ page, openApp }) => {
+  await openApp(notePath, { as: 'doctor' });
+
+  await page.getByRole('button', { name: 'Sign note' }).click();
+
+  await expect(getVisibleText(page, 'Enter findings, a diagnosis or a procedure')).toBeVisible();
+});
+
+test('a follow-up that is booked through the form returns to its note', async ({ page, openApp, salon }) => {
+  await addClinicalService(salon, { name: 'Review' });
+  await addSignedNote(salon, {
+    ...noteAddress,
+    content: { procedure: 'One pass', followUpDay: addDays(salon.today, 14) },
+  });
+  await openApp(notePath, { as: 'doctor' });
+
+  await page.getByRole('button', { name: 'For another service' }).click();
+  await page.getByRole('button', { name: 'Choose a service' }).click();
+  await page.getByRole('radio', { name: 'Review' }).click();
+  await page.getByRole('radio', { name: '10:00' }).click();
+  await page.getByRole('button', { name: 'Book appointment' }).click();
+
+  await expect(page.getByRole('button', { name: 'Booked 10:00' })).toBeVisible();
+});
+
+test('the booking form names a licence that ends before the day', async ({ page, openApp, salon }) => {
+  const { id: serviceId } = await addClinicalService(salon);
+  await addLicence(salon, { expiresAt: salon.today });
+
+  await openApp(`/calendar/book?serviceIds=${serviceId}&day=${addDays(salon.today, 1)}`, { as: 'doctor' });
+
+  await expect(getVisibleText(page, 'They have no valid licence on this day.')).toBeVisible();
 });

@@ -1,5 +1,7 @@
+import { DAY_MS } from '../../functions/domain/time/durations.js';
 import { reopenSignedIn, waitForScreen } from '../browser/appDriver.js';
 import { addToCart, getChargeButton } from '../browser/tillDriver.js';
+import { addCompletedAppointment } from '../support/appointmentBuilders.js';
 import { addProduct } from '../support/inventoryBuilders.js';
 import { blockCommand, LONG_NAME, TEN_DIGIT_AMOUNT, waitForDialog } from './setup.js';
 
@@ -18,6 +20,19 @@ async function interruptCheckout(page, salon, path) {
 }
 
 export default [
+  {
+    name: 'Home-unbilledVisits',
+    async open(page, salon) {
+      for (const name of [LONG_NAME, 'Ana Ruiz']) {
+        salon.clock.now -= DAY_MS;
+        const { id: customerId } = await salon.runCommand('saveCustomer', { name });
+        await addCompletedAppointment(salon, { customerId, start: salon.clock.now });
+      }
+      await reopenSignedIn(page, salon, { path: '/', as: 'manager' });
+      await page.getByRole('button', { name: 'See visits' }).click();
+      await waitForDialog(page, 'Not checked out');
+    },
+  },
   {
     name: 'Checkout-sellAnyway',
     async open(page, salon) {

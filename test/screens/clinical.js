@@ -38,7 +38,7 @@ export default [
     as: 'doctor',
     path: async (salon) => `${await getCustomerPath(salon)}/note?id=unsaved-note`,
     readyText: 'Assessment',
-    states: { sign: clickButton('Sign note'), discard: clickButton('Discard draft') },
+    states: { discard: clickButton('Discard draft') },
   },
   { route: 'Consent', as: 'manager', path: getConsentPath, readyText: 'Signed by' },
   {

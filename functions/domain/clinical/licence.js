@@ -11,6 +11,11 @@ function findViolation({ service, member, profile, day }) {
   return hasValidLicence(profile, day) ? null : 'licence_not_valid';
 }
 
+/** True when `member` is a doctor whose licence is all that keeps them from `service` on `day`. */
+export function lacksRequiredLicence({ service, member, profile, day }) {
+  return findViolation({ service, member, profile, day }) === 'licence_not_valid';
+}
+
 /** The clinical rule, which has no override: a clinical service needs a doctor who is licensed on `day`. */
 export function assertCanPerform({ service, member, profile, day }) {
   const reason = findViolation({ service, member, profile, day });

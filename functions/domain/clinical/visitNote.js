@@ -75,14 +75,17 @@ export function planDraftUpdate({ note, content, author, now }) {
   return { ...note, content: mergedContent, updatedAt: now };
 }
 
+export function assertSignable({ day, content: { findings, diagnosis, procedure, followUpDay } }) {
+  if (!findings && !diagnosis && !procedure) throw new Refusal('note_empty', { field: 'content.findings' });
+  if (followUpDay && followUpDay <= day) {
+    throw new Refusal('follow_up_not_after_visit', { field: 'content.followUpDay' });
+  }
+}
+
 /** The signature copies the doctor's name and licence, so that a later profile edit changes no signed note. */
 export function planSigning({ note, content, author, profile, now }) {
   const draft = planDraftUpdate({ note, content, author, now });
-  const { findings, diagnosis, procedure, followUpDay } = draft.content;
-  if (!findings && !diagnosis && !procedure) throw new Refusal('note_empty', { field: 'content.findings' });
-  if (followUpDay && followUpDay <= note.day) {
-    throw new Refusal('follow_up_not_after_visit', { field: 'content.followUpDay' });
-  }
+  assertSignable(draft);
 
   const signature = { name: author.name, licenceNumber: profile?.licence?.number ?? null, at: now };
   return { ...draft, status: 'signed', signature };

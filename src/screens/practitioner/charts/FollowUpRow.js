@@ -34,7 +34,8 @@ export default function FollowUpRow({ note }) {
   const isBookable = Boolean(visits) && !bookedVisit && day >= today;
 
   const serviceIds = note.services.map((service) => service.serviceId);
-  const openBookingForm = (params) => openScreen('AppointmentForm', { customerId, staffId, day, ...params });
+  const openBookingForm = (params) =>
+    openScreen('AppointmentForm', { customerId, staffId, day, followUp: 'true', ...params });
 
   async function bookFollowUp() {
     const start = getInstant(day, getMinuteOfDay(note.at, timezone), timezone);

@@ -1,4 +1,5 @@
 import { saveVisitNoteSchema } from '@bluebell/functions/domain/clinical/schemas';
+import { assertSignable } from '@bluebell/functions/domain/clinical/visitNote';
 import { joinCaption } from '@bluebell/functions/domain/text';
 import { formatDay } from '@bluebell/functions/domain/time/timeText';
 import { FormikProvider } from 'formik';
@@ -16,7 +17,8 @@ import PreviousNote from './PreviousNote';
 import useDraftAutosave from './useDraftAutosave';
 import VisitNoteFields from './VisitNoteFields';
 
-function confirmSigning() {
+function confirmSigning(note) {
+  assertSignable(note);
   return askConfirmation({
     title: 'Sign this note?',
     message: 'Signing locks it. Later changes go under it as dated amendments.',
@@ -31,7 +33,7 @@ export default function VisitNoteEditor({ note, noteAddress, previousNote, chart
     command: 'signVisitNote',
     schema: saveVisitNoteSchema,
     initialValues: { ...noteAddress, content: note.content },
-    confirmSubmit: confirmSigning,
+    confirmSubmit: ({ content }) => confirmSigning({ day: note.day, content }),
     successMessage: 'Note signed',
     onSaved: onChanged,
   });

@@ -11,7 +11,7 @@ export default function StaffField({ staff, availability }) {
   const { values, setValues } = useFormikContext();
   const { byId: staffById } = useStaff();
   const { staffId, start, isWalkIn } = values;
-  const { performerIds, listFreeStaffIds } = availability;
+  const { performerIds, lacksLicence, listFreeStaffIds } = availability;
   const availableIds = start ? listFreeStaffIds(start) : performerIds;
   const hasChips = staff.length <= MAX_CHIP_COUNT;
 
@@ -24,7 +24,9 @@ export default function StaffField({ staff, availability }) {
   function getHint() {
     const member = staffById[staffId];
     if (member && !member.active) return `${member.name} has left the team. Choose someone else.`;
-    if (staffId && !performerIds.includes(staffId)) return 'They are not listed for these services.';
+    if (staffId && !performerIds.includes(staffId)) {
+      return lacksLicence ? 'They have no valid licence on this day.' : 'They are not listed for these services.';
+    }
     const isNobodyFree = start && !staffId && availableIds.length === 0;
     return isNobodyFree ? 'Nobody is free at this time. You can still choose someone.' : undefined;
   }

@@ -45,7 +45,7 @@ function getNewValues(params, { servicesById, staff, today, timezone }) {
 export default function useAppointmentForm({ appointment, params }) {
   const { business, member, today, hasPermission } = useSalon();
   const { timezone } = business;
-  const { openScreen } = useAppNavigation();
+  const { goBack, openScreen } = useAppNavigation();
   const { byId: servicesById } = useServices();
   const initialStaffId = appointment?.staffId ?? params.staffId;
   const bookableStaff = useStaff().active.filter((other) => isBookable(other) || other.id === initialStaffId);
@@ -55,7 +55,9 @@ export default function useAppointmentForm({ appointment, params }) {
     const subject = result.visitCount > 1 ? `${result.visitCount} visits` : 'Appointment';
     const message = isWalkIn ? 'Booked and checked in' : `${subject} ${appointment ? 'saved' : 'booked'}`;
     showToast(addRequesterNotice(message, result));
-    openScreen('Calendar', { day: toDayParam(getDay(start, timezone), today), start: String(start), staffId });
+    // A follow-up is booked from a note, in the middle of a visit.
+    if (params.followUp === 'true') goBack();
+    else openScreen('Calendar', { day: toDayParam(getDay(start, timezone), today), start: String(start), staffId });
   }
 
   const [initialValues] = useState(() =>

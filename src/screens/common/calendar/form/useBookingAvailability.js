@@ -3,6 +3,7 @@ import { checkAvailability, excludeAppointments } from '@bluebell/functions/doma
 import { formatConflict } from '@bluebell/functions/domain/availability/conflictText';
 import { filterPerformers } from '@bluebell/functions/domain/availability/performers';
 import { createFreeStaffLookup, SLOT_MINUTES } from '@bluebell/functions/domain/availability/startTimes';
+import { lacksRequiredLicence } from '@bluebell/functions/domain/clinical/licence';
 import { unique } from 'remeda';
 import useCalendar from '../../../../hooks/useCalendar';
 import { useServices } from '../../../../hooks/useCatalog';
@@ -27,9 +28,11 @@ export default function useBookingAvailability({ values, staff, bookedItems }) {
   const performerIds = performers.map((member) => member.id);
   const lookupStaffIds = unique([...performerIds, staffId].filter(Boolean));
 
+  const member = staff.find((other) => other.id === staffId);
+  const profile = profiles?.find((other) => other.id === staffId);
+
   /** Lists, in the user's words, what stops the chosen staff member from starting at `visitStart`. */
   function listConflictTexts(calendar, visitStart) {
-    const member = staff.find((other) => other.id === staffId);
     if (!member || !visitStart) return [];
     const { conflicts } = checkAvailability(calendar, { staffId, start: visitStart, services });
     const addNames = (conflict) => ({
@@ -43,6 +46,7 @@ export default function useBookingAvailability({ values, staff, bookedItems }) {
   return {
     services,
     performerIds,
+    lacksLicence: chosenServices.some((service) => lacksRequiredLicence({ service, member, profile, day })),
     listFreeStaffIds: createFreeStaffLookup(dayCalendar, { day, staffIds: lookupStaffIds, services }),
     listConflictTexts,
     conflictTexts: listConflictTexts(dayCalendar, start),
