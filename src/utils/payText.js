@@ -1,5 +1,5 @@
 import { formatMoney } from '@bluebell/functions/domain/money/amountText';
-import { formatWorkedTime } from '@bluebell/functions/domain/timekeeping/shifts';
+import { formatExactWorkedTime } from '@bluebell/functions/domain/timekeeping/shifts';
 
 export const PAY_LINE_LABELS = {
   bonus: 'Bonus',
@@ -28,6 +28,6 @@ export function formatPayRate({ payBasis, baseRate }, business) {
 export function describeBasePay(payslip, business) {
   const rate = formatPayRate(payslip, business);
   if (payslip.baseRate === 0) return rate;
-  if (payslip.payBasis === 'hourly') return `${formatWorkedTime(payslip.workedMs)} at ${rate}`;
+  if (payslip.payBasis === 'hourly') return `${formatExactWorkedTime(payslip.workedMs)} at ${rate}`;
   return payslip.base === 0 ? 'Not employed in this month' : rate;
 }

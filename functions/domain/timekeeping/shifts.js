@@ -1,6 +1,6 @@
 import { sumBy, unique } from 'remeda';
 import { getMonth, listMonths } from '../time/days.js';
-import { HOUR_MS, MINUTE_MS } from '../time/durations.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations.js';
 import { formatDuration } from '../time/timeText.js';
 import { getDay, getDayEnd, getDayStart } from '../time/zonedTime.js';
 
@@ -46,6 +46,14 @@ export function sumWorkedMs(shifts, { fromDay, toDay }, timezone) {
 export function formatWorkedTime(workedMs) {
   const minutes = Math.round(workedMs / MINUTE_MS);
   return minutes === 0 ? '0 h' : formatDuration(minutes);
+}
+
+/** Includes any seconds, because hourly pay counts them. */
+export function formatExactWorkedTime(workedMs) {
+  const totalSeconds = Math.round(workedMs / SECOND_MS);
+  const seconds = totalSeconds % 60;
+  const minutesText = formatWorkedTime((totalSeconds - seconds) * SECOND_MS);
+  return seconds === 0 ? minutesText : `${minutesText} ${seconds} s`;
 }
 
 /** The months that a shift touches, stored so that payroll finds a shift that began in an earlier month. */

@@ -94,6 +94,12 @@ describe('previousUnpaidCount', () => {
     expect(await countUnpaidInMarch()).toBe(1);
   });
 
+  test('excludes a member whose pay starts in the later month', async () => {
+    await updateStaff(salon, 'practitioner', { payBasis: 'monthly', baseRate: 8_000_000 });
+
+    expect(await salon.runCommand('getPayroll', { month: '2027-03' })).toMatchObject({ previousUnpaidCount: 0 });
+  });
+
   test('excludes a member who was paid', async () => {
     await sellService(salon, { commission: 30_000 });
     await payPayroll(salon, '2027-03');
