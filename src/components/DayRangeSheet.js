@@ -22,7 +22,19 @@ export default function DayRangeSheet({
 }) {
   const [fromDay, setFromDay] = useState(range.fromDay);
   const [toDay, setToDay] = useState(range.toDay);
+  const [chosenToDay, setChosenToDay] = useState(range.toDay);
   const error = getRangeError({ fromDay, toDay });
+
+  // A typed date passes through other values, so `toDay` follows a later `fromDay` and then returns to `chosenToDay`.
+  function selectFromDay(day) {
+    setFromDay(day);
+    setToDay(day > chosenToDay ? day : chosenToDay);
+  }
+
+  function selectToDay(day) {
+    setToDay(day);
+    setChosenToDay(day);
+  }
 
   function applyRange() {
     onClose();
@@ -36,10 +48,10 @@ export default function DayRangeSheet({
       footer={<Button label={confirmLabel} disabled={Boolean(error)} onPress={applyRange} />}
     >
       <Labeled label="From">
-        <DateInput label="From" value={fromDay} onChange={setFromDay} />
+        <DateInput label="From" value={fromDay} onChange={selectFromDay} />
       </Labeled>
       <Labeled label="To" error={error}>
-        <DateInput label="To" value={toDay} onChange={setToDay} error={error} />
+        <DateInput label="To" value={toDay} onChange={selectToDay} error={error} />
       </Labeled>
     </Sheet>
   );

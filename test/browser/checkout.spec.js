@@ -52,6 +52,7 @@ test('Home leads to the visits of earlier days that were never charged', async (
   await page.getByRole('dialog').getByRole('button', { name: 'Linh Tran' }).click();
   await page.getByRole('button', { name: /^Check ?out$/ }).click();
 
+  await expect(getVisibleText(page, /Appointment on \w+ \d+ \w+ at/)).toBeVisible();
   expect(await chargeCart(page, salon)).toMatchObject({ appointmentIds: [completedVisit.id] });
 });
 

@@ -46,6 +46,16 @@ test('a range of closed dates is saved day by day', async ({ page, openApp, salo
   expect(await salon.getBusiness()).toMatchObject({ closedDays });
 });
 
+test('one closed date takes one pick', async ({ page, openApp, salon }) => {
+  const closedDay = addDays(salon.today, 3);
+  await openApp('/settings/opening-hours');
+
+  await page.getByRole('button', { name: 'Add dates' }).click();
+  await page.getByLabel('From', { exact: true }).fill(closedDay);
+
+  await expect(page.getByLabel('To', { exact: true })).toHaveValue(closedDay);
+});
+
 test('tax rates are saved with their decimals', async ({ page, openApp, salon }) => {
   await openApp('/settings/tax');
 

@@ -8,8 +8,15 @@ import { CHART_THEME } from './chartTheme';
 
 const HEIGHT = 200;
 const MAX_LABELED_BAR_COUNT = 7;
-// Leaves room above the tallest bar for its label.
-const HEADROOM_RATIO = 1.15;
+const LABEL_PADDING_RATIO = 0.15;
+
+/** Leaves room for a label beyond the longest bar on each side of zero. */
+function getYDomain(amounts) {
+  const min = Math.min(0, ...amounts);
+  const max = Math.max(0, ...amounts);
+  const padding = (max - min) * LABEL_PADDING_RATIO;
+  return [min < 0 ? min - padding : 0, max > 0 ? max + padding : 0];
+}
 
 /**
  * Amounts in minor units over time. Each of `intervals` has a `fromDay` and the fields that `series`
@@ -38,7 +45,7 @@ export default function AmountBarChart({ label, intervals, unit, series, ...char
           theme={CHART_THEME}
           barRadius={8}
           yTickCount={4}
-          yDomain={[Math.min(0, ...amounts) * HEADROOM_RATIO, Math.max(0, ...amounts) * HEADROOM_RATIO]}
+          yDomain={getYDomain(amounts)}
           showValuesOnTopOfBars={hasBarLabels}
           showYAxisLabels={!hasBarLabels}
           showHorizontalGridLines={!hasBarLabels}

@@ -1,6 +1,6 @@
 import { formatCount } from '@bluebell/functions/domain/text';
 import { previewCart } from '@bluebell/functions/domain/till/previewCart';
-import { formatTime } from '@bluebell/functions/domain/time/timeText';
+import { formatDay, formatTime } from '@bluebell/functions/domain/time/timeText';
 import QueryScreen from '../../../components/frame/QueryScreen';
 import Screen from '../../../components/frame/Screen';
 import Skeleton from '../../../components/Skeleton';
@@ -11,9 +11,14 @@ import useSaleFacts from './useSaleFacts';
 import { TillContext } from './useTill';
 import { isVisitInCart } from './visitLines';
 
-function describeSale(cart, { appointments, business }) {
-  const visits = Object.values(appointments).filter((appointment) => isVisitInCart(appointment, cart));
-  if (visits.length === 1) return `Appointment at ${formatTime(visits[0].start, business.timezone)}`;
+function describeVisit({ day, start }, { business, today }) {
+  const dayText = day === today ? '' : ` on ${formatDay(day, 'EEE d MMM')}`;
+  return `Appointment${dayText} at ${formatTime(start, business.timezone)}`;
+}
+
+function describeSale(cart, facts) {
+  const visits = Object.values(facts.appointments).filter((appointment) => isVisitInCart(appointment, cart));
+  if (visits.length === 1) return describeVisit(visits[0], facts);
   return visits.length > 1 ? formatCount(visits.length, 'appointment') : 'New sale';
 }
 

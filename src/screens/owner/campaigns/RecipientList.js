@@ -55,7 +55,7 @@ export default function RecipientList({ campaign }) {
           icon: 'people',
           hue: 'pink',
           title: 'No recipients yet',
-          message: 'The list appears when sending begins.',
+          message: 'They appear here as their messages go out.',
         }}
       />
     </Stack>

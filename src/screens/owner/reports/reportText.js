@@ -11,17 +11,21 @@ const PREVIOUS_PERIOD_NAMES = {
   custom: 'the period before',
 };
 
+/** A fall of over 100% ends below zero, where a percentage means little. */
+const hasTurnedNegative = (percentChange) => percentChange < -100;
+
 /** "9% more than the 7 days before". */
 export function describeRevenueChange(percentChange, preset) {
   const periodName = PREVIOUS_PERIOD_NAMES[preset];
   if (percentChange === null) return `No revenue to compare from ${periodName}`;
   if (percentChange === 0) return `About the same as ${periodName}`;
+  if (hasTurnedNegative(percentChange)) return `Less than ${periodName}, after voids and refunds`;
   return `${Math.abs(percentChange)}% ${percentChange > 0 ? 'more' : 'less'} than ${periodName}`;
 }
 
 /** "Up 9% from $120.00". `previousText` is the earlier figure, formatted. */
 export function describeChange(percentChange, previousText) {
-  if (percentChange === null) return `Was ${previousText}`;
+  if (percentChange === null || hasTurnedNegative(percentChange)) return `Was ${previousText}`;
   if (percentChange === 0) return 'About the same as before';
   return `${percentChange > 0 ? 'Up' : 'Down'} ${Math.abs(percentChange)}% from ${previousText}`;
 }

@@ -1,4 +1,5 @@
 import { STATUS_TRANSITIONS } from '@bluebell/functions/domain/appointments/statuses';
+import { StyleSheet } from 'react-native';
 import Button from '../../../../components/Button';
 import Row from '../../../../components/Row';
 import Stack from '../../../../components/Stack';
@@ -29,7 +30,13 @@ export default function MainActions({ appointment, isBusy, setStatus }) {
   if (nextStatus === 'completed' && canSell) {
     return (
       <Row gap={SPACE.md} align="stretch">
-        <Button label="Complete" variant="secondary" onPress={() => setStatus('completed')} {...buttonProps} />
+        <Button
+          label="Complete"
+          variant="secondary"
+          style={styles.completeButton}
+          onPress={() => setStatus('completed')}
+          {...buttonProps}
+        />
         <Stack fill>
           <Button label="Complete and check out" onPress={completeAndCheckOut} {...buttonProps} />
         </Stack>
@@ -43,3 +50,5 @@ export default function MainActions({ appointment, isBusy, setStatus }) {
   if (!invoiceId) return <Button label="Checkout" icon="cart" onPress={openCheckout} {...buttonProps} />;
   return <Button label="View invoice" icon="receipt" onPress={() => openScreen('Invoice', { id: invoiceId })} />;
 }
+
+const styles = StyleSheet.create({ completeButton: { paddingHorizontal: SPACE.lg } });
