@@ -10,6 +10,13 @@ import Stack from './Stack';
 import Touchable from './Touchable';
 
 const MAX_SHORT_TEXT_LENGTH = 100;
+const MAX_SHORT_TEXT_LENGTH_BESIDE_LARGE_AMOUNT = 45;
+const LARGE_AMOUNT_DIGIT_COUNT = 9;
+
+function isLongText(text, value) {
+  const isLargeAmount = String(value).replace(/\D/g, '').length >= LARGE_AMOUNT_DIGIT_COUNT;
+  return text.length > (isLargeAmount ? MAX_SHORT_TEXT_LENGTH_BESIDE_LARGE_AMOUNT : MAX_SHORT_TEXT_LENGTH);
+}
 
 /**
  * Initials (`avatarName`) or a tinted `icon`, a title and a caption, then a `value`, a `badge` or a chevron.
@@ -31,13 +38,12 @@ export default function ListRow({
   ...touchableProps
 }) {
   const hasSummary = Boolean(value || badge);
-  const isTextLong = `${title}${caption}`.length > MAX_SHORT_TEXT_LENGTH;
   const content = (
     <>
       {avatarName ? <Avatar name={avatarName} hue={hue} /> : null}
       {icon ? <IconBadge icon={icon} hue={hue} /> : null}
       <View style={styles.texts}>
-        <Stack gap={1} style={[styles.titles, isTextLong && styles.longTitles]}>
+        <Stack gap={1} style={[styles.titles, isLongText(`${title}${caption ?? ''}`, value) && styles.longTitles]}>
           <AppText variant="rowTitle" numberOfLines={maxTitleLines}>
             {title}
           </AppText>

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { sortBy } from 'remeda';
 import useIsWide from '../../hooks/useIsWide';
 import Button from '../Button';
+import DividedRows from '../DividedRows';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import SearchInput from '../SearchInput';
-import Stack from '../Stack';
 import Sheet from './Sheet';
 import SheetList from './SheetList';
 
@@ -84,7 +84,7 @@ export default function OptionSheet({
           />
         </>
       ) : (
-        <Stack gap={0}>{options.map(renderOption)}</Stack>
+        <DividedRows>{options.map(renderOption)}</DividedRows>
       )}
     </Sheet>
   );

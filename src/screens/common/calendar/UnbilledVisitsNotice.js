@@ -1,10 +1,10 @@
 import { formatCount, joinCaption } from '@bluebell/functions/domain/text';
 import { formatRelativeDateTime } from '@bluebell/functions/domain/time/timeText';
 import { sortBy } from 'remeda';
+import DividedRows from '../../../components/DividedRows';
 import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/overlay/Sheet';
-import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 import useDisclosure from '../../../hooks/useDisclosure';
@@ -63,7 +63,7 @@ export default function UnbilledVisitsNotice({ toDay }) {
       />
       {sheet.isOpen && (
         <Sheet title="Not checked out" subtitle="They came, but have not been charged" onClose={sheet.close}>
-          <Stack gap={0}>{sortBy(visits, (visit) => visit.start).map(renderVisit)}</Stack>
+          <DividedRows>{sortBy(visits, (visit) => visit.start).map(renderVisit)}</DividedRows>
         </Sheet>
       )}
     </>

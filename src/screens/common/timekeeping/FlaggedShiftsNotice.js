@@ -2,9 +2,9 @@ import { formatCount } from '@bluebell/functions/domain/text';
 import { buildOpenShiftsQuery } from '@bluebell/functions/domain/timekeeping/queries';
 import { isFlaggedShift } from '@bluebell/functions/domain/timekeeping/shifts';
 import { sortBy, uniqueBy } from 'remeda';
+import DividedRows from '../../../components/DividedRows';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/overlay/Sheet';
-import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import { useStaff } from '../../../hooks/useCatalog';
 import useDisclosure from '../../../hooks/useDisclosure';
@@ -39,11 +39,11 @@ function ReviewNotice({ shifts, now }) {
       />
       {sheet.isOpen && (
         <Sheet title="Flagged shifts" subtitle="They count towards pay once corrected" onClose={sheet.close}>
-          <Stack gap={0}>
+          <DividedRows>
             {shifts.map((shift) => (
               <ShiftRow key={shift.id} shift={shift} name={staff.byId[shift.staffId]?.name} now={now} />
             ))}
-          </Stack>
+          </DividedRows>
         </Sheet>
       )}
     </>

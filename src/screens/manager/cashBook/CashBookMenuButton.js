@@ -1,7 +1,7 @@
+import DividedRows from '../../../components/DividedRows';
 import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
 import Sheet from '../../../components/overlay/Sheet';
-import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useSalon from '../../../hooks/useSalon';
@@ -49,7 +49,7 @@ export default function CashBookMenuButton() {
       <IconButton icon="ellipsis-horizontal" label="Cash book menu" onPress={sheet.open} />
       {sheet.isOpen && (
         <Sheet title="Cash book" onClose={sheet.close}>
-          <Stack gap={0}>{MENU_ITEMS.map(renderItem)}</Stack>
+          <DividedRows>{MENU_ITEMS.map(renderItem)}</DividedRows>
         </Sheet>
       )}
     </>

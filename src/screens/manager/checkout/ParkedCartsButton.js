@@ -1,6 +1,6 @@
 import Button from '../../../components/Button';
+import DividedRows from '../../../components/DividedRows';
 import Sheet from '../../../components/overlay/Sheet';
-import Stack from '../../../components/Stack';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import { PARKED_CARTS_QUERY } from '../../../services/queries/checkout';
@@ -25,11 +25,11 @@ export default function ParkedCartsButton() {
           subtitle={hasCarts ? 'Tap one to carry on with it' : 'None are left'}
           onClose={sheet.close}
         >
-          <Stack gap={0}>
+          <DividedRows>
             {parkedCarts.map((parkedCart) => (
               <ParkedCartRow key={parkedCart.id} parkedCart={parkedCart} onResumed={sheet.close} />
             ))}
-          </Stack>
+          </DividedRows>
         </Sheet>
       )}
     </>

@@ -2,8 +2,8 @@ import { formatCount } from '@bluebell/functions/domain/text';
 import { sortBy } from 'remeda';
 import AppText from '../../../components/AppText';
 import CustomerRow from '../../../components/customers/CustomerRow';
+import DividedRows from '../../../components/DividedRows';
 import Sheet from '../../../components/overlay/Sheet';
-import Stack from '../../../components/Stack';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useCustomerDirectory from '../../../hooks/useCustomerDirectory';
 
@@ -20,11 +20,11 @@ export default function ExcludedCustomersSheet({ exclusion, reasonText, onClose 
 
   return (
     <Sheet title="Left out" subtitle={reasonText} onClose={onClose}>
-      <Stack gap={0}>
+      <DividedRows>
         {sortBy(customers, (customer) => customer.searchName).map((customer) => (
           <CustomerRow key={customer.id} customer={customer} onPress={() => openCustomer(customer.id)} />
         ))}
-      </Stack>
+      </DividedRows>
       {unlistedCount > 0 && <AppText color="secondary">And {formatCount(unlistedCount, 'other customer')}.</AppText>}
     </Sheet>
   );

@@ -1,12 +1,12 @@
 import { canAnnounceVoucher } from '@bluebell/functions/domain/campaigns/campaignRecord';
 import { joinCaption } from '@bluebell/functions/domain/text';
 import AppText from '../../../components/AppText';
+import DividedRows from '../../../components/DividedRows';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import LoadMoreButton from '../../../components/LoadMoreButton';
 import Sheet from '../../../components/overlay/Sheet';
 import QueryView from '../../../components/QueryView';
-import Stack from '../../../components/Stack';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import useSalon from '../../../hooks/useSalon';
 import { VOUCHERS_QUERY } from '../../../services/queries/catalog';
@@ -42,7 +42,7 @@ export default function VoucherSheet({ selectedId, onSelect, onClose }) {
 
   function renderVouchers(vouchers) {
     const rows = vouchers.filter((voucher) => canAnnounceVoucher(voucher, today)).map(renderVoucher);
-    if (rows.length > 0 || vouchersQuery.hasMore) return <Stack gap={0}>{rows}</Stack>;
+    if (rows.length > 0 || vouchersQuery.hasMore) return <DividedRows>{rows}</DividedRows>;
     return <AppText color="secondary">No voucher is running. Add one under Cards and vouchers.</AppText>;
   }
 
