@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { clamp } from 'remeda';
+import { FLOATING_BUTTON_CLEARANCE } from '../../../../components/FloatingButton';
 import palette from '../../../../constants/palette';
+import useIsWide from '../../../../hooks/useIsWide';
 import useNow from '../../../../hooks/useNow';
 import useSalon from '../../../../hooks/useSalon';
 import useWriteBlockReason from '../../../../hooks/useWriteBlockReason';
@@ -29,7 +31,13 @@ export default function WeekBoard({ columns, staff, focus, isLoaded, onDrop, onS
 
   const viewport = useGridViewport();
   const columnWidth = getColumnWidth('board', staff.length, viewport.width);
-  const layout = createBoardLayout(boardColumns, { staffCount: staff.length, columnWidth, minHeight: viewport.height });
+  const bottomInset = useIsWide() ? 0 : FLOATING_BUTTON_CLEARANCE;
+  const layout = createBoardLayout(boardColumns, {
+    staffCount: staff.length,
+    columnWidth,
+    minHeight: viewport.height,
+    bottomInset,
+  });
   const mountedIndexes = viewport.listMountedColumnIndexes(staff.length, columnWidth);
   const mountedRows = useMountedRows(layout.rows, viewport);
 

@@ -37,9 +37,14 @@ function getContentHeight(columns, columnWidth) {
   return Math.max(MIN_ROW_HEIGHT, freeTileTop + TILE_HEIGHT + TILE_GAP);
 }
 
-/** Lists `{ day, columns, top, height }`. The rows share whatever their content leaves of `minHeight`. */
-function listRows(columnsByDay, { columnWidth, minHeight }) {
-  const contentHeights = columnsByDay.map((columns) => getContentHeight(columns, columnWidth));
+/**
+ * Lists `{ day, columns, top, height }`. The last row is taller by `bottomInset`, and the rows share whatever their
+ * content leaves of `minHeight`.
+ */
+function listRows(columnsByDay, { columnWidth, minHeight, bottomInset }) {
+  const contentHeights = columnsByDay.map(
+    (columns) => getContentHeight(columns, columnWidth) + (columns === columnsByDay.at(-1) ? bottomInset : 0),
+  );
   const spareHeight = Math.max(0, minHeight - sum(contentHeights));
   const heights = contentHeights.map((height) => height + spareHeight / contentHeights.length);
   return columnsByDay.map((columns, index) => ({
@@ -51,8 +56,8 @@ function listRows(columnsByDay, { columnWidth, minHeight }) {
 }
 
 /** The `layout` of a GridFrame, plus its `rows`: one for each day, with a cell for each of `staffCount` people. */
-export function createBoardLayout(columns, { staffCount, columnWidth, minHeight }) {
-  const rows = listRows(chunk(columns, staffCount), { columnWidth, minHeight });
+export function createBoardLayout(columns, { staffCount, columnWidth, minHeight, bottomInset = 0 }) {
+  const rows = listRows(chunk(columns, staffCount), { columnWidth, minHeight, bottomInset });
 
   function findCell({ x, y }) {
     const row = rows.find(({ top, height }) => y < top + height) ?? rows.at(-1);
