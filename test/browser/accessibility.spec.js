@@ -1,13 +1,24 @@
 import axe from 'axe-core';
 import { SCENARIOS } from '../scenarios/index.js';
 import { getCasePath, SCREEN_CASES } from '../screens/index.js';
-import { reopenSignedIn, waitForLoadingToEnd, waitForScreen } from './appDriver.js';
+import { reopenSignedIn, waitForLoadingToEnd, waitForQueries, waitForScreen } from './appDriver.js';
 import { expect, isolatedTest, test } from './fixtures.js';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
+/** A Modal gets its role one render after it mounts. */
+function waitForModalRole(page) {
+  return page.waitForFunction(() => {
+    const dialog = [...document.querySelectorAll('[aria-modal]')].at(-1);
+    return !dialog || dialog.role === 'dialog';
+  });
+}
+
 /** Audits the topmost dialog, or the whole page when none is open. */
 async function listSeriousViolations(page) {
+  await waitForQueries(page);
+  await waitForLoadingToEnd(page);
+  await waitForModalRole(page);
   if (await page.evaluate(() => !globalThis.axe)) await page.addScriptTag({ content: axe.source });
   const violations = await page.evaluate(async () => {
     const dialog = [...document.querySelectorAll('[aria-modal]')].at(-1);
@@ -36,7 +47,6 @@ for (const screenCase of SCREEN_CASES) {
       await openCase(page, demoSalon, screenCase);
 
       await enterState(page);
-      await waitForLoadingToEnd(page);
 
       expect(await listSeriousViolations(page)).toEqual([]);
     });

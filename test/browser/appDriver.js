@@ -40,6 +40,11 @@ export function waitForLoadingToEnd(page) {
   return page.getByLabel('Loading', { exact: true }).filter({ visible: true }).first().waitFor({ state: 'hidden' });
 }
 
+/** Resolves when the server has answered every live query. */
+export function waitForQueries(page) {
+  return page.waitForFunction(() => !globalThis.hasPendingQueries());
+}
+
 /** Resolves when the screen shows `readyText` and nothing on it is still loading. */
 export async function waitForScreen(page, readyText) {
   await getVisibleText(page.getByRole('main'), readyText).waitFor();

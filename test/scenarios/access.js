@@ -1,6 +1,6 @@
 import { movePeriodEnd } from '../../dev/movePeriodEnd.js';
 import { DAY_MS } from '../../functions/domain/time/durations.js';
-import { reopenSignedIn, waitForScreen } from '../browser/appDriver.js';
+import { reopenSignedIn, waitForQueries, waitForScreen } from '../browser/appDriver.js';
 
 export default [
   {
@@ -32,6 +32,7 @@ export default [
     async open(page, salon) {
       await reopenSignedIn(page, salon, { path: '/calendar', as: 'manager' });
       await waitForScreen(page, '0 appointments');
+      await waitForQueries(page);
       await page.context().setOffline(true);
       await waitForScreen(page, /offline/i);
     },

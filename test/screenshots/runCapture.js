@@ -1,6 +1,6 @@
 import { errors } from '@playwright/test';
 import { APP_URL } from '../../dev/environment.js';
-import { waitForLoadingToEnd } from '../browser/appDriver.js';
+import { waitForLoadingToEnd, waitForQueries } from '../browser/appDriver.js';
 import { PHONE_VIEWPORT } from '../browser/viewports.js';
 
 const SETTLE_DELAY_MS = 400;
@@ -40,7 +40,7 @@ async function tryEnterState(page, { enterState, isOptional }) {
 }
 
 async function saveScreenshots(page, filePrefix, { sizes, textScale }) {
-  await page.waitForFunction(() => !globalThis.hasPendingQueries());
+  await waitForQueries(page);
   await waitForLoadingToEnd(page);
   await page.evaluate(scaleText, textScale);
   for (const size of sizes) {
