@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { buildAppointmentQuery } from '../services/queries/calendar';
 import useLiveQuery from './useLiveQuery';
+import useStableValue from './useStableValue';
 
 function selectListedAppointment(state, id) {
   return Object.entries(state.queryCache)
@@ -13,5 +14,7 @@ function selectListedAppointment(state, id) {
 export default function useAppointment(id) {
   const query = useLiveQuery(buildAppointmentQuery(id));
   const listedAppointment = useSelector((state) => (query.isLoading ? selectListedAppointment(state, id) : undefined));
-  return listedAppointment ? { ...query, data: listedAppointment, isLoading: false } : query;
+  // An optimistic change ends when its record's identity changes, so the loaded copy must not replace an equal one.
+  const data = useStableValue(listedAppointment ?? query.data);
+  return { ...query, data, isLoading: query.isLoading && !listedAppointment };
 }

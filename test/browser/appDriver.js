@@ -55,3 +55,14 @@ export async function waitForScreen(page, readyText) {
 export function getPrintedPage(page) {
   return page.frameLocator('#print-frame').locator('body');
 }
+
+/** Keeps each request for the command `commandName` from reaching the server, and never answers it. */
+export function blockCommand(page, commandName) {
+  return page.route('**/runCommand', async (route) => {
+    if (route.request().postDataJSON().data.name !== commandName) await route.fallback();
+  });
+}
+
+export function waitForDialog(page, title) {
+  return page.getByRole('dialog', { name: title }).waitFor();
+}

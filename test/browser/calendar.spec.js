@@ -3,7 +3,7 @@ import { addAppointment } from '../support/appointmentBuilders.js';
 import { addService } from '../support/catalogBuilders.js';
 import { addLicence } from '../support/clinicalBuilders.js';
 import { addStaff } from '../support/staffBuilders.js';
-import { getVisibleText } from './appDriver.js';
+import { blockCommand, getVisibleText, waitForQueries } from './appDriver.js';
 import {
   dragWithFinger,
   dragWithMouse,
@@ -26,6 +26,27 @@ test('a booking from another desk appears without a reload', async ({ page, open
   await addTenOClockVisit(salon);
 
   await expect(getAppointmentBlock(page, '10:00 Linh Tran')).toBeVisible();
+});
+
+test('a check-in stays on screen when the appointment loads before the command answers', async ({
+  page,
+  openApp,
+  salon,
+}) => {
+  await addTenOClockVisit(salon);
+  await openApp(getMorningPath(salon));
+  await getAppointmentBlock(page, '10:00 Linh Tran').waitFor();
+  await blockCommand(page, 'setAppointmentStatus');
+  let resumeReads;
+  const resumePromise = new Promise((resolve) => (resumeReads = resolve));
+  await page.route('**/Listen/channel*', (route) => resumePromise.then(() => route.continue()));
+
+  await getAppointmentBlock(page, '10:00 Linh Tran').click();
+  await page.getByRole('button', { name: 'Check in' }).click();
+  resumeReads();
+  await waitForQueries(page);
+
+  await expect(page.getByRole('button', { name: 'Complete and check out' })).toBeVisible();
 });
 
 test('a practitioner sees only their own column', async ({ page, openApp, salon }) => {

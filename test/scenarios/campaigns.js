@@ -1,6 +1,6 @@
-import { reopenSignedIn, waitForScreen } from '../browser/appDriver.js';
+import { reopenSignedIn, waitForDialog, waitForScreen } from '../browser/appDriver.js';
 import { addDraft, addSubscriber, callSendCampaign } from '../support/campaignBuilders.js';
-import { LONG_NAME, waitForDialog } from './setup.js';
+import { LONG_NAME } from './extremeValues.js';
 
 /** The campaign stays `sending`, because its queued task is never run. Resolves to its id. */
 async function openSendingCampaign(page, salon) {

@@ -1,9 +1,9 @@
 import { DAY_MS } from '../../functions/domain/time/durations.js';
-import { reopenSignedIn, waitForScreen } from '../browser/appDriver.js';
+import { blockCommand, reopenSignedIn, waitForDialog, waitForScreen } from '../browser/appDriver.js';
 import { addToCart, getChargeButton } from '../browser/tillDriver.js';
 import { addCompletedAppointment } from '../support/appointmentBuilders.js';
 import { addProduct } from '../support/inventoryBuilders.js';
-import { blockCommand, LONG_NAME, TEN_DIGIT_AMOUNT, waitForDialog } from './setup.js';
+import { LONG_NAME, TEN_DIGIT_AMOUNT } from './extremeValues.js';
 
 async function chargeOutOfStockProduct(page, salon) {
   await addProduct(salon, { name: LONG_NAME, price: TEN_DIGIT_AMOUNT, stock: 0 });

@@ -1,6 +1,6 @@
-import { reopenSignedIn, waitForScreen } from '../browser/appDriver.js';
+import { reopenSignedIn, waitForDialog, waitForScreen } from '../browser/appDriver.js';
 import { addUnpaidInvoice } from '../support/invoiceBuilders.js';
-import { LONG_NAME, TEN_DIGIT_AMOUNT, waitForDialog } from './setup.js';
+import { LONG_NAME, TEN_DIGIT_AMOUNT } from './extremeValues.js';
 
 export default [
   {

@@ -1,8 +1,8 @@
-import { reopenSignedIn, waitForScreen } from '../browser/appDriver.js';
+import { blockCommand, reopenSignedIn, waitForDialog, waitForScreen } from '../browser/appDriver.js';
 import { chooseImportFile } from '../screens/dataTransfer.js';
 import { importFile } from '../support/importBuilders.js';
 import { addUnpaidInvoice } from '../support/invoiceBuilders.js';
-import { blockCommand, LONG_NAME, TEN_DIGIT_AMOUNT, waitForDialog } from './setup.js';
+import { LONG_NAME, TEN_DIGIT_AMOUNT } from './extremeValues.js';
 
 async function startImport(page, salon) {
   await reopenSignedIn(page, salon, { path: '/settings/import', as: 'owner' });

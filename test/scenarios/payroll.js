@@ -1,7 +1,7 @@
 import { addMonths, getMonth } from '../../functions/domain/time/days.js';
-import { reopenSignedIn, waitForScreen } from '../browser/appDriver.js';
+import { reopenSignedIn, waitForDialog, waitForScreen } from '../browser/appDriver.js';
 import { updateStaff } from '../support/staffBuilders.js';
-import { LONG_NAME, TEN_DIGIT_AMOUNT, waitForDialog } from './setup.js';
+import { LONG_NAME, TEN_DIGIT_AMOUNT } from './extremeValues.js';
 
 async function openWithUnpaidPartMonth(page, salon) {
   const month = addMonths(getMonth(salon.today), -1);

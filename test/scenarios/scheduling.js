@@ -1,9 +1,9 @@
 import { addDays } from '../../functions/domain/time/days.js';
 import { getInstant } from '../../functions/domain/time/zonedTime.js';
-import { reopenSignedIn } from '../browser/appDriver.js';
+import { reopenSignedIn, waitForDialog } from '../browser/appDriver.js';
 import { addService } from '../support/catalogBuilders.js';
 import { updateStaff } from '../support/staffBuilders.js';
-import { LONG_NAME, waitForDialog } from './setup.js';
+import { LONG_NAME } from './extremeValues.js';
 
 /** Books the practitioner at 10:00 tomorrow, and resolves to the booking's input. */
 async function bookTomorrow(salon) {

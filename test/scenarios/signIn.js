@@ -1,8 +1,8 @@
-import { resetApp, waitForScreen } from '../browser/appDriver.js';
+import { resetApp, waitForDialog, waitForScreen } from '../browser/appDriver.js';
 import { signInByEmail, submitEmail } from '../browser/authDriver.js';
 import { createEmailAddress } from '../support/authClient.js';
 import { addStaff } from '../support/staffBuilders.js';
-import { LONG_NAME, waitForDialog } from './setup.js';
+import { LONG_NAME } from './extremeValues.js';
 
 async function openInvitation(page, salon) {
   const email = createEmailAddress();

@@ -1,7 +1,7 @@
 import { addDays } from '../../functions/domain/time/days.js';
-import { reopenSignedIn, waitForScreen } from '../browser/appDriver.js';
+import { reopenSignedIn, waitForDialog, waitForScreen } from '../browser/appDriver.js';
 import { addClinicalVisit, addSignedNote } from '../support/clinicalBuilders.js';
-import { LONG_NAME, waitForDialog } from './setup.js';
+import { LONG_NAME } from './extremeValues.js';
 
 /** Resolves to the address of the visit's note. */
 async function addVisit(salon) {
