@@ -6,11 +6,12 @@ import { createFunctions } from '../../functions/createFunctions.js';
 import { enqueueTask } from '../../functions/delivery/enqueueTask.js';
 import { createSmsSender } from '../../functions/delivery/smsSender.js';
 import { createSmtpSender } from '../../functions/delivery/smtpSender.js';
-import { HOST, OUTBOX_URL, PORTS, SERVER_SETTINGS } from '../environment.js';
+import { HOST, OUTBOX_URL, PORTS, PROJECT_ID, SERVER_SETTINGS } from '../environment.js';
 
 export { simulateBilling } from './simulateBilling.js';
 
-initializeApp();
+// Without `serviceAccountId`, enqueuing a task would ask Google Cloud's metadata server for one.
+initializeApp({ projectId: PROJECT_ID, serviceAccountId: 'emulator@bluebell.example' });
 
 export const {
   runCommand,
